@@ -28,3 +28,8 @@ export type LoanEntryCreate = Schemas['LoanEntryCreate'];
 
 export type Changes = Schemas['Changes'];
 export type ErrorCode = Schemas['ErrorCode'];
+export type ApiError = Schemas['ApiError'];
+
+export type AppleSignInRequest = Schemas['AppleSignInRequest'];
+export type Credentials = Schemas['LoginRequest'];
+export type ResetConfirmRequest = Schemas['ResetConfirmRequest'];
