@@ -38,3 +38,8 @@ export function getInitials(name: string): string {
   const initials = firstLetters.length > 1 ? [firstLetters[0], firstLetters.at(-1)] : firstLetters;
   return initials.join('').toUpperCase() || (Array.from(name)[0] ?? '');
 }
+
+/** Joins the non-empty `parts` of a detail line: "Canon RF · 7KQ2M9XD". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,25 @@
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+
+import { i18n } from './i18n';
+
+const HOURS_IN_DAY = 24;
+/** Up to this length, a count of hours is easier to compare than days and hours. */
+const MAX_HOURS_WITHOUT_DAYS = 72;
+
+/** "48 min", "2 h 5 min" or "5 d 3 h". */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.floor(durationMs / millisecondsInMinute);
+  if (totalMinutes < 1) return i18n.t('time.underOneMinute');
+
+  const totalHours = Math.floor(totalMinutes / minutesInHour);
+  const days = totalHours < MAX_HOURS_WITHOUT_DAYS ? 0 : Math.floor(totalHours / HOURS_IN_DAY);
+  const hours = totalHours - days * HOURS_IN_DAY;
+  const minutes = days > 0 ? 0 : totalMinutes % minutesInHour;
+  return [
+    days > 0 && i18n.t('time.days', { days }),
+    hours > 0 && i18n.t('time.hours', { hours }),
+    minutes > 0 && i18n.t('time.minutes', { minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,18 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const RADIUS = { input: 8, button: 10, card: 12, sheet: 20, pill: 999 } as const;
+
+/** Minimum heights. `large` is for the scanner, which is used in gloves. */
+export const CONTROL_HEIGHT = { small: 44, regular: 48, large: 56 } as const;
+export type ControlSize = keyof typeof CONTROL_HEIGHT;
+
+export const BREAKPOINTS = { tablet: 768, desktop: 1024 } as const;
+
+/** Maximum widths of a screen's content, gutters included. */
+export const CONTENT_WIDTH = { form: 680, regular: 880, wide: 1480 } as const;
+export type ContentWidth = keyof typeof CONTENT_WIDTH;
+
+export const SHADOWS = {
+  card: '0 1px 2px rgba(7, 11, 24, 0.05)',
+  floating: '0 6px 16px rgba(7, 11, 24, 0.25)',
+} as const;
