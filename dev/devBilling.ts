@@ -1,0 +1,73 @@
+import type { Billing } from '@/platform/billing/types';
+import { readStoredSession } from '@/platform/secrets/storedSession';
+import type { SecretStore } from '@/platform/secrets/types';
+import type { KeyValueStorage } from '@/platform/storage/types';
+import { getAccount } from '@/services/accountService';
+import type { ApiClient } from '@/services/apiClient';
+import { getUserKeyPrefix } from '@/sync/storageKeys';
+import type { Entitlement, Plan } from '@/types/models';
+
+import { createFakeBilling, type FakeBillingState } from './fakeBilling';
+
+interface Stores {
+  storage: KeyValueStorage;
+  secretStore: SecretStore;
+}
+
+interface BillingOverride {
+  state: FakeBillingState;
+  plan?: Plan;
+}
+
+async function getOverrideKey({ secretStore }: Stores): Promise<string> {
+  const session = await readStoredSession(secretStore);
+  if (!session) throw new Error('The billing override requires a stored session.');
+  return `${getUserKeyPrefix(session.user.id)}billing-override`;
+}
+
+export async function readBillingOverride(stores: Stores): Promise<BillingOverride | null> {
+  const json = await stores.storage.getItem(await getOverrideKey(stores));
+  return json === null ? null : JSON.parse(json);
+}
+
+export async function writeBillingOverride(
+  stores: Stores,
+  override: BillingOverride,
+): Promise<void> {
+  await stores.storage.setItem(await getOverrideKey(stores), JSON.stringify(override));
+}
+
+/**
+ * The fake store of the running development app. It reports the account's entitlement until a
+ * purchase or the dev menu sets a state, which is stored for the user and survives a reload.
+ */
+export function createDevBilling(api: ApiClient, stores: Stores): Billing {
+  const defaultBilling = createFakeBilling('never_subscribed');
+
+  async function loadOverriddenBilling(): Promise<Billing | null> {
+    const override = await readBillingOverride(stores);
+    return override && createFakeBilling(override.state, override.plan);
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    const billing = await loadOverriddenBilling();
+    return billing ? billing.getEntitlement() : (await getAccount(api)).entitlement;
+  }
+
+  return {
+    canPurchase: true,
+    managementUrl: defaultBilling.managementUrl,
+    getEntitlement,
+    restore: getEntitlement,
+    async getPlans() {
+      const billing = (await loadOverriddenBilling()) ?? defaultBilling;
+      return billing.getPlans();
+    },
+    async purchase(plan) {
+      const billing = (await loadOverriddenBilling()) ?? defaultBilling;
+      const entitlement = await billing.purchase(plan);
+      await writeBillingOverride(stores, { state: 'active', plan });
+      return entitlement;
+    },
+  };
+}

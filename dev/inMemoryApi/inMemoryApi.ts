@@ -1,0 +1,21 @@
+import { createFaultInjector, type FaultInjector } from '../faultInjector';
+import { settleRequest } from '../httpReplies';
+import { createDatabase } from './database';
+import { handleRequest } from './requestHandler';
+
+export interface InMemoryApi extends FaultInjector {
+  /** The code that the real server would have mailed to `email`. */
+  getResetCode(email: string): string | undefined;
+}
+
+/** A stand-in for the server. tests/contract holds both to the same behaviour. */
+export function createInMemoryApi(): InMemoryApi {
+  const database = createDatabase();
+  const faultInjector = createFaultInjector(async (config) =>
+    settleRequest(config, handleRequest(database, config)),
+  );
+  return {
+    ...faultInjector,
+    getResetCode: (email) => database.resetCodes.get(email)?.code,
+  };
+}

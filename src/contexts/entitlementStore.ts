@@ -1,0 +1,99 @@
+import { NO_ENTITLEMENT } from '@/domain/entitlement';
+import type { Billing } from '@/platform/billing/types';
+import type { KeyValueStorage } from '@/platform/storage/types';
+import { updateEntitlement } from '@/services/accountService';
+import type { ApiClient } from '@/services/apiClient';
+import { getUserKeyPrefix } from '@/sync/storageKeys';
+import type { Entitlement } from '@/types/models';
+import { createEmitter } from '@/utils/emitter';
+
+const FIRST_CHECK_TIMEOUT_MS = 3000;
+
+interface CachedEntitlement extends Entitlement {
+  checkedAt: string;
+}
+
+interface EntitlementStoreOptions {
+  userId: string;
+  api: ApiClient;
+  billing: Billing;
+  storage: KeyValueStorage;
+}
+
+export interface EntitlementStore {
+  /** Undefined until `connect` has found a value. */
+  getEntitlement(): Entitlement | undefined;
+  subscribe(listener: () => void): () => void;
+  /**
+   * Publishes the cached entitlement and rechecks it. Without a cache, or with `prefersFresh`, it
+   * first waits briefly for the check. Returns the function that stops all writes to the cache.
+   */
+  connect(options: { prefersFresh: boolean }): () => void;
+  /** Asks `billing` again. The current value stands if the store is unreachable. */
+  refresh(): Promise<void>;
+  /** Publishes and caches an answer of `billing`, and copies it to the account. */
+  save(entitlement: Entitlement): void;
+}
+
+export function getEntitlementKey(userId: string): string {
+  return `${getUserKeyPrefix(userId)}entitlement`;
+}
+
+export function createEntitlementStore({
+  userId,
+  api,
+  billing,
+  storage,
+}: EntitlementStoreOptions): EntitlementStore {
+  const cacheKey = getEntitlementKey(userId);
+  const changes = createEmitter();
+  let current: Entitlement | undefined;
+  let isConnected = false;
+
+  function publish(entitlement: Entitlement): void {
+    current = entitlement;
+    changes.emit();
+  }
+
+  function save(entitlement: Entitlement): void {
+    // An answer that arrives after sign-out must not recreate the user's cache.
+    if (!isConnected) return;
+    publish(entitlement);
+    const cached: CachedEntitlement = { ...entitlement, checkedAt: new Date().toISOString() };
+    const isFromStore = billing.canPurchase && entitlement.plan !== null;
+    // The next check repeats both writes, so a failure needs no handling.
+    void Promise.allSettled([
+      storage.setItem(cacheKey, JSON.stringify(cached)),
+      isFromStore && updateEntitlement(api, entitlement),
+    ]);
+  }
+
+  function refresh(): Promise<void> {
+    return billing.getEntitlement().then(save, () => undefined);
+  }
+
+  async function load(prefersFresh: boolean): Promise<void> {
+    const json = await storage.getItem(cacheKey).catch(() => null);
+    const cached: CachedEntitlement | null = json === null ? null : JSON.parse(json);
+    const publishFallback = (): void => publish(current ?? cached ?? NO_ENTITLEMENT);
+    if (cached && !prefersFresh) publishFallback();
+    const timeoutId = setTimeout(publishFallback, FIRST_CHECK_TIMEOUT_MS);
+    await refresh();
+    clearTimeout(timeoutId);
+    publishFallback();
+  }
+
+  return {
+    getEntitlement: () => current,
+    subscribe: changes.subscribe,
+    connect({ prefersFresh }) {
+      isConnected = true;
+      void load(prefersFresh);
+      return () => {
+        isConnected = false;
+      };
+    },
+    refresh,
+    save,
+  };
+}

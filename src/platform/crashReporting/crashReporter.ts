@@ -1,0 +1,37 @@
+import * as Sentry from '@sentry/react-native';
+
+import { scrubEvent } from './scrubEvent';
+import type { CrashReporter } from './types';
+
+const DISABLED_REPORTER: CrashReporter = {
+  reportError: () => undefined,
+  reportSyncFailure: () => undefined,
+};
+
+/** Starts Sentry, which then also receives unhandled errors. Without a DSN, nothing is sent. */
+export function createCrashReporter(dsn = process.env.EXPO_PUBLIC_SENTRY_DSN): CrashReporter {
+  if (!dsn) return DISABLED_REPORTER;
+
+  Sentry.init({
+    dsn,
+    sendDefaultPii: false,
+    // Breadcrumbs hold console output, URLs and the labels of pressed controls, which name people.
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    beforeSend: scrubEvent,
+  });
+
+  const reportedMessages = new Set<string>();
+  return {
+    reportError(error) {
+      Sentry.captureException(error);
+    },
+    reportSyncFailure({ route, status }) {
+      const message = `Sync request failed: route=${route}, status=${status}`;
+      // The queue retries until it succeeds, so each distinct failure is reported once a launch.
+      if (reportedMessages.has(message)) return;
+      reportedMessages.add(message);
+      Sentry.captureException(new Error(message), { fingerprint: [message] });
+    },
+  };
+}
