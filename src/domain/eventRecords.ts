@@ -8,7 +8,7 @@ export interface EventRecords {
   entriesById: ReadonlyMap<string, LoanEntry>;
 }
 
-function mergeByRevision<Value extends { id: string; revision: number }>(
+export function mergeByRevision<Value extends { id: string; revision: number }>(
   current: ReadonlyMap<string, Value> = new Map(),
   incoming: readonly Value[],
 ): ReadonlyMap<string, Value> {

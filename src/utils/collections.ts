@@ -21,6 +21,7 @@ export function groupBy<Value>(
 }
 
 export function isShallowEqual<Value extends object>(left: Value, right: Value): boolean {
+  if (left === right) return true;
   if (Array.isArray(left) && Array.isArray(right)) {
     return left.length === right.length && left.every((value, index) => value === right[index]);
   }

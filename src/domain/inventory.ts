@@ -1,0 +1,12 @@
+import type { Item } from '@/types/models';
+
+/** Returns the most recently added item of each label code, without tombstones. */
+export function selectNewestPerLabel(items: readonly Item[]): Item[] {
+  const itemsByLabelCode = new Map<string, Item>();
+  for (const item of items) {
+    const selected = itemsByLabelCode.get(item.labelCode);
+    const isNewest = !selected || Date.parse(item.createdAt) >= Date.parse(selected.createdAt);
+    if (isNewest && !item.deletedAt) itemsByLabelCode.set(item.labelCode, item);
+  }
+  return [...itemsByLabelCode.values()];
+}

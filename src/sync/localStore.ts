@@ -1,0 +1,160 @@
+import { DomainError } from '@/domain/domainError';
+import type { Operation } from '@/domain/writes';
+import type { KeyValueStorage } from '@/platform/storage/types';
+import type { TabChannel, TabCoordinator } from '@/platform/tabs/types';
+import type { Changes } from '@/types/models';
+import { createEmitter } from '@/utils/emitter';
+
+import { RecordCache } from './recordCache';
+import { getUserKeyPrefix } from './storageKeys';
+import { WriteQueue } from './writeQueue';
+
+/** The server's acceptance of one request. `changes` is null if it had none to return. */
+export interface Acknowledgement {
+  eventId: string;
+  kind: Operation['kind'];
+  writeIds: string[];
+  changes: Changes | null;
+}
+
+type TabMessage =
+  | { type: 'queueChanged' }
+  | { type: 'acknowledged'; acknowledgement: Acknowledgement }
+  | { type: 'cleared' };
+
+interface LocalStoreOptions {
+  userId: string;
+  storage: KeyValueStorage;
+  tabCoordinator: TabCoordinator;
+  /** Called after this tab or another one has changed the queue. */
+  onQueueChanged: () => void;
+  onClearedElsewhere: () => void;
+  onError: (error: unknown) => void;
+}
+
+/** One user's queue and cache. All access is serialised, also across the tabs that share them. */
+export class LocalStore {
+  readonly queue: WriteQueue;
+  readonly cache: RecordCache;
+  isLoaded = false;
+  private isCleared = false;
+  private channel: TabChannel<TabMessage> | undefined;
+  private readonly keyPrefix: string;
+  private readonly changeEvents = createEmitter();
+  readonly subscribe = this.changeEvents.subscribe;
+
+  constructor(private readonly options: LocalStoreOptions) {
+    const { storage, userId } = options;
+    this.keyPrefix = getUserKeyPrefix(userId);
+    this.queue = new WriteQueue(storage, `${this.keyPrefix}queue/`);
+    this.cache = new RecordCache(storage, `${this.keyPrefix}cache/`, (eventId) =>
+      this.queue.snapshot.pending.some((write) => write.eventId === eventId),
+    );
+  }
+
+  connectTabs(): void {
+    const { tabCoordinator, onQueueChanged, onClearedElsewhere, onError } = this.options;
+    this.channel = tabCoordinator.openChannel<TabMessage>(this.keyPrefix, (message) => {
+      if (message.type === 'cleared') {
+        this.isCleared = true;
+        onClearedElsewhere();
+        return;
+      }
+      this.runExclusive(async () => {
+        if (message.type === 'acknowledged') await this.mergeFromTab(message.acknowledgement);
+        await this.reloadQueue();
+      }).then(onQueueChanged, onError);
+    });
+  }
+
+  disconnectTabs(): void {
+    this.channel?.close();
+    this.channel = undefined;
+  }
+
+  /** Reads the event list and the queue, unless they are in memory. */
+  async load(): Promise<void> {
+    if (!this.isLoaded) await this.runExclusive(async () => {});
+  }
+
+  /** Runs `task` on the loaded store under the storage lock, then notifies subscribers. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.options.tabCoordinator.runExclusive(`${this.keyPrefix}storage`, async () => {
+      // A response that arrives after sign-out must not store the user's data again.
+      if (this.isCleared) throw new Error(`The store ${this.keyPrefix} has been cleared`);
+      try {
+        if (!this.isLoaded) {
+          await this.cache.eventList.load();
+          await this.reloadQueue();
+          this.isLoaded = true;
+        }
+        return await task();
+      } finally {
+        this.changeEvents.emit();
+      }
+    });
+  }
+
+  /**
+   * Runs a request and the handling of its response. One runs at a time across tabs, so no
+   * response is older than the cache: an event list cannot miss an event that was just created.
+   */
+  runRequest<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.options.tabCoordinator.runExclusive(`${this.keyPrefix}network`, task);
+  }
+
+  /** Needs the storage lock. Also loads the events with pending writes, for their counts. */
+  async reloadQueue(): Promise<void> {
+    await this.queue.reload();
+    const eventIds = new Set(this.queue.snapshot.pending.map((write) => write.eventId));
+    for (const eventId of eventIds) await this.cache.events.load(eventId);
+  }
+
+  /**
+   * Needs the storage lock. Runs a change to the queue, evicting cached events to make room. The
+   * event `eventId` is kept, since without it the organiser could not go on after a restart.
+   */
+  async changeQueue(eventId: string | null, change: () => Promise<void>): Promise<void> {
+    try {
+      await this.cache.storeWithEviction(change, (event) => event.id !== eventId);
+    } catch (cause) {
+      throw new DomainError('storage_full', 'The write queue could not be stored', { cause });
+    }
+    this.channel?.postMessage({ type: 'queueChanged' });
+    this.options.onQueueChanged();
+  }
+
+  /** Stores the response first: after a crash in between, the writes are merely sent again. */
+  acknowledge(acknowledgement: Acknowledgement): Promise<void> {
+    const { eventId, kind, writeIds, changes } = acknowledgement;
+    return this.runExclusive(async () => {
+      const isCached = kind === 'createEvent' || (await this.cache.events.load(eventId));
+      if (kind === 'deleteEvent') await this.removeDeletedEvent(eventId);
+      else if (changes && isCached) await this.cache.applyChanges(changes, 'response');
+      else if (changes) await this.cache.applyToIndexes(changes);
+      this.channel?.postMessage({ type: 'acknowledged', acknowledgement });
+      await this.queue.remove(writeIds);
+    });
+  }
+
+  /** Removes every key of the user. The store is unusable afterwards, in all tabs. */
+  clear(): Promise<void> {
+    const { storage, tabCoordinator } = this.options;
+    this.isCleared = true;
+    this.channel?.postMessage({ type: 'cleared' });
+    return tabCoordinator.runExclusive(`${this.keyPrefix}storage`, async () =>
+      storage.removeItems(await storage.listKeys(this.keyPrefix)),
+    );
+  }
+
+  private async removeDeletedEvent(eventId: string): Promise<void> {
+    const refusedWrites = this.queue.snapshot.refused.filter((write) => write.eventId === eventId);
+    await this.cache.removeEvent(eventId);
+    await this.queue.remove(refusedWrites.map((write) => write.id));
+  }
+
+  private async mergeFromTab({ eventId, kind, changes }: Acknowledgement): Promise<void> {
+    if (kind === 'deleteEvent') await this.cache.removeEvent(eventId);
+    else if (changes) await this.cache.mergeStoredResponse(changes, kind === 'createEvent');
+  }
+}
