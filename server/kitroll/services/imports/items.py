@@ -1,0 +1,103 @@
+"""Guesses the columns of a gear list, and reads its rows."""
+
+import re
+from collections.abc import Hashable
+from typing import NamedTuple
+
+from kitroll import limits
+from kitroll.enums import ItemCategory
+from kitroll.schemas.imports import ColumnMapping, ImportField, ItemRow, ItemRowDetails, SkipReason
+from kitroll.services.imports.records import Record, SkippedRowError
+from kitroll.services.imports.table import Table, get_indexes
+from kitroll.services.imports.values import find_category, is_category, is_name, is_serial
+
+RETIRED_STATUS = re.compile(r"\b(retired|archived|sold|lost|stolen|broken)\b", re.IGNORECASE)
+QUANTITY = re.compile(r"x? ?(\d{1,4})([.,]00?)? ?(x|pcs?\.?)?", re.IGNORECASE)
+
+
+def guess_mapping_from_content(table: Table) -> ColumnMapping:
+    category = table.find_by_content(is_category)
+    name = table.find_by_content(is_name, excluded=[category])
+    make_model = table.find_by_content(is_name, excluded=[category, name])
+    return {
+        ImportField.NAME: get_indexes(name or category) or get_indexes(*table.columns[:1]),
+        ImportField.CATEGORY: get_indexes(category),
+        ImportField.MAKE_MODEL: get_indexes(make_model),
+        ImportField.SERIAL: get_indexes((name or category) and table.find_by_content(is_serial)),
+    }
+
+
+def guess_mapping(table: Table) -> ColumnMapping:
+    def find_indexes(*roles: str) -> list[int]:
+        return get_indexes(*map(table.find_by_role, roles))
+
+    name = find_indexes("name")
+    make_model = find_indexes("make_model") or find_indexes("make", "model")
+    mapping = {
+        ImportField.NAME: name or find_indexes("description") or make_model,
+        ImportField.CATEGORY: find_indexes("category"),
+        ImportField.MAKE_MODEL: make_model,
+        ImportField.SERIAL: find_indexes("serial"),
+        ImportField.NOTES: find_indexes("description", "notes") if name else find_indexes("notes"),
+        ImportField.QUANTITY: find_indexes("quantity"),
+        ImportField.LABEL_CODE: find_indexes("label_code"),
+        ImportField.STATUS: find_indexes("status", "archived"),
+    }
+    if not mapping[ImportField.NAME]:
+        for field, indexes in guess_mapping_from_content(table).items():
+            mapping[field] = mapping[field] or indexes
+    return mapping
+
+
+def read_quantity(record: Record) -> int:
+    match = QUANTITY.fullmatch(record.read_text(ImportField.QUANTITY) or "1")
+    if match is None or int(match[1]) > limits.MAX_ITEMS_PER_EVENT:
+        raise SkippedRowError(SkipReason.INVALID_VALUE, ImportField.QUANTITY)
+    # Inventory tools export 0 where no quantity was entered.
+    return max(int(match[1]), 1)
+
+
+def read_label_code(record: Record) -> str | None:
+    label_code = record.read_text(ImportField.LABEL_CODE).replace(" ", "").upper()
+    if label_code and not re.fullmatch(limits.LABEL_CODE_PATTERN, label_code):
+        raise SkippedRowError(SkipReason.INVALID_VALUE, ImportField.LABEL_CODE)
+    return label_code or None
+
+
+class ParsedItem(NamedTuple):
+    row: ItemRow
+    details: ItemRowDetails
+
+
+def parse_record(record: Record) -> ParsedItem:
+    make_model = record.read_text(ImportField.MAKE_MODEL)
+    # An asset's name is optional in Snipe-IT, which shows its model instead.
+    name = record.read_text(ImportField.NAME) or make_model
+    if not name:
+        raise SkippedRowError(SkipReason.MISSING_NAME)
+    quantity = read_quantity(record)
+    last_copy_name = f"{name} {quantity}" if quantity > 1 else name
+    if len(last_copy_name) > limits.MAX_NAME_LENGTH:
+        raise SkippedRowError(SkipReason.TOO_LONG, ImportField.NAME)
+    category = find_category(record.read_text(ImportField.CATEGORY)) or find_category(name)
+    row = ItemRow(
+        name=name,
+        category=category or ItemCategory.OTHER,
+        make_model=make_model,
+        serial=record.read_text(ImportField.SERIAL),
+    )
+    details = ItemRowDetails(
+        notes=record.read_text(ImportField.NOTES),
+        quantity=quantity,
+        label_code=read_label_code(record),
+        is_retired=record.has_status(RETIRED_STATUS),
+    )
+    return ParsedItem(row, details)
+
+
+def get_identity(item: ParsedItem) -> Hashable:
+    """Return None for an item without a code or serial, since identical gear is common."""
+    if item.details.label_code:
+        return item.details.label_code
+    has_serial = any(character.isdigit() for character in item.row.serial)
+    return (item.row.name.casefold(), item.row.serial.casefold()) if has_serial else None
