@@ -10,10 +10,7 @@ export function createFakeAppleAuthentication(api: ApiClient): AppleAuthenticati
       const nonce = `nonce-${Date.now()}`;
       const { data } = await api.post<Omit<AppleSignInRequest, 'nonce'>>(
         '/dev/apple/identity-token',
-        {
-          nonce,
-          email: 'apple.user@kitroll.example',
-        },
+        { nonce },
       );
       return { ...data, nonce };
     },

@@ -39,8 +39,8 @@ export const appleSignInSchema = z.object({
 });
 export const appleClaimsSchema = z.object({
   nonce: z.string(),
-  subject: z.string().default('development-apple-user'),
-  email: email.nullable().default(null),
+  subject: z.string().default('dev-apple-user'),
+  email: email.nullable().default('apple-user@kitroll.example'),
 });
 export const entitlementSchema = z.object({
   active: z.boolean(),

@@ -9,7 +9,7 @@ const DISABLED_REPORTER: CrashReporter = {
 };
 
 /** Starts Sentry, which then also receives unhandled errors. Without a DSN, nothing is sent. */
-export function createCrashReporter(dsn = process.env.EXPO_PUBLIC_SENTRY_DSN): CrashReporter {
+export function createCrashReporter(dsn: string | undefined): CrashReporter {
   if (!dsn) return DISABLED_REPORTER;
 
   Sentry.init({

@@ -1,0 +1,129 @@
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
+export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+
+const HOST = '127.0.0.1';
+const STARTUP_TIMEOUT_MS = 55_000;
+const POLL_INTERVAL_MS = 100;
+
+const DROP_DATABASE_SCRIPT = `
+import shutil, sys
+from psycopg.sql import SQL
+from dev.database import execute_database_command, get_database_name
+from dev.settings import PHOTO_ROOT
+execute_database_command(sys.argv[1], SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+shutil.rmtree(PHOTO_ROOT / get_database_name(sys.argv[1]), ignore_errors=True)
+`;
+
+interface ApiProcessOptions {
+  databaseUrl: string;
+  /** A free port by default. */
+  port?: number;
+  /** Also starts the Celery worker and the SMTP sink, which a password reset needs. */
+  runsWorker?: boolean;
+}
+
+export interface RealServer {
+  url: string;
+  port: number;
+  databaseUrl: string;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+export async function findFreePort() {
+  const server = createServer().listen(0, HOST);
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+function createDatabaseUrl() {
+  const url = new URL(process.env.DATABASE_URL || 'postgresql:///kitroll');
+  url.pathname = `/kitroll_test_${randomBytes(4).toString('hex')}`;
+  return url.href;
+}
+
+async function dropDatabase(databaseUrl: string) {
+  await promisify(execFile)(PYTHON_PATH, ['-c', DROP_DATABASE_SCRIPT, databaseUrl], {
+    cwd: SERVER_DIRECTORY,
+  });
+}
+
+async function waitUntilHealthy(url: string, child: ChildProcess) {
+  const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
+  while (child.exitCode === null && Date.now() < deadlineMs) {
+    const response = await fetch(`${url}/health`, { method: 'HEAD' }).catch(() => null);
+    if (response?.ok) return;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  child.kill();
+  throw new Error(`The API at ${url} did not become healthy: exitCode=${child.exitCode}`);
+}
+
+/** Starts one process of the development API. Several can share a database, which `stop` keeps. */
+export async function startApiProcess(options: ApiProcessOptions): Promise<RealServer> {
+  const { databaseUrl, runsWorker = false } = options;
+  const port = options.port ?? (await findFreePort());
+  const modeArguments = runsWorker ? [] : ['--api-only'];
+  const child = spawn(
+    PYTHON_PATH,
+    ['-m', 'dev', ...modeArguments, '--host', HOST, '--port', String(port)],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: databaseUrl, AUTH_RATE_LIMIT_PER_MINUTE: '100000' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  await once(child, 'spawn');
+  const exit = once(child, 'exit');
+  const url = `http://${HOST}:${port}`;
+  await waitUntilHealthy(url, child);
+  return {
+    url,
+    port,
+    databaseUrl,
+    async stop(signal) {
+      child.kill(signal);
+      await exit;
+    },
+  };
+}
+
+/** Starts the development API on a new database, which `stop` drops. */
+export async function startRealServer(
+  options: Omit<ApiProcessOptions, 'databaseUrl'> = {},
+): Promise<RealServer> {
+  const databaseUrl = createDatabaseUrl();
+  const server = await startApiProcess({ ...options, databaseUrl }).catch(async (error) => {
+    await Promise.allSettled([dropDatabase(databaseUrl)]);
+    throw error;
+  });
+  return {
+    ...server,
+    async stop(signal) {
+      await server.stop(signal);
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
+
+/** Polls the SMTP sink of a server that runs its worker, and returns the last mailed code. */
+export async function waitForResetCode(serverUrl: string, email: string, timeoutMs = 45_000) {
+  const deadlineMs = Date.now() + timeoutMs;
+  while (Date.now() < deadlineMs) {
+    const response = await fetch(`${serverUrl}/dev/mail?to=${encodeURIComponent(email)}`);
+    const messages: { body: string }[] = await response.json();
+    const code = messages.at(-1)?.body.match(/\d{6}/)?.[0];
+    if (code) return code;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`No reset code was mailed to ${email} within ${timeoutMs} ms.`);
+}
