@@ -1,1 +1,5 @@
-export const labels = {};
+export const labels = {
+  title: 'Print labels',
+  fileName: 'labels',
+  serial: 'S/N {{serial}}',
+};
