@@ -70,7 +70,7 @@ export function createCommands({
   let deviceId: string | undefined;
 
   function appendWrites(eventId: string, writes: NewWrite[]): Promise<void> {
-    return store.changeQueue(eventId, () => store.queue.append(writes));
+    return store.addToQueue(eventId, () => store.queue.append(writes));
   }
 
   /** Resolves to the ids of the records that the planned operation creates. */

@@ -8,9 +8,14 @@ import { type CachedEvent, EventLog, type LogHeader, needsCompaction } from './e
 /** `snapshot` and `delta` come from pulls. A `response` to a write can skip others' changes. */
 export type ChangeSource = 'snapshot' | 'delta' | 'response';
 
+/** Gear that is still out in a closed event is needed to warn about it at the next one. */
+export function isNeededOffline(event: Event): boolean {
+  return event.status === 'active' || event.onLoanCount > 0;
+}
+
 function compareEvictionOrder(left: LogHeader, right: LogHeader): number {
-  const isActive = (header: LogHeader): number => Number(header.event.status === 'active');
-  return isActive(left) - isActive(right) || left.usedAtMs - right.usedAtMs;
+  const getPriority = (header: LogHeader): number => Number(header.event.status === 'active');
+  return getPriority(left) - getPriority(right) || left.usedAtMs - right.usedAtMs;
 }
 
 /** The server's records of each cached event. An event is read from storage on first use. */
@@ -26,10 +31,19 @@ export class EventCache {
     return this.loadedEvents.get(eventId);
   }
 
+  listLoadedIds(): string[] {
+    return [...this.loadedEvents.keys()];
+  }
+
   async load(eventId: string): Promise<CachedEvent | undefined> {
-    const cached = this.loadedEvents.get(eventId) ?? (await this.log.read(eventId));
-    if (cached) this.loadedEvents.set(eventId, cached);
-    return cached;
+    return this.get(eventId) ?? this.reload(eventId);
+  }
+
+  /** Replaces the copy in memory with the stored one, if there is one. */
+  async reload(eventId: string): Promise<CachedEvent | undefined> {
+    const stored = await this.log.read(eventId);
+    if (stored) this.loadedEvents.set(eventId, stored);
+    return stored;
   }
 
   /** Merges `changes` in memory, and returns the function that stores them. */
@@ -42,12 +56,18 @@ export class EventCache {
 
     return async () => {
       const header = await this.log.headers.get(eventId);
-      // Storage can be behind memory after an eviction, or ahead of it because of another tab.
-      const canAppend = header && previous && header.cursor >= previous.cursor;
-      if (!canAppend || (source === 'delta' && needsCompaction(header, records))) {
-        await this.log.rewrite(header, { records, cursor });
+      if (previous && source === 'response') {
+        // An evicted event waits for a pull, because memory can lack another tab's writes.
+        if (header) await this.log.append(header, changes, header.cursor);
+      } else if (
+        header &&
+        previous &&
+        header.cursor >= previous.cursor &&
+        !needsCompaction(header, records)
+      ) {
+        await this.log.append(header, changes, cursor);
       } else {
-        await this.log.append(header, changes, Math.max(cursor, header.cursor));
+        await this.log.rewrite(header, { records, cursor });
       }
     };
   }
@@ -67,11 +87,11 @@ export class EventCache {
   async findStale(events: readonly Event[]): Promise<Event[]> {
     const headers = await this.log.headers.getAll();
     const headersById = new Map(headers.map((header) => [header.event.id, header]));
-    return events.filter(({ id, revision, status }) => {
-      const header = headersById.get(id);
-      const revisions = [header?.cursor, header?.event.revision, this.get(id)?.cursor];
-      const hasOtherRevision = revisions.some((known) => known !== undefined && known !== revision);
-      return hasOtherRevision || (status === 'active' && !header);
+    return events.filter((event) => {
+      const header = headersById.get(event.id);
+      if (!header && isNeededOffline(event)) return true;
+      const revisions = [header?.cursor, header?.event.revision, this.get(event.id)?.cursor];
+      return revisions.some((revision) => revision !== undefined && revision !== event.revision);
     });
   }
 

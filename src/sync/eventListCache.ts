@@ -27,6 +27,15 @@ export class EventListCache {
     this.eventsById = new Map(this.storedEvents);
   }
 
+  /** Reads an event that another tab has changed. Returns whether that tab removed it. */
+  async reloadEvent(eventId: string): Promise<{ isRemoved: boolean }> {
+    const event = await this.eventTable.get(eventId);
+    if (!event) return { isRemoved: this.storedEvents.has(eventId) };
+    this.storedEvents.set(eventId, event);
+    this.merge(event);
+    return { isRemoved: false };
+  }
+
   merge(event: Event): void {
     this.eventsById = mergeByRevision(this.eventsById, [event]);
   }

@@ -1,5 +1,5 @@
 import { DomainError } from '@/domain/domainError';
-import type { Operation } from '@/domain/writes';
+import type { Operation, QueuedWrite } from '@/domain/writes';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { TabChannel, TabCoordinator } from '@/platform/tabs/types';
 import type { Changes } from '@/types/models';
@@ -17,11 +17,6 @@ export interface Acknowledgement {
   changes: Changes | null;
 }
 
-type TabMessage =
-  | { type: 'queueChanged' }
-  | { type: 'acknowledged'; acknowledgement: Acknowledgement }
-  | { type: 'cleared' };
-
 interface LocalStoreOptions {
   userId: string;
   storage: KeyValueStorage;
@@ -32,13 +27,18 @@ interface LocalStoreOptions {
   onError: (error: unknown) => void;
 }
 
+function collectEventIds(writes: readonly QueuedWrite[]): Set<string> {
+  return new Set(writes.map((write) => write.eventId));
+}
+
 /** One user's queue and cache. All access is serialised, also across the tabs that share them. */
 export class LocalStore {
   readonly queue: WriteQueue;
   readonly cache: RecordCache;
   isLoaded = false;
   private isCleared = false;
-  private channel: TabChannel<TabMessage> | undefined;
+  private isMarkerStored = false;
+  private channel: TabChannel | undefined;
   private readonly keyPrefix: string;
   private readonly changeEvents = createEmitter();
   readonly subscribe = this.changeEvents.subscribe;
@@ -53,17 +53,11 @@ export class LocalStore {
   }
 
   connectTabs(): void {
-    const { tabCoordinator, onQueueChanged, onClearedElsewhere, onError } = this.options;
-    this.channel = tabCoordinator.openChannel<TabMessage>(this.keyPrefix, (message) => {
-      if (message.type === 'cleared') {
-        this.isCleared = true;
-        onClearedElsewhere();
-        return;
-      }
-      this.runExclusive(async () => {
-        if (message.type === 'acknowledged') await this.mergeFromTab(message.acknowledgement);
-        await this.reloadQueue();
-      }).then(onQueueChanged, onError);
+    const { tabCoordinator, onQueueChanged, onError } = this.options;
+    this.channel = tabCoordinator.openChannel(this.keyPrefix, () => {
+      this.runExclusive(() => this.reloadQueue()).then(onQueueChanged, (error: unknown) => {
+        if (!this.isCleared) onError(error);
+      });
     });
   }
 
@@ -80,8 +74,7 @@ export class LocalStore {
   /** Runs `task` on the loaded store under the storage lock, then notifies subscribers. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.options.tabCoordinator.runExclusive(`${this.keyPrefix}storage`, async () => {
-      // A response that arrives after sign-out must not store the user's data again.
-      if (this.isCleared) throw new Error(`The store ${this.keyPrefix} has been cleared`);
+      await this.assertNotCleared();
       try {
         if (!this.isLoaded) {
           await this.cache.eventList.load();
@@ -105,22 +98,30 @@ export class LocalStore {
 
   /** Needs the storage lock. Also loads the events with pending writes, for their counts. */
   async reloadQueue(): Promise<void> {
-    await this.queue.reload();
-    const eventIds = new Set(this.queue.snapshot.pending.map((write) => write.eventId));
-    for (const eventId of eventIds) await this.cache.events.load(eventId);
+    await this.queue.reload(async (removedWrites) => {
+      for (const eventId of collectEventIds(removedWrites)) await this.cache.reloadEvent(eventId);
+    });
+    const { pending } = this.queue.snapshot;
+    for (const eventId of collectEventIds(pending)) await this.cache.events.load(eventId);
   }
 
   /**
-   * Needs the storage lock. Runs a change to the queue, evicting cached events to make room. The
-   * event `eventId` is kept, since without it the organiser could not go on after a restart.
+   * Needs the storage lock. Runs `add`, evicting cached events to make room. The event `eventId`
+   * is kept, since without it the organiser could not go on after a restart.
    */
-  async changeQueue(eventId: string | null, change: () => Promise<void>): Promise<void> {
+  async addToQueue(eventId: string, add: () => Promise<void>): Promise<void> {
     try {
-      await this.cache.storeWithEviction(change, (event) => event.id !== eventId);
+      await this.cache.storeWithEviction(add, (event) => event.id !== eventId);
     } catch (cause) {
-      throw new DomainError('storage_full', 'The write queue could not be stored', { cause });
+      throw new DomainError('storage_full', `No room to queue a write for event ${eventId}`, {
+        cause,
+      });
     }
-    this.channel?.postMessage({ type: 'queueChanged' });
+    this.announceQueueChange();
+  }
+
+  announceQueueChange(): void {
+    this.channel?.notify();
     this.options.onQueueChanged();
   }
 
@@ -132,18 +133,37 @@ export class LocalStore {
       if (kind === 'deleteEvent') await this.removeDeletedEvent(eventId);
       else if (changes && isCached) await this.cache.applyChanges(changes, 'response');
       else if (changes) await this.cache.applyToIndexes(changes);
-      this.channel?.postMessage({ type: 'acknowledged', acknowledgement });
       await this.queue.remove(writeIds);
+      this.channel?.notify();
     });
   }
 
   /** Removes every key of the user. The store is unusable afterwards, in all tabs. */
   clear(): Promise<void> {
     const { storage, tabCoordinator } = this.options;
-    this.isCleared = true;
-    this.channel?.postMessage({ type: 'cleared' });
-    return tabCoordinator.runExclusive(`${this.keyPrefix}storage`, async () =>
-      storage.removeItems(await storage.listKeys(this.keyPrefix)),
+    return tabCoordinator.runExclusive(`${this.keyPrefix}storage`, async () => {
+      await storage.removeItems(await storage.listKeys(this.keyPrefix));
+      this.isCleared = true;
+      this.channel?.notify();
+    });
+  }
+
+  /**
+   * A response that arrives after sign-out must not store the user's data again. Another tab's
+   * notification can come too late for that, so a marker key shows whether the data is still there.
+   */
+  private async assertNotCleared(): Promise<void> {
+    const { storage, onClearedElsewhere } = this.options;
+    const markerKey = `${this.keyPrefix}marker`;
+    if (!this.isCleared && this.isMarkerStored && (await storage.getItem(markerKey)) === null) {
+      this.isCleared = true;
+      onClearedElsewhere();
+    }
+    if (this.isCleared) throw new Error('The local store has been cleared by a sign-out');
+    // Full storage must not prevent reading the cache or sending the queue.
+    this.isMarkerStored ||= await storage.setItem(markerKey, '1').then(
+      () => true,
+      () => false,
     );
   }
 
@@ -151,10 +171,5 @@ export class LocalStore {
     const refusedWrites = this.queue.snapshot.refused.filter((write) => write.eventId === eventId);
     await this.cache.removeEvent(eventId);
     await this.queue.remove(refusedWrites.map((write) => write.id));
-  }
-
-  private async mergeFromTab({ eventId, kind, changes }: Acknowledgement): Promise<void> {
-    if (kind === 'deleteEvent') await this.cache.removeEvent(eventId);
-    else if (changes) await this.cache.mergeStoredResponse(changes, kind === 'createEvent');
   }
 }

@@ -9,8 +9,8 @@ const REOPEN_OPERATION: Operation = { kind: 'updateEvent', fields: { status: 'ac
 export interface QueueControls {
   /** Sends an event's refused writes again in their original order, after any reopening. */
   resendRefused: (eventId: string, options?: { reopen?: boolean }) => Promise<void>;
-  dismissRefused: (writeId: string) => Promise<void>;
-  discardPending: (writeId: string) => Promise<void>;
+  /** Removes a pending or refused write for good. */
+  discardWrite: (writeId: string) => Promise<void>;
 }
 
 function isReopening({ operation }: QueuedWrite): boolean {
@@ -31,20 +31,21 @@ export function createQueueControls(
     if (reopen || queue.snapshot.pending.filter(isOfEvent).some(isReopening)) {
       const event = { id: eventId, name: refusedWrites[0].eventName };
       const write = buildNewWrite(event, REOPEN_OPERATION, getRandomBytes);
-      await store.changeQueue(eventId, () => queue.prepend(write));
+      await store.addToQueue(eventId, () => queue.prepend(write));
     }
     await store.cache.events.load(eventId);
-    await store.changeQueue(eventId, () => queue.clearRefusals(refusedWrites.map(({ id }) => id)));
+    await queue.clearRefusals(refusedWrites.map(({ id }) => id));
+    store.announceQueueChange();
   }
 
-  function removeWrite(writeId: string): Promise<void> {
-    return store.runExclusive(() => store.changeQueue(null, () => queue.remove([writeId])));
+  async function discardWrite(writeId: string): Promise<void> {
+    await queue.remove([writeId]);
+    store.announceQueueChange();
   }
 
   return {
     resendRefused: (eventId, { reopen = false } = {}) =>
       store.runExclusive(() => resendRefused(eventId, reopen)),
-    dismissRefused: removeWrite,
-    discardPending: removeWrite,
+    discardWrite: (writeId) => store.runExclusive(() => discardWrite(writeId)),
   };
 }

@@ -63,7 +63,7 @@ export class QueueSender {
       return;
     }
     await store.runExclusive(() =>
-      store.changeQueue(eventId, () => store.queue.markRefused(refusedWrite.id, refusal)),
+      store.addToQueue(eventId, () => store.queue.markRefused(refusedWrite.id, refusal)),
     );
     // The device's rules allowed the write, so its copy of the event is probably out of date.
     this.puller.requestEvent(eventId);

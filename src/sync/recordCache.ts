@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { Changes, Event, Item } from '@/types/models';
 
-import { type ChangeSource, EventCache } from './eventCache';
+import { type ChangeSource, EventCache, isNeededOffline } from './eventCache';
 import { EventListCache } from './eventListCache';
 import { InventoryCache } from './inventoryCache';
 
@@ -41,20 +41,22 @@ export class RecordCache {
     await this.tryStoring(() => this.inventory.storeChangedBuckets());
   }
 
-  /** Merges a write's response that another tab has stored already. */
-  async mergeStoredResponse(changes: Changes, isNewEvent: boolean): Promise<void> {
-    if (isNewEvent || this.events.get(changes.event.id)) this.events.merge(changes, 'response');
-    this.eventList.merge(changes.event);
-    await this.inventory.merge(changes.items);
+  /** Reads what another tab has stored about an event. */
+  async reloadEvent(eventId: string): Promise<void> {
+    const { isRemoved } = await this.eventList.reloadEvent(eventId);
+    if (isRemoved) return this.removeEvent(eventId);
+    const stored = await this.events.reload(eventId);
+    if (stored) await this.inventory.merge([...stored.records.itemsById.values()]);
   }
 
   /** Returns the ids of the events that the server no longer has. */
   async replaceEventList(events: readonly Event[]): Promise<string[]> {
-    const knownEvents = [
-      ...this.eventList.eventsById.values(),
-      ...(await this.events.listInEvictionOrder()),
-    ];
-    const deletedIds = new Set(knownEvents.map((event) => event.id));
+    const storedEvents = await this.events.listInEvictionOrder();
+    const deletedIds = new Set([
+      ...this.eventList.eventsById.keys(),
+      ...this.events.listLoadedIds(),
+      ...storedEvents.map((event) => event.id),
+    ]);
     events.forEach((event) => deletedIds.delete(event.id));
     for (const eventId of deletedIds) await this.removeEvent(eventId);
 
@@ -97,7 +99,7 @@ export class RecordCache {
   }
 
   private tryStoring(store: () => Promise<void>): Promise<boolean> {
-    return this.storeWithEviction(store, (event) => this.isArchived(event)).then(
+    return this.storeWithEviction(store, (event) => this.isEvictable(event)).then(
       () => true,
       () => false,
     );
@@ -105,12 +107,12 @@ export class RecordCache {
 
   private async evictOldClosedEvents(): Promise<void> {
     const storedEvents = await this.events.listInEvictionOrder();
-    const closedEvents = storedEvents.filter((event) => this.isArchived(event));
+    const closedEvents = storedEvents.filter((event) => this.isEvictable(event));
     for (const { id } of closedEvents.slice(0, -MAX_CLOSED_EVENTS)) await this.events.evict(id);
   }
 
   /** A closed event with pending writes has been reopened on this device. */
-  private isArchived(event: Event): boolean {
-    return event.status === 'closed' && !this.hasPendingWrites(event.id);
+  private isEvictable(event: Event): boolean {
+    return !isNeededOffline(event) && !this.hasPendingWrites(event.id);
   }
 }

@@ -156,10 +156,9 @@ export class SyncClient {
     return this.engine.run();
   }
 
-  private clearLocalData(): Promise<void> {
-    const clearing = this.store.clear();
+  private async clearLocalData(): Promise<void> {
+    await this.store.clear();
     this.stop();
-    return clearing;
   }
 
   private reconnect(): void {

@@ -41,9 +41,13 @@ export class WriteQueue {
     this.refusalTable = new StorageTable(storage, `${keyPrefix}refusals/`, QUEUE_FORMAT_VERSION);
   }
 
-  /** Catches up with storage, reading only the writes that are not in memory. */
-  async reload(): Promise<void> {
+  /**
+   * Catches up with storage, reading only the writes that are not in memory. Writes that another
+   * tab has removed stay in the snapshot until `beforeRemoval` has resolved.
+   */
+  async reload(beforeRemoval: (writes: QueuedWrite[]) => Promise<void>): Promise<void> {
     const storedIds = new Set(await this.writeTable.listIds());
+    await beforeRemoval(this.writes.filter((write) => !storedIds.has(write.id)));
     const knownWrites = this.writes.filter((write) => storedIds.has(write.id));
     knownWrites.forEach((write) => storedIds.delete(write.id));
     const newWrites = await this.writeTable.getMany([...storedIds]);

@@ -1,6 +1,7 @@
 import { mergeChanges } from '@/domain/eventRecords';
 import { deriveEventView, type EventView } from '@/domain/eventView';
 import { LABEL_ALPHABET } from '@/domain/labelCodes';
+import type { Operation, QueuedWrite } from '@/domain/writes';
 import type { Attendee, Event, Item, LoanEntry } from '@/types/models';
 
 export const OWNER_ID = '00000000-0000-4000-8000-00000000aaaa';
@@ -113,4 +114,20 @@ export function buildEventView(fields: EventViewFields = {}): EventView {
   const { event = buildEvent(), items = [], attendees = [], entries = [], pendingIds } = fields;
   const records = mergeChanges(undefined, { event, items, attendees, loans: entries });
   return deriveEventView(records, new Set(pendingIds));
+}
+
+export function buildQueuedWrite(
+  operation: Operation,
+  fields: Partial<QueuedWrite> = {},
+): QueuedWrite {
+  return {
+    id: buildId(),
+    sequence,
+    queuedAt: CREATED_AT,
+    eventId: EVENT_ID,
+    operation,
+    eventName: 'Spring Coast Workshop',
+    recordNames: {},
+    ...fields,
+  };
 }

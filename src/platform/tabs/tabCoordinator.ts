@@ -11,6 +11,6 @@ export function createTabCoordinator(): TabCoordinator {
       return result;
     },
 
-    openChannel: () => ({ postMessage: () => {}, close: () => {} }),
+    openChannel: () => ({ notify: () => {}, close: () => {} }),
   };
 }

@@ -4,10 +4,10 @@ export function createTabCoordinator(): TabCoordinator {
   return {
     runExclusive: async (name, task) => await navigator.locks.request(name, task),
 
-    openChannel(name, onMessage) {
+    openChannel(name, listener) {
       const channel = new BroadcastChannel(name);
-      channel.addEventListener('message', (event) => onMessage(event.data));
-      return channel;
+      channel.addEventListener('message', listener);
+      return { notify: () => channel.postMessage(null), close: () => channel.close() };
     },
   };
 }

@@ -1,6 +1,6 @@
-export interface TabChannel<Message> {
-  /** Delivers `message` to the channels of the same name in every other tab. */
-  postMessage(message: Message): void;
+export interface TabChannel {
+  /** Calls the listener of each channel of the same name in every other tab. */
+  notify(): void;
   close(): void;
 }
 
@@ -8,5 +8,5 @@ export interface TabChannel<Message> {
 export interface TabCoordinator {
   /** Runs `task` while holding the lock `name`. Locks are granted in order, and not reentrant. */
   runExclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
-  openChannel<Message>(name: string, onMessage: (message: Message) => void): TabChannel<Message>;
+  openChannel(name: string, listener: () => void): TabChannel;
 }

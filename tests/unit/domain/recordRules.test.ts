@@ -1,0 +1,93 @@
+import { randomBytes } from 'node:crypto';
+
+import { planAttendeeCreation, planAttendeeDeletion } from '@/domain/attendeeRules';
+import { planEventUpdate } from '@/domain/eventRules';
+import { planItemCreation, planItemDeletion, planItemUpdate } from '@/domain/itemRules';
+import { EVENT_LIMITS } from '@/domain/limits';
+import { expectDomainError } from '@tests/support/domainErrors';
+import {
+  buildAttendee,
+  buildEvent,
+  buildEventView,
+  buildId,
+  buildItem,
+} from '@tests/support/factories';
+
+const dana = buildAttendee();
+const lens = buildItem({ holderId: dana.id });
+const view = buildEventView({ items: [lens], attendees: [dana] });
+const closedView = buildEventView({ event: buildEvent({ status: 'closed' }) });
+
+describe('events', () => {
+  test('rejects an edit of a closed event', () => {
+    expectDomainError(() => planEventUpdate(closedView, { name: 'Autumn' }), 'event_closed');
+  });
+
+  test('reopens a closed event', () => {
+    expect(planEventUpdate(closedView, { status: 'active' }).fields).toEqual({ status: 'active' });
+  });
+});
+
+describe('items', () => {
+  const earlierItem = buildItem({ eventId: buildId() });
+
+  test('rejects a code that the event has already', () => {
+    const newItems = [{ ...lens, reusesLabel: true }];
+
+    expectDomainError(() => planItemCreation(view, newItems, [], randomBytes), 'label_code_taken');
+  });
+
+  test("rejects the code of another event's item", () => {
+    expectDomainError(
+      () => planItemCreation(view, [earlierItem], [earlierItem], randomBytes),
+      'label_code_taken',
+    );
+  });
+
+  test("keeps the code of another event's item when its label is reused", () => {
+    const newItems = [{ ...earlierItem, reusesLabel: true }];
+
+    const { records } = planItemCreation(view, newItems, [earlierItem], randomBytes);
+
+    expect(records).toMatchObject([{ labelCode: earlierItem.labelCode, reusesLabel: true }]);
+  });
+
+  test('sends only the fields that changed', () => {
+    const update = { name: lens.name, serial: '0042', notes: undefined, isRetired: false };
+
+    expect(planItemUpdate(view, lens.id, update).fields).toStrictEqual({ serial: '0042' });
+  });
+
+  test('plans nothing when no field changed', () => {
+    expect(planItemUpdate(view, lens.id, { name: ` ${lens.name} ` })).toBeNull();
+  });
+
+  test('rejects retiring an item on loan', () => {
+    expectDomainError(() => planItemUpdate(view, lens.id, { isRetired: true }), 'item_on_loan');
+  });
+
+  test('rejects deleting an item on loan', () => {
+    expectDomainError(() => planItemDeletion(view, lens.id), 'item_on_loan');
+  });
+});
+
+describe('attendees', () => {
+  test('rejects deleting an attendee who holds items', () => {
+    expectDomainError(() => planAttendeeDeletion(view, dana.id), 'attendee_holds_items');
+  });
+
+  test("rejects attendees past the event's limit", () => {
+    const newAttendees = Array(EVENT_LIMITS.attendees).fill({ name: 'Lee' });
+
+    expectDomainError(
+      () => planAttendeeCreation(view, newAttendees, randomBytes),
+      'limit_exceeded',
+    );
+  });
+
+  test('removes only the characters that the server cannot store', () => {
+    const { records } = planAttendeeCreation(view, [{ name: 'Zoë\0 📷\ud83d' }], randomBytes);
+
+    expect(records[0].name).toBe('Zoë 📷');
+  });
+});

@@ -1,0 +1,133 @@
+import { createAttendees } from '@/services/attendeeService';
+import { deleteEvent } from '@/services/eventService';
+import { buildId } from '@tests/support/factories';
+import { createAccount } from '@tests/support/sync/account';
+import { Device } from '@tests/support/sync/device';
+import { installFakeTimers, startWorkshop } from '@tests/support/sync/scenarios';
+
+beforeEach(installFakeTimers);
+
+test("pulls another device's change that precedes this device's own write", async () => {
+  const { account, device, eventId, danaId, recordHandover } = await startWorkshop();
+  await createAttendees(account.api, eventId, [{ id: buildId(), name: 'Sam' }]);
+  await recordHandover(danaId);
+
+  await device.syncNow();
+
+  expect(device.getView(eventId).attendees.map(({ name }) => name)).toContain('Sam');
+});
+
+test('requests no changes of an event whose revision is unchanged', async () => {
+  const { device } = await startWorkshop();
+
+  await device.restart();
+
+  expect(device.requests.map(({ route }) => route)).toEqual(['GET /events', 'GET /inventory']);
+});
+
+test('keeps the identity of the views through a sync that finds nothing new', async () => {
+  const { device, eventId } = await startWorkshop();
+  const view = device.getView(eventId);
+  const events = device.client.views.getEvents();
+
+  await device.syncNow();
+
+  expect(device.getView(eventId)).toBe(view);
+  expect(device.client.views.getEvents()).toBe(events);
+});
+
+test('leaves nothing in storage of an event that was deleted elsewhere', async () => {
+  const { account, device, eventId } = await startWorkshop();
+  await deleteEvent(account.api, eventId);
+
+  await device.syncNow();
+
+  expect(JSON.stringify([...device.storage.values])).not.toContain(eventId);
+});
+
+test('keeps an event that is created while an older list is in flight', async () => {
+  const { device } = await startWorkshop();
+  const releaseResponses = device.holdResponses();
+  const syncing = device.syncNow();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await device.commands.createEvent({ name: 'Autumn Tour' });
+  releaseResponses();
+  await syncing;
+
+  expect(device.client.views.getEvents().map(({ name }) => name)).toContain('Autumn Tour');
+});
+
+test('does not restore an event that is deleted while an older list is in flight', async () => {
+  const { device, eventId } = await startWorkshop();
+  const releaseResponses = device.holdResponses();
+  const syncing = device.syncNow();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await device.commands.deleteEvent(eventId);
+  releaseResponses();
+  await syncing;
+
+  expect(device.client.views.getEvents()).toEqual([]);
+});
+
+test('rebuilds an event after the server is restored from a backup', async () => {
+  const { account, device, eventId, danaId, recordHandover, getServerRecords } =
+    await startWorkshop();
+  const backup = await getServerRecords();
+  await recordHandover(danaId);
+  await device.syncNow();
+  const bodies = { '/events': [backup.event], '/inventory': backup.items };
+  account.adapter = async (config) => ({ status: 200, data: bodies[config.url] ?? backup, config });
+
+  await device.syncNow();
+
+  expect(device.getView(eventId)).toMatchObject({ event: backup.event, entries: [] });
+});
+
+test('fails to load an event list that was never pulled while offline', async () => {
+  const device = new Device(await createAccount());
+  device.goOffline();
+  await device.restart();
+
+  await expect(device.client.loadEvents()).rejects.toThrow('unreachable');
+});
+
+test('has no view of an event that the server does not know', async () => {
+  const { device } = await startWorkshop();
+  const unknownId = buildId();
+
+  await device.client.loadEvent(unknownId);
+
+  expect(device.getView(unknownId)).toBeUndefined();
+});
+
+describe('inventory', () => {
+  test('lists a reused label once, as its queued item', async () => {
+    const { device, eventId, lensId } = await startWorkshop();
+    const lens = device.getView(eventId).itemsById.get(lensId);
+    device.goOffline();
+    const tourId = await device.commands.createEvent({ name: 'Autumn Tour' });
+
+    await device.commands.addItems(tourId, [{ ...lens, reusesLabel: true }]);
+
+    const inventory = device.client.views.getInventory();
+    expect(inventory.filter(({ labelCode }) => labelCode === lens.labelCode)).toMatchObject([
+      { eventId: tourId },
+    ]);
+  });
+
+  test('knows of an acknowledged loan after an offline restart', async () => {
+    const { device, lensId, danaId, recordHandover } = await startWorkshop();
+    await recordHandover(danaId);
+    await device.waitUntilIdle();
+
+    device.goOffline();
+    await device.restart();
+    await device.client.loadInventory();
+
+    expect(device.client.views.getInventory().find(({ id }) => id === lensId).state).toBe(
+      'on_loan',
+    );
+  });
+});
