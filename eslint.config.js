@@ -53,7 +53,10 @@ module.exports = defineConfig([
     files: ['index.ts', '{src,dev,scripts}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
     },
   },
   { files: ['index.ts', 'src/**'], rules: { 'no-console': 'error' } },

@@ -7,3 +7,6 @@ export interface Theme {
 
 export const lightTheme: Theme = { colors: lightColors, isDark: false };
 export const darkTheme: Theme = { colors: darkColors, isDark: true };
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];

@@ -16,6 +16,8 @@ export const lightColors = {
   headerText: '#FFFFFF',
   headerSubtitle: '#C7D2FE',
   headerGold: '#E6C76B',
+  heroStart: '#12194D',
+  heroEnd: '#34439C',
 
   gold: '#D4AF37',
   onGold: '#12194D',
@@ -34,6 +36,13 @@ export const lightColors = {
 
   hover: '#F3F4F6',
   backdrop: 'rgba(7, 11, 24, 0.5)',
+
+  camera: '#22252B',
+  cameraControl: 'rgba(0, 0, 0, 0.68)',
+  onCamera: '#FFFFFF',
+  successOnCamera: '#34D399',
+  warningOnCamera: '#FB9A1E',
+  dangerOnCamera: '#F87171',
 };
 
 export type Colors = typeof lightColors;
@@ -54,6 +63,8 @@ export const darkColors: Colors = {
 
   header: '#0F1528',
   headerButton: '#1A2347',
+  heroStart: '#070B18',
+  heroEnd: '#1E2A78',
 
   goldText: '#E6C76B',
   highlight: '#1A1A2E',

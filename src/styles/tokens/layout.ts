@@ -6,7 +6,7 @@ export const RADIUS = { input: 8, button: 10, card: 12, sheet: 20, pill: 999 } a
 export const CONTROL_HEIGHT = { small: 44, regular: 48, large: 56 } as const;
 export type ControlSize = keyof typeof CONTROL_HEIGHT;
 
-export const BREAKPOINTS = { tablet: 768, desktop: 1024 } as const;
+export const BREAKPOINTS = { tablet: 768, desktop: 1024, largeDesktop: 1260 } as const;
 
 /** Maximum widths of a screen's content, gutters included. */
 export const CONTENT_WIDTH = { form: 680, regular: 880, wide: 1480 } as const;
@@ -14,5 +14,6 @@ export type ContentWidth = keyof typeof CONTENT_WIDTH;
 
 export const SHADOWS = {
   card: '0 1px 2px rgba(7, 11, 24, 0.05)',
+  paper: '0 2px 10px rgba(7, 11, 24, 0.18)',
   floating: '0 6px 16px rgba(7, 11, 24, 0.25)',
 } as const;

@@ -26,3 +26,6 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Like the system's navigation bars, fixed headers grow less than content, which needs the room. */
+export const MAX_HEADER_FONT_SCALE = 1.3;

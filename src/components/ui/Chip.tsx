@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Tone } from '@/styles/tokens/colors';
+import { RADIUS, SPACING } from '@/styles/tokens/layout';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  tone: Tone;
+  /** Replaces the status dot. */
+  icon?: IconName;
+}
+
+export function Chip({ label, tone, icon }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.chip, { backgroundColor: colors[`${tone}Tint`] }]}>
+      {icon ? (
+        <Icon name={icon} size={14} color={tone} />
+      ) : (
+        <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
+      )}
+      <Text variant="captionStrong" color={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+  },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.pill },
+  label: { flexShrink: 1 },
+});

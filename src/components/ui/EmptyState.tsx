@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/styles/theme';
+import type { Tone } from '@/styles/tokens/colors';
+import { SPACING } from '@/styles/tokens/layout';
+
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  /** Draws the dashed border of a list that has never had content. */
+  isFirstUse?: boolean;
+  /** Buttons for the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  isFirstUse = false,
+  children,
+}: EmptyStateProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Card style={[styles.card, isFirstUse && styles.dashed]}>
+      <IconTile icon={icon} tone={tone} size={72} isRound />
+      <Text role="heading" variant="heading" align="center" style={styles.text}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center" style={styles.text}>
+        {message}
+      </Text>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
+    dashed: { borderStyle: 'dashed', borderColor: colors.inputBorder },
+    text: { width: '100%', maxWidth: 420 },
+    actions: { gap: SPACING.sm, maxWidth: '100%', marginTop: SPACING.xs },
+  });

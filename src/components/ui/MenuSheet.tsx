@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { getRowPosition, ListRow } from './ListRow';
+import { Sheet } from './Sheet/Sheet';
+
+export interface MenuAction {
+  icon: IconName;
+  label: string;
+  detail?: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  actions: readonly MenuAction[];
+  /** Also called before the chosen action runs. */
+  onClose: () => void;
+}
+
+export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {actions.map(({ icon, label, detail, isDestructive, onPress }, index) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={detail}
+            leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={36} />}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+            {...getRowPosition(index, actions.length)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/styles/tokens/layout';
+
+import { Text } from './Text';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Shown under the title and subtitle. */
+  children?: ReactNode;
+}
+
+/** The layout of a row, without a surface: for cards, sheet headers and `ListRow`. */
+export function RowContent({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  children,
+}: RowContentProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.body}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  body: { flex: 1 },
+});

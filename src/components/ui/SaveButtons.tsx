@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+
+interface SaveButtonsProps {
+  onSave: () => void;
+  /** Omitted when the form edits an existing record. */
+  onSaveAndAddAnother?: () => void;
+  disabled?: boolean;
+}
+
+export function SaveButtons({
+  onSave,
+  onSaveAndAddAnother,
+  disabled,
+}: SaveButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ButtonRow>
+      {onSaveAndAddAnother && (
+        <Button
+          variant="outline"
+          label={t('common.saveAndAddAnother')}
+          disabled={disabled}
+          onPress={onSaveAndAddAnother}
+        />
+      )}
+      <Button label={t('common.save')} disabled={disabled} onPress={onSave} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenLayoutContext } from '@/contexts/ScreenLayoutContext';
+import { useLayout } from '@/hooks/useLayout';
+import { usePageTitle } from '@/hooks/usePageTitle';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/styles/theme';
+import { CONTENT_WIDTH, type ContentWidth, SPACING } from '@/styles/tokens/layout';
+
+import { DesktopHeader } from './Header/DesktopHeader';
+import { PhoneHeader } from './Header/PhoneHeader';
+import type { HeaderAction, HeaderProps } from './Header/types';
+
+interface ScreenProps extends Omit<HeaderProps, 'leadingAction'> {
+  /** The button that leaves the screen. */
+  exit?: 'back' | 'close' | 'none';
+  contentWidth?: ContentWidth;
+  /** Full-width banners under the header. */
+  banner?: ReactNode;
+  /** The main actions. They stay in view, above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** Usually a `ScrollContent` or a `VirtualList`. */
+  children: ReactNode;
+}
+
+/** Owns a screen's header, page title, safe areas and keyboard avoidance. */
+export function Screen({
+  exit = 'back',
+  contentWidth = 'regular',
+  banner,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { isDesktop, gutter } = useLayout();
+  const maxWidth = CONTENT_WIDTH[contentWidth];
+  const bottomInset = footer ? 0 : insets.bottom;
+  const layout = useMemo(() => ({ maxWidth, bottomInset }), [maxWidth, bottomInset]);
+
+  usePageTitle(headerProps.title);
+
+  const leadingAction: HeaderAction | undefined =
+    exit === 'none'
+      ? undefined
+      : {
+          icon: exit === 'back' ? 'chevron-back' : 'close',
+          label: t(`common.${exit}`),
+          onPress: navigation.goBack,
+        };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so its inset is not needed while it is open.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      {isDesktop ? (
+        <View style={[styles.column, { maxWidth }]}>
+          <DesktopHeader leadingAction={leadingAction} {...headerProps} />
+          {banner}
+        </View>
+      ) : (
+        <View>
+          <PhoneHeader leadingAction={leadingAction} {...headerProps} />
+          {banner}
+        </View>
+      )}
+      <View style={styles.body}>
+        <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+          <View style={[styles.column, { maxWidth, paddingHorizontal: gutter }]}>
+            <View style={[styles.footerActions, isDesktop && styles.desktopFooterActions]}>
+              {footer}
+            </View>
+          </View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.page },
+    column: { width: '100%', alignSelf: 'center' },
+    body: { flex: 1 },
+    footer: {
+      paddingTop: SPACING.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    footerActions: { gap: SPACING.sm },
+    desktopFooterActions: { alignSelf: 'flex-end', minWidth: 240, maxWidth: '100%' },
+  });

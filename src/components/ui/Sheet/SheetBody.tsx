@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useToastPlacement } from '@/contexts/ToastPlacementContext';
+import { SPACING } from '@/styles/tokens/layout';
+
+import { Text } from '../Text';
+import type { SheetProps } from './types';
+
+export const SHEET_MAX_WIDTH = 520;
+
+interface SheetBodyProps<Row> extends Omit<SheetProps<Row>, 'onClose'> {
+  closeButton?: ReactNode;
+}
+
+/** The layout shared by the phone's bottom sheet and the web app's dialog. */
+export function SheetBody<Row>({
+  title,
+  header,
+  toolbar,
+  children,
+  list,
+  footer,
+  closeButton,
+}: SheetBodyProps<Row>): ReactElement {
+  // A toast at the bottom would cover the footer, and a tap meant for the footer would press Undo.
+  useToastPlacement('top', SPACING.lg);
+
+  return (
+    <View style={styles.body}>
+      <View style={styles.header}>
+        <View style={styles.heading}>
+          {header ?? (
+            <Text role="heading" variant="heading" numberOfLines={3}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {closeButton}
+      </View>
+      {toolbar ? <View style={styles.section}>{toolbar}</View> : null}
+      {children || list ? (
+        <FlatList
+          data={list?.rows}
+          keyExtractor={list?.getKey}
+          renderItem={({ item, index }) => list?.renderRow(item, index) ?? null}
+          ListHeaderComponent={children ? <View style={styles.children}>{children}</View> : null}
+          ListHeaderComponentStyle={Boolean(list?.rows.length) && styles.childrenAboveRows}
+          initialNumToRender={8}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.scrollerContent}
+        />
+      ) : null}
+      {footer ? <View style={styles.section}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexShrink: 1, gap: SPACING.md, paddingBottom: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  heading: { flex: 1 },
+  section: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  scroller: { flexGrow: 0, flexShrink: 1 },
+  scrollerContent: { paddingHorizontal: SPACING.lg },
+  children: { gap: SPACING.md },
+  childrenAboveRows: { marginBottom: SPACING.md },
+});

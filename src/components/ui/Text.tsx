@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ColorName } from '@/styles/tokens/colors';
+import { MONOSPACE_FONT, type TextVariant, TYPOGRAPHY } from '@/styles/tokens/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  isMonospace?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  // Explicit, so that a right-to-left name stays aligned with the other rows.
+  align = 'left',
+  isMonospace = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        styles[variant],
+        styles[align],
+        isMonospace && styles.monospace,
+        { color: colors[color] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  monospace: { fontFamily: MONOSPACE_FONT },
+});

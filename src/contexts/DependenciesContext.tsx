@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { AppDependencies } from '@/platform/dependencies';
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  const dependencies = useContext(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies requires a DependenciesContext provider.');
+  return dependencies;
+}
