@@ -1,0 +1,16 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Presses the last match, which is the topmost one when a sheet is open. */
+export async function pressControl(role, name) {
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1), { nativeEvent: {} }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function enterText(label, text) {
+  const inputs = await screen.findAllByLabelText(label);
+  await act(async () => fireEvent.changeText(inputs.at(-1), text));
+}
