@@ -32,9 +32,7 @@ export function countCodePoints(text: string): number {
 }
 
 export function getInitials(name: string): string {
-  const firstLetters = name
-    .split(/\s+/)
-    .flatMap((word) => word.match(/[\p{L}\p{N}]/u)?.[0] ?? []);
+  const firstLetters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u)?.[0] ?? []);
   const initials = firstLetters.length > 1 ? [firstLetters[0], firstLetters.at(-1)] : firstLetters;
   return initials.join('').toUpperCase() || (Array.from(name)[0] ?? '');
 }

@@ -15,6 +15,8 @@ export const common = {
   loading: 'Loading',
   optional: 'Optional',
   notifications: 'Notifications',
+  chooseDate: 'Choose a date',
+  clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
   selectAll: 'Select all',
   selectNone: 'Select none',
@@ -32,6 +34,7 @@ export const common = {
     noMatchTitle: 'No matching items',
     noMatchMessage: 'Check the spelling, or search by label code.',
   },
+  closedEvent: { title: 'Closed.', message: 'This event is read-only.', reopen: 'Reopen' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
+import { ResourceFallback } from '@/components/ui/ResourceFallback';
+import { Screen } from '@/components/ui/Screen';
+import type { EventView } from '@/domain/eventView';
+import { useEventView } from '@/hooks/useEventView';
+
+interface EventLoaderProps {
+  eventId: string;
+  /** The screen's title while it is loading, has failed or is not found. */
+  title: string;
+  /** Returns nothing when the event lacks the record that the screen is about. */
+  children: (view: EventView) => ReactElement | null | undefined;
+}
+
+export function EventLoader({ eventId, title, children }: EventLoaderProps): ReactElement {
+  const resource = useEventView(eventId);
+  const content = resource.status === 'ready' ? children(resource.data) : null;
+  return (
+    <PausedWhileHidden>
+      {content ?? (
+        <Screen title={title}>
+          <ResourceFallback resource={resource} />
+        </Screen>
+      )}
+    </PausedWhileHidden>
+  );
+}

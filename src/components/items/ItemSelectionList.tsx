@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckMark } from '@/components/ui/CheckMark';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { getRowPosition, ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { useSearch } from '@/hooks/useSearch';
+import type { Selection } from '@/hooks/useSelection';
+import { SPACING } from '@/styles/tokens/layout';
+import type { Item } from '@/types/models';
+import { joinDetails } from '@/utils/text';
+
+import { ItemThumbnail } from './ItemThumbnail';
+
+interface ItemSelectionListProps {
+  items: readonly Item[];
+  selection: Selection;
+  /** Shown above the search field, spaced vertically. */
+  header?: ReactNode;
+  /** Scrolls with the list, above the search field. */
+  children?: ReactNode;
+  /** Extra content under an item's name, such as a warning. */
+  renderDetail?: (item: Item) => ReactNode;
+}
+
+function getSearchText(item: Item): string {
+  return [item.name, item.makeModel, item.labelCode, item.serial].join(' ');
+}
+
+/** A screen's body for choosing any number of items, with search and Select all. */
+export function ItemSelectionList({
+  items,
+  selection: { selectedIds, toggleId, selectIds },
+  header,
+  renderDetail,
+  children,
+}: ItemSelectionListProps): ReactElement {
+  const { t } = useTranslation();
+  const { query, setQuery, matches } = useSearch(items, getSearchText);
+  const matchIds = new Set(matches.map((item) => item.id));
+  const otherIds = [...selectedIds].filter((id) => !matchIds.has(id));
+  const toggleAllAction = matches.every((item) => selectedIds.has(item.id))
+    ? { label: t('common.selectNone'), onPress: () => selectIds(otherIds) }
+    : { label: t('common.selectAll'), onPress: () => selectIds([...otherIds, ...matchIds]) };
+
+  const listHeader = (
+    <View>
+      {children}
+      <View style={styles.controls}>
+        {header}
+        <SearchField
+          placeholder={t('common.itemSelection.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <SectionHeader
+        title={t('common.itemSelection.selectedCount', {
+          selectedCount: items.filter((item) => selectedIds.has(item.id)).length,
+          totalCount: items.length,
+        })}
+        action={matches.length > 0 ? toggleAllAction : undefined}
+      />
+    </View>
+  );
+
+  return (
+    <VirtualList
+      data={matches}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={listHeader}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-outline"
+          title={t('common.itemSelection.noMatchTitle')}
+          message={t('common.itemSelection.noMatchMessage')}
+        />
+      }
+      renderItem={({ item, index }) => (
+        <ListRow
+          role="checkbox"
+          aria-checked={selectedIds.has(item.id)}
+          title={item.name}
+          subtitle={joinDetails(item.makeModel, item.labelCode)}
+          leading={<ItemThumbnail item={item} />}
+          trailing={<CheckMark isChecked={selectedIds.has(item.id)} />}
+          isHighlighted={selectedIds.has(item.id)}
+          onPress={() => toggleId(item.id)}
+          {...getRowPosition(index, matches.length)}
+        >
+          {renderDetail?.(item)}
+        </ListRow>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.md },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow, type RowPosition } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { describeWrite } from '@/domain/describeWrite';
+import type { QueuedWrite, RefusedWrite } from '@/domain/writes';
+import { describeErrorCode } from '@/i18n/describeErrorCode';
+import { formatDateTime } from '@/i18n/formatDate';
+
+import { SYNC_STATE_STYLES } from './syncStateStyles';
+
+interface QueuedWriteRowProps extends RowPosition {
+  write: QueuedWrite | RefusedWrite;
+  onDiscard: (write: QueuedWrite) => void;
+}
+
+export function QueuedWriteRow({
+  write,
+  onDiscard,
+  ...position
+}: QueuedWriteRowProps): ReactElement {
+  const { t } = useTranslation();
+  const description = describeWrite(write);
+  const refusal = 'refusal' in write ? write.refusal : undefined;
+  return (
+    <ListRow
+      title={description}
+      subtitle={formatDateTime(write.queuedAt)}
+      leading={<IconTile {...SYNC_STATE_STYLES[refusal ? 'refused' : 'pending']} />}
+      trailing={
+        <IconButton
+          icon="trash-outline"
+          label={t('syncStatus.discard.label', { description })}
+          onPress={() => onDiscard(write)}
+        />
+      }
+      {...position}
+    >
+      {refusal && (
+        <Text variant="detail" color="danger">
+          {describeErrorCode(refusal.code)}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

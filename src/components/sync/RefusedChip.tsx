@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+
+export function RefusedChip(): ReactElement {
+  const { t } = useTranslation();
+  return <Chip label={t('syncStatus.notSaved')} tone="danger" icon="alert-circle" />;
+}

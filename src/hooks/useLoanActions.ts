@@ -1,0 +1,131 @@
+import { useEffect, useMemo, useRef } from 'react';
+
+import { describeItems } from '@/domain/describeItems';
+import { type EventView, getAttendeeName, getItemDisplayName } from '@/domain/eventView';
+import type { Handover } from '@/domain/loanRules';
+import { i18n } from '@/i18n/i18n';
+import { showToast } from '@/platform/feedback';
+import type { Item } from '@/types/models';
+import { isHandlingSecondTap } from '@/utils/doubleTap';
+
+import { useCommands } from './useCommands';
+import { useErrorDescriber } from './useErrorDescriber';
+import { useLoanGate } from './useLoanGate';
+
+/** Each action resolves to whether it was stored. It reports its own success and failure. */
+export interface LoanActions {
+  /** Checks out the available `items`, and swaps those that someone else holds. */
+  lendItems(items: readonly Item[], attendee: { id: string; name: string }): Promise<boolean>;
+  checkInItems(items: readonly Item[], damage?: DamageReport): Promise<boolean>;
+  undoEntries(entryIds: string[]): Promise<boolean>;
+  resolveConflict(itemId: string, holderId: string | null): Promise<boolean>;
+}
+
+export interface DamageReport {
+  note: string;
+  shouldRetire: boolean;
+}
+
+function toHandover(item: Item, toAttendeeId: string | null, note?: string): Handover {
+  return { itemId: item.id, fromAttendeeId: item.holderId, toAttendeeId, note };
+}
+
+export function describeHolders(view: EventView, items: readonly Item[]): string {
+  const [firstId = null, ...otherIds] = new Set(items.map((item) => item.holderId));
+  return otherIds.length === 0
+    ? getAttendeeName(view, firstId)
+    : i18n.t('common.personCount', { count: otherIds.length + 1 });
+}
+
+/**
+ * The only path by which screens record handovers: subscription gate, stored write, then toast
+ * and haptic with Undo. The returned object keeps its identity as `view` changes.
+ */
+export function useLoanActions(view: EventView): LoanActions {
+  const commands = useCommands();
+  const requireEntitlement = useLoanGate();
+  const describeError = useErrorDescriber();
+  const eventId = view.event.id;
+  const viewRef = useRef(view);
+  useEffect(() => {
+    viewRef.current = view;
+  }, [view]);
+
+  return useMemo(() => {
+    async function runGated(action: () => Promise<void>): Promise<boolean> {
+      if (isHandlingSecondTap() || !requireEntitlement()) return false;
+      try {
+        await action();
+        return true;
+      } catch (error) {
+        const title = i18n.t('loans.toast.notSaved');
+        showToast({ tone: 'danger', title, detail: describeError(error) });
+        return false;
+      }
+    }
+
+    async function setRetired(items: readonly Item[], isRetired: boolean): Promise<void> {
+      for (const item of items) await commands.updateItem(eventId, item.id, { isRetired });
+    }
+
+    function undoEntries(entryIds: string[], retiredItems: readonly Item[] = []): Promise<boolean> {
+      return runGated(async () => {
+        await setRetired(retiredItems, false);
+        await commands.undoEntries(eventId, entryIds);
+        showToast({ tone: 'success', title: i18n.t('loans.toast.undone') });
+      });
+    }
+
+    return {
+      undoEntries: (entryIds) => undoEntries(entryIds),
+
+      lendItems: (items, attendee) =>
+        runGated(async () => {
+          const handovers = items.map((item) => toHandover(item, attendee.id));
+          const entryIds = await commands.recordHandovers(eventId, handovers);
+          const action = items.every((item) => item.holderId) ? 'swap' : 'out';
+          const subject = describeItems(
+            viewRef.current,
+            items.map(({ id }) => id),
+          );
+          showToast({
+            tone: 'success',
+            title: i18n.t(`loans.toast.${action}`, { subject }),
+            detail: i18n.t('loans.toast.to', { name: attendee.name }),
+            action: { label: i18n.t('common.undo'), onPress: () => undoEntries(entryIds) },
+          });
+        }),
+
+      checkInItems: (items, damage) =>
+        runGated(async () => {
+          const handovers = items.map((item) => toHandover(item, null, damage?.note));
+          const entryIds = await commands.recordHandovers(eventId, handovers);
+          const retiredItems = damage?.shouldRetire ? items : [];
+          await setRetired(retiredItems, true);
+          const subject = describeItems(
+            viewRef.current,
+            items.map(({ id }) => id),
+          );
+          showToast({
+            tone: 'success',
+            title: i18n.t(`loans.toast.${damage?.shouldRetire ? 'retired' : 'in'}`, { subject }),
+            detail: i18n.t('loans.toast.from', { name: describeHolders(viewRef.current, items) }),
+            action: {
+              label: i18n.t('common.undo'),
+              onPress: () => undoEntries(entryIds, retiredItems),
+            },
+          });
+        }),
+
+      resolveConflict: (itemId, holderId) =>
+        runGated(async () => {
+          await commands.resolveConflict(eventId, itemId, holderId);
+          const subject = getItemDisplayName(viewRef.current, itemId);
+          showToast({
+            tone: 'success',
+            title: i18n.t('loans.toast.conflictResolved', { subject }),
+          });
+        }),
+    };
+  }, [commands, describeError, eventId, requireEntitlement]);
+}
