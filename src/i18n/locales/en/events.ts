@@ -1,1 +1,31 @@
-export const events = {};
+export const events = {
+  title: 'Events',
+  allEvents: 'Kitroll: all events',
+  newEvent: 'New event',
+  settings: 'Settings',
+  section: { active: 'Active', closed: 'Past' },
+  status: { active: 'Active', closed: 'Closed' },
+  itemsOnLoan_one: '{{count, number}} item on loan',
+  itemsOnLoan_other: '{{count, number}} items on loan',
+  onLoanCount: { active: '{{total, number}} on loan', closed: '{{total, number}} outstanding' },
+  syncState: {
+    saved: 'All changes saved',
+    pending: 'Saving changes…',
+    offline: 'Working offline',
+    refused: 'Some changes weren’t saved',
+  },
+  empty: {
+    title: 'Create your first event',
+    message: 'Add a workshop or tour, label your gear, and scan it out to the people who come.',
+  },
+  editor: {
+    editTitle: 'Edit event',
+    name: 'Name',
+    namePlaceholder: 'Workshop, tour or photo walk',
+    startDate: 'Start date',
+    endDate: 'End date',
+    notes: 'Notes',
+    notesPlaceholder: 'Meeting point, hotel or anything else to remember',
+    endsBeforeStart: 'Choose a date on or after the start date',
+  },
+};

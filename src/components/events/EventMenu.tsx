@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type MenuAction, MenuSheet } from '@/components/ui/MenuSheet';
+import type { EventView } from '@/domain/eventView';
+import { useCommands } from '@/hooks/useCommands';
+import { useErrorDescriber } from '@/hooks/useErrorDescriber';
+import { showToast } from '@/platform/feedback';
+
+import { CloseEventSheet } from './CloseEventSheet';
+import { DeleteEventSheet } from './DeleteEventSheet';
+
+export type EventSheetName = 'menu' | 'close' | 'delete';
+
+interface EventMenuProps {
+  view: EventView;
+  openSheet: EventSheetName;
+  onChangeSheet: (sheetName: EventSheetName | null) => void;
+}
+
+/** The event's menu, or the confirmation that one of its actions has opened. */
+export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const commands = useCommands();
+  const describeError = useErrorDescriber();
+  const { event } = view;
+  const eventId = event.id;
+
+  function closeSheet(): void {
+    onChangeSheet(null);
+  }
+
+  function showFailure(error: unknown): void {
+    showToast({ tone: 'danger', title: t('loans.toast.notSaved'), detail: describeError(error) });
+  }
+
+  if (openSheet === 'close') return <CloseEventSheet view={view} onClose={closeSheet} />;
+  if (openSheet === 'delete') {
+    return <DeleteEventSheet event={event} onError={showFailure} onClose={closeSheet} />;
+  }
+
+  const actions: (MenuAction & { requiredStatus?: typeof event.status })[] = [
+    {
+      icon: 'document-text-outline',
+      label: t('event.report'),
+      onPress: () => navigate('Report', { eventId }),
+    },
+    {
+      icon: 'checkmark-done-outline',
+      label: t('event.menu.gearCheck'),
+      requiredStatus: 'active',
+      onPress: () => navigate('GearCheck', { eventId }),
+    },
+    {
+      icon: 'albums-outline',
+      label: t('gear.addFromMyGear'),
+      requiredStatus: 'active',
+      onPress: () => navigate('MyGear', { eventId }),
+    },
+    {
+      icon: 'download-outline',
+      label: t('event.menu.importGear'),
+      requiredStatus: 'active',
+      onPress: () => navigate('Import', { eventId, kind: 'items' }),
+    },
+    {
+      icon: 'people-outline',
+      label: t('event.menu.importPeople'),
+      requiredStatus: 'active',
+      onPress: () => navigate('Import', { eventId, kind: 'attendees' }),
+    },
+    {
+      icon: 'create-outline',
+      label: t('events.editor.editTitle'),
+      requiredStatus: 'active',
+      onPress: () => navigate('EventEditor', { eventId }),
+    },
+    {
+      icon: 'lock-closed-outline',
+      label: t('event.menu.close'),
+      requiredStatus: 'active',
+      onPress: () => onChangeSheet('close'),
+    },
+    {
+      icon: 'lock-open-outline',
+      label: t('event.menu.reopen'),
+      requiredStatus: 'closed',
+      onPress: () => commands.updateEvent(eventId, { status: 'active' }).catch(showFailure),
+    },
+    {
+      icon: 'trash-outline',
+      label: t('event.menu.delete'),
+      isDestructive: true,
+      onPress: () => onChangeSheet('delete'),
+    },
+  ];
+
+  return (
+    <MenuSheet
+      title={event.name}
+      actions={actions.filter(
+        ({ requiredStatus }) => !requiredStatus || requiredStatus === event.status,
+      )}
+      onClose={closeSheet}
+    />
+  );
+}

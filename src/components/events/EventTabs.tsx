@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { ActivityTab } from '@/components/activity/ActivityTab';
+import { GearTab } from '@/components/gear/GearTab';
+import { PeopleTab } from '@/components/peopleTab/PeopleTab';
+import type { EventView } from '@/domain/eventView';
+import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
+import type { EventTabParamList } from '@/types/navigation';
+
+import { EventTabBar } from './EventTabBar';
+
+const Tab = createBottomTabNavigator<EventTabParamList>();
+
+const TABS = [
+  { name: 'Gear', Content: GearTab },
+  { name: 'People', Content: PeopleTab },
+  { name: 'Activity', Content: ActivityTab },
+] as const;
+
+interface EventTabsProps {
+  view: EventView;
+  /** Shown under the tab bar. */
+  banner: ReactElement | null;
+}
+
+export function EventTabs({ view, banner }: EventTabsProps): ReactElement {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false, tabBarPosition: 'top', title: view.event.name }}
+      tabBar={(tabBarProps) => (
+        <>
+          <EventTabBar {...tabBarProps} />
+          {banner}
+        </>
+      )}
+    >
+      {TABS.map(({ name, Content }) => (
+        <Tab.Screen key={name} name={name}>
+          {() => (
+            <PausedWhileHidden>
+              <Content view={view} />
+            </PausedWhileHidden>
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncMarks } from '@/components/events/SyncMarks';
+import { Avatar } from '@/components/ui/Avatar';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { ListRow, type RowPosition } from '@/components/ui/ListRow';
+
+import { areRowPropsEqual, type AttendeeRowProps } from './attendeeRowProps';
+
+export const AttendeeRow = memo(function AttendeeRow({
+  attendee,
+  itemNames,
+  isFirst,
+  isLast,
+  ...marks
+}: AttendeeRowProps & RowPosition): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const count = itemNames.length;
+  return (
+    <ListRow
+      title={attendee.name}
+      subtitle={count > 0 ? itemNames.join(', ') : t('event.people.nothingOnLoan')}
+      leading={<Avatar name={attendee.name} />}
+      trailing={count > 0 && <Chip tone="warning" label={t('common.itemCount', { count })} />}
+      isFirst={isFirst}
+      isLast={isLast}
+      onPress={() => navigate('Person', { eventId: attendee.eventId, attendeeId: attendee.id })}
+    >
+      <ChipRow>
+        <SyncMarks {...marks} />
+      </ChipRow>
+    </ListRow>
+  );
+}, areRowPropsEqual);

@@ -1,0 +1,34 @@
+import type { SyncMarksProps } from '@/components/events/SyncMarks';
+import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import type { Attendee } from '@/types/models';
+import { isShallowEqual, reuseIfEqual } from '@/utils/collections';
+
+/** What a row or a card shows of an attendee. */
+export interface AttendeeRowProps extends SyncMarksProps {
+  attendee: Attendee;
+  itemNames: string[];
+}
+
+export function getHeldItemNames(view: EventView, attendee: Attendee): string[] {
+  const heldItems = view.itemsByHolderId.get(attendee.id) ?? [];
+  return heldItems.map((item) => getItemDisplayName(view, item.id));
+}
+
+export function getAttendeeRowProps(
+  view: EventView,
+  attendee: Attendee,
+  refusedIds: ReadonlySet<string>,
+): AttendeeRowProps {
+  return {
+    attendee,
+    itemNames: getHeldItemNames(view, attendee),
+    isPending: view.pendingIds.has(attendee.id),
+    isRefused: refusedIds.has(attendee.id),
+  };
+}
+
+/** The comparison for `memo`: `itemNames` is rebuilt on each render, so it is compared by value. */
+export function areRowPropsEqual(previous: AttendeeRowProps, next: AttendeeRowProps): boolean {
+  const itemNames = reuseIfEqual(previous.itemNames, next.itemNames);
+  return isShallowEqual(previous, { ...next, itemNames });
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventBanners } from '@/components/events/EventBanners';
+import { EventForm } from '@/components/events/EventForm';
+import { EventLoader } from '@/components/events/EventLoader';
+import type { EventFields } from '@/domain/eventSchema';
+import { useCommands } from '@/hooks/useCommands';
+import type { ScreenProps } from '@/types/navigation';
+
+const EMPTY_FIELDS: EventFields = { name: '', startDate: null, endDate: null, notes: '' };
+
+function pickEventFields({ name, startDate, endDate, notes }: EventFields): EventFields {
+  return { name, startDate, endDate, notes };
+}
+
+export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const commands = useCommands();
+  const eventId = route.params?.eventId;
+
+  if (!eventId) {
+    return (
+      <EventForm
+        title={t('events.newEvent')}
+        initialFields={EMPTY_FIELDS}
+        saveEvent={commands.createEvent}
+        onSaved={() => navigation.popTo('Events')}
+      />
+    );
+  }
+  return (
+    <EventLoader eventId={eventId} title={t('events.editor.editTitle')}>
+      {(view) => (
+        <EventForm
+          title={t('events.editor.editTitle')}
+          initialFields={pickEventFields(view.event)}
+          banner={view.event.status === 'closed' ? <EventBanners view={view} /> : undefined}
+          saveEvent={(fields) => commands.updateEvent(eventId, fields)}
+          onSaved={navigation.goBack}
+        />
+      )}
+    </EventLoader>
+  );
+}
