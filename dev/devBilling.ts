@@ -14,8 +14,8 @@ interface Stores {
   secretStore: SecretStore;
 }
 
-interface BillingOverride {
-  state: FakeBillingState;
+export interface BillingOverride {
+  state: FakeBillingState | 'from_account';
   plan?: Plan;
 }
 
@@ -25,9 +25,9 @@ async function getOverrideKey({ secretStore }: Stores): Promise<string> {
   return `${getUserKeyPrefix(session.user.id)}billing-override`;
 }
 
-export async function readBillingOverride(stores: Stores): Promise<BillingOverride | null> {
+export async function readBillingOverride(stores: Stores): Promise<BillingOverride> {
   const json = await stores.storage.getItem(await getOverrideKey(stores));
-  return json === null ? null : JSON.parse(json);
+  return json === null ? { state: 'from_account' } : JSON.parse(json);
 }
 
 export async function writeBillingOverride(
@@ -45,8 +45,8 @@ export function createDevBilling(api: ApiClient, stores: Stores): Billing {
   const defaultBilling = createFakeBilling('never_subscribed');
 
   async function loadOverriddenBilling(): Promise<Billing | null> {
-    const override = await readBillingOverride(stores);
-    return override && createFakeBilling(override.state, override.plan);
+    const { state, plan } = await readBillingOverride(stores);
+    return state === 'from_account' ? null : createFakeBilling(state, plan);
   }
 
   async function getEntitlement(): Promise<Entitlement> {

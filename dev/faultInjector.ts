@@ -3,8 +3,15 @@ import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from '
 import { createErrorReply, settleRequest } from './httpReplies';
 
 /** With `lost_response` the API handles the request; with the others it never receives it. */
-export type ApiFault =
-  'unreachable' | 'server_error' | 'lost_response' | 'unauthorized' | 'captive_portal';
+export const API_FAULTS = [
+  'unreachable',
+  'server_error',
+  'lost_response',
+  'unauthorized',
+  'captive_portal',
+] as const;
+
+export type ApiFault = (typeof API_FAULTS)[number];
 
 export interface FaultInjector {
   adapter: AxiosAdapter;

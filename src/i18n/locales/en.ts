@@ -1,6 +1,8 @@
 import { activity } from './en/activity';
 import { auth } from './en/auth';
 import { common } from './en/common';
+import { crash } from './en/crash';
+import { csv } from './en/csv';
 import { errors } from './en/errors';
 import { event } from './en/event';
 import { events } from './en/events';
@@ -26,6 +28,8 @@ export const en = {
   activity,
   auth,
   common,
+  crash,
+  csv,
   errors,
   event,
   events,

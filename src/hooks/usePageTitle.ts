@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+/** Names the current screen in the browser's tab and history. */
+export function usePageTitle(title: string): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
+}

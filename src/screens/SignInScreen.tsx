@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppleSignIn } from '@/components/auth/AppleSignIn';
+import { AuthLayout } from '@/components/auth/AuthLayout';
+import { AuthPrompt } from '@/components/auth/AuthPrompt';
+import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
+import { RemoveUserDataButton } from '@/components/auth/RemoveUserDataButton';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useSession } from '@/contexts/SessionContext';
+import { signInSchema } from '@/domain/credentialSchemas';
+import { useSignIn } from '@/hooks/useSignIn';
+import { logIn } from '@/services/authService';
+import type { ScreenProps } from '@/types/navigation';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'auth' });
+  const { expiredUser } = useSession();
+  const { control, getValues, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: expiredUser?.email ?? '', password: '' },
+  });
+  const { signIn, isRunning, errorMessage, errorCode } = useSignIn(logIn);
+  const submit = handleSubmit(signIn);
+
+  function openWithEmail(routeName: 'SignUp' | 'PasswordReset'): void {
+    const email = getValues('email').trim();
+    navigation.navigate(routeName, email ? { email } : undefined);
+  }
+
+  const resetAction = {
+    label: t('signIn.resetPassword'),
+    onPress: () => openWithEmail('PasswordReset'),
+  };
+  const footer = (
+    <>
+      <AuthPrompt
+        question={t('signIn.signUpPrompt')}
+        linkLabel={t('signIn.signUpLink')}
+        onPress={() => openWithEmail('SignUp')}
+      />
+      {expiredUser && <RemoveUserDataButton userId={expiredUser.id} />}
+    </>
+  );
+
+  return (
+    <AuthLayout
+      isFirstScreen
+      title={t('signIn.title')}
+      subtitle={t('signIn.subtitle')}
+      footer={footer}
+    >
+      {expiredUser && <Banner title={t('expired.title')} message={t('expired.message')} />}
+      <AppleSignIn />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <PasswordField control={control} name="password" onSubmitEditing={submit} />
+      {errorMessage ? (
+        <Banner
+          tone="danger"
+          message={errorMessage}
+          action={errorCode === 'account_locked' ? resetAction : undefined}
+        />
+      ) : null}
+      <Button label={t('signIn.title')} isLoading={isRunning} onPress={submit} />
+      <Button variant="link" label={t('signIn.forgotPassword')} onPress={resetAction.onPress} />
+    </AuthLayout>
+  );
+}
