@@ -1,1 +1,28 @@
-export const gearCheck = {};
+export const gearCheck = {
+  title: 'Gear check',
+  groups: { unseen: 'Not seen', loaned: 'With people', present: 'Here', retired: 'Retired' },
+  groupHeading: '{{name}} · {{count, number}}',
+  progress: '{{accountedCount, number}} of {{totalCount, number}} accounted for',
+  hint: 'Scan or tick each item before you leave.',
+  startedAt: 'Started {{time}}',
+  lastHolder: 'Last with {{name}}',
+  returnedAt: 'back {{time}}',
+  neverLent: 'Not lent at this event',
+  holder: 'With {{name}}',
+  checkInItem: 'Check in {{name}}',
+  hideCamera: 'Hide camera',
+  showCamera: 'Scan labels',
+  notSaved: 'Your ticks weren’t saved',
+  complete: {
+    title: 'All accounted for',
+    finish: 'Finish check',
+    allPresent: 'Everything is here. You’re ready to go.',
+    someLoaned: '{{presentCount, number}} here and {{loanedCount, number}} with people.',
+  },
+  restart: {
+    action: 'Start again',
+    title: 'Start the gear check again?',
+    message: 'Every tick is cleared. Loans stay as they are.',
+  },
+  empty: { title: 'No gear to check', message: 'Add gear to this event, then tick it off here.' },
+};

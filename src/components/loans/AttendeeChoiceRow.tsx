@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { ListRow, type RowPosition } from '@/components/ui/ListRow';
+import type { AttendeeChoice } from '@/domain/attendeeChoices';
+
+interface AttendeeChoiceRowProps extends RowPosition {
+  choice: AttendeeChoice;
+  /** Makes the row a radio button. Without it, the row acts at once. */
+  isSelected?: boolean;
+  onPress: (choice: AttendeeChoice) => void;
+}
+
+export function AttendeeChoiceRow({
+  choice,
+  isSelected,
+  onPress,
+  ...position
+}: AttendeeChoiceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isRadio = isSelected !== undefined;
+  return (
+    <ListRow
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      title={choice.name}
+      subtitle={t('loans.holding', { count: choice.heldItemCount })}
+      leading={<Avatar name={choice.attendee.name} />}
+      trailing={isSelected && <CheckMark isChecked shape="circle" />}
+      hasChevron={!isRadio}
+      isHighlighted={isSelected}
+      isCompact
+      onPress={() => onPress(choice)}
+      {...position}
+    />
+  );
+}

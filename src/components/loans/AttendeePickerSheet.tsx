@@ -1,0 +1,129 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { getRowPosition } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet/Sheet';
+import { type AttendeeChoice, type Borrower, listAttendeeChoices } from '@/domain/attendeeChoices';
+import type { EventView } from '@/domain/eventView';
+import { useSearch } from '@/hooks/useSearch';
+import { isHandlingSecondTap } from '@/utils/doubleTap';
+
+import { AttendeeChoiceRow } from './AttendeeChoiceRow';
+import { AttendeeSearchBar } from './AttendeeSearchBar';
+import { NewAttendeeSheet } from './NewAttendeeSheet';
+
+interface AttendeePickerSheetProps {
+  view: EventView;
+  title: string;
+  header?: ReactNode;
+  excludedId?: string | null;
+  /** The label of the button that adds a new attendee and picks them. */
+  addLabel: string;
+  /** Adds a confirmation button. Without it, one tap on an attendee picks them. */
+  getConfirmLabel?: (name: string) => string;
+  onPick: (borrower: Borrower) => unknown;
+  onClose: () => void;
+}
+
+function getSearchText({ name, attendee }: AttendeeChoice): string {
+  return `${name} ${attendee.contact}`;
+}
+
+export function AttendeePickerSheet({
+  view,
+  title,
+  header,
+  excludedId,
+  addLabel,
+  getConfirmLabel,
+  onPick,
+  onClose,
+}: AttendeePickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const choices = useMemo(() => listAttendeeChoices(view, excludedId), [view, excludedId]);
+  const { query, setQuery, matches } = useSearch(choices, getSearchText);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isAdding, setIsAdding] = useState(choices.length === 0);
+  const selectedChoice = matches.find(({ id }) => id === selectedId);
+
+  function handleChoicePress(choice: AttendeeChoice): void {
+    if (getConfirmLabel) setSelectedId(choice.id);
+    else if (!isHandlingSecondTap()) void onPick(choice);
+  }
+
+  function handleSearchSubmit(): void {
+    const [firstMatch] = matches;
+    if (!firstMatch) setIsAdding(true);
+    else if (selectedChoice) void onPick(selectedChoice);
+    else if (query.trim() && matches.length === 1) handleChoicePress(firstMatch);
+  }
+
+  async function handleAdded(borrower: Borrower): Promise<void> {
+    await onPick(borrower);
+    // The sheet stays open if the pick fails, and a retry must not add the attendee again.
+    setQuery('');
+    setSelectedId(borrower.id);
+    setIsAdding(false);
+  }
+
+  if (isAdding) {
+    return (
+      <NewAttendeeSheet
+        view={view}
+        header={header}
+        initialName={query.trim()}
+        submitLabel={addLabel}
+        onAdded={handleAdded}
+        onBack={choices.length > 0 ? () => setIsAdding(false) : undefined}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const addButton = (
+    <Button
+      size="large"
+      icon="person-add-outline"
+      label={t('loans.picker.addNamed', { name: query.trim() })}
+      onPress={() => setIsAdding(true)}
+    />
+  );
+  const confirmButton = getConfirmLabel && (
+    <Button
+      size="large"
+      label={selectedChoice ? getConfirmLabel(selectedChoice.name) : t('loans.picker.choosePerson')}
+      disabled={!selectedChoice}
+      onPress={() => selectedChoice && onPick(selectedChoice)}
+    />
+  );
+
+  return (
+    <Sheet
+      title={title}
+      header={header}
+      toolbar={
+        <AttendeeSearchBar
+          query={query}
+          onQueryChange={setQuery}
+          onSubmit={handleSearchSubmit}
+          onAdd={() => setIsAdding(true)}
+        />
+      }
+      list={{
+        rows: matches,
+        getKey: ({ id }) => id,
+        renderRow: (choice, index) => (
+          <AttendeeChoiceRow
+            choice={choice}
+            isSelected={getConfirmLabel && choice.id === selectedId}
+            onPress={handleChoicePress}
+            {...getRowPosition(index, matches.length)}
+          />
+        ),
+      }}
+      footer={query.trim() && matches.length === 0 ? addButton : confirmButton}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { AttendeeChoice } from '@/domain/attendeeChoices';
+import { RADIUS, SPACING } from '@/styles/tokens/layout';
+
+const MAX_CHOICE_COUNT = 8;
+const MAX_FONT_SCALE_FOR_FOUR_COLUMNS = 1.3;
+
+interface QuickSwapGridProps {
+  choices: readonly AttendeeChoice[];
+  onPick: (choice: AttendeeChoice) => void;
+}
+
+export function QuickSwapGrid({ choices, onPick }: QuickSwapGridProps): ReactElement | null {
+  const { t } = useTranslation();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_FOUR_COLUMNS;
+  if (choices.length === 0) return null;
+
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="overline" color="textSecondary">
+        {t('scanner.swapInOneTap')}
+      </Text>
+      <View style={styles.grid}>
+        {choices.slice(0, MAX_CHOICE_COUNT).map((choice) => (
+          <Touchable
+            key={choice.id}
+            aria-label={t('scanner.swapToPerson', { name: choice.name })}
+            feedback="background"
+            onPress={() => onPick(choice)}
+            style={[styles.cell, hasLargeText && styles.wideCell]}
+          >
+            <Avatar name={choice.attendee.name} />
+            <Text variant="caption" align="center" numberOfLines={2} style={styles.name}>
+              {choice.name}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.xs, marginTop: SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: {
+    width: '25%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+  },
+  wideCell: { width: '50%' },
+  name: { width: '100%', paddingHorizontal: 2 },
+});

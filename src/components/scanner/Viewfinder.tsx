@@ -1,0 +1,98 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { CameraAccess } from '@/hooks/useCameraAccess';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { useLayout } from '@/hooks/useLayout';
+import type { ScanSession } from '@/hooks/useScanSession';
+import { useStyles } from '@/hooks/useStyles';
+import { QrCamera } from '@/platform/camera/QrCamera';
+import type { Theme } from '@/styles/theme';
+import { RADIUS, SPACING } from '@/styles/tokens/layout';
+
+import { CameraButton } from './CameraButton';
+import { ScanFrame } from './ScanFrame';
+
+interface ViewfinderProps {
+  camera: CameraAccess;
+  session: ScanSession;
+  /** Controls above the frame. */
+  header?: ReactNode;
+  /** A `CameraButton` above the code entry button. */
+  extraButton?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The camera preview and frame. A desktop has no torch or zoom, and has code entry beside it. */
+export function Viewfinder({
+  camera,
+  session,
+  header,
+  extraButton,
+  style,
+}: ViewfinderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { isDesktop } = useLayout();
+  const isVisible = useIsScreenVisible();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  return (
+    <View style={[styles.viewfinder, isDesktop && styles.rounded, style]}>
+      {camera.isGranted && isVisible && (
+        <QrCamera
+          isTorchOn={isTorchOn}
+          isZoomed={isZoomed}
+          onPayload={session.handleCameraPayload}
+          onError={camera.reportFailure}
+        />
+      )}
+      {header}
+      <View style={styles.row}>
+        {!isDesktop && (
+          <View style={styles.buttons}>
+            {extraButton}
+            <CameraButton
+              icon="keypad-outline"
+              label={t('scanner.codeEntry.title')}
+              onPress={session.openCodeEntry}
+            />
+          </View>
+        )}
+        <ScanFrame flash={session.flash} />
+        {!isDesktop && (
+          <View style={styles.buttons}>
+            <CameraButton
+              icon="flashlight-outline"
+              label={t('scanner.torch')}
+              isOn={isTorchOn}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+            <CameraButton
+              text={t('scanner.zoomFactor')}
+              label={t('scanner.zoom')}
+              isOn={isZoomed}
+              onPress={() => setIsZoomed(!isZoomed)}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    viewfinder: { overflow: 'hidden', backgroundColor: colors.camera },
+    rounded: { borderRadius: RADIUS.sheet },
+    row: {
+      flex: 1,
+      flexDirection: 'row',
+      justifyContent: 'center',
+      gap: SPACING.md,
+      padding: SPACING.md,
+    },
+    buttons: { justifyContent: 'center', gap: SPACING.sm },
+  });

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { type Borrower, getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import type { EventView } from '@/domain/eventView';
+import type { ScannerMode } from '@/domain/scanResolution';
+
+import { useLoanGate } from './useLoanGate';
+
+export interface ScannerModeState {
+  mode: ScannerMode;
+  /** Set only in `quick_lend`. */
+  borrower: Borrower | null;
+  isPickingBorrower: boolean;
+  selectMode: (mode: ScannerMode) => void;
+  selectBorrower: (borrower: Borrower) => void;
+  openBorrowerPicker: () => void;
+  closeBorrowerPicker: () => void;
+}
+
+export function useScannerMode(view: EventView): ScannerModeState {
+  const requireEntitlement = useLoanGate();
+  const [mode, setMode] = useState<ScannerMode>('standard');
+  const [borrowerId, setBorrowerId] = useState<string | null>(null);
+  const [isPickingBorrower, setIsPickingBorrower] = useState(false);
+  // Another device can rename or delete the borrower.
+  const attendee = view.attendees.find(({ id }) => id === borrowerId);
+
+  return {
+    mode,
+    borrower: attendee
+      ? { id: attendee.id, name: getAttendeeDisplayName(view, attendee.id) }
+      : null,
+    isPickingBorrower,
+    selectMode(nextMode) {
+      if (nextMode === mode || (nextMode !== 'standard' && !requireEntitlement())) return;
+      setMode(nextMode);
+      setBorrowerId(null);
+      setIsPickingBorrower(nextMode === 'quick_lend');
+    },
+    selectBorrower({ id }) {
+      setBorrowerId(id);
+      setIsPickingBorrower(false);
+    },
+    openBorrowerPicker: () => setIsPickingBorrower(true),
+    closeBorrowerPicker: () => setIsPickingBorrower(false),
+  };
+}

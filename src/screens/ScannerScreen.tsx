@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventLoader } from '@/components/events/EventLoader';
+import { ClosedEventNotice } from '@/components/scanner/ClosedEventNotice';
+import { Scanner } from '@/components/scanner/Scanner';
+import type { ScreenProps } from '@/types/navigation';
+
+export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
+  const { t } = useTranslation();
+  const title = t('scanner.title');
+  return (
+    <EventLoader eventId={route.params.eventId} title={title}>
+      {(view) =>
+        view.event.status === 'closed' ? (
+          <ClosedEventNotice view={view} title={title} />
+        ) : (
+          <Scanner view={view} />
+        )
+      }
+    </EventLoader>
+  );
+}
