@@ -3,14 +3,15 @@ import { i18n } from '@/i18n/i18n';
 import type { LoanEntry } from '@/types/models';
 import { joinDetails } from '@/utils/text';
 
-import { type EventView, getAttendeeName } from './eventView';
+import { getAttendeeDisplayName } from './attendeeChoices';
+import type { EventView } from './eventView';
 import { findPeriodEndedBy, getDurationMs } from './loanHistory';
 
 /** "Out to Dana", "In from Dana · 2 h 5 min" or "Swap: Dana → Lee". */
 export function describeEntry(view: EventView, entry: LoanEntry): string {
   const names = {
-    from: getAttendeeName(view, entry.fromAttendeeId),
-    to: getAttendeeName(view, entry.attendeeId),
+    from: getAttendeeDisplayName(view, entry.fromAttendeeId),
+    to: getAttendeeDisplayName(view, entry.attendeeId),
   };
   if (entry.revertsId) return i18n.t(`activity.undoEntry.${entry.action}`, names);
 

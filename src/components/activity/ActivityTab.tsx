@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HoldingsLayout } from '@/components/events/HoldingsLayout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
@@ -49,19 +50,21 @@ export const ActivityTab = memo(function ActivityTab({ view }: { view: EventView
   }
 
   return (
-    <VirtualList
-      hasFloatingButton={!isDesktop}
-      data={entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item, index }) => renderEntry(item, index)}
-      ListEmptyComponent={
-        <EmptyState
-          isFirstUse={isActive}
-          icon="time-outline"
-          title={t(`activity.${emptyTextKey}.title`)}
-          message={t(`activity.${emptyTextKey}.message`)}
-        />
-      }
-    />
+    <HoldingsLayout view={view}>
+      <VirtualList
+        hasFloatingButton={!isDesktop}
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item, index }) => renderEntry(item, index)}
+        ListEmptyComponent={
+          <EmptyState
+            isFirstUse={isActive}
+            icon="time-outline"
+            title={t(`activity.${emptyTextKey}.title`)}
+            message={t(`activity.${emptyTextKey}.message`)}
+          />
+        }
+      />
+    </HoldingsLayout>
   );
 });

@@ -8,7 +8,8 @@ import { Banner } from '@/components/ui/Banner';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
-import { type EventView, getAttendeeName, getItemDisplayName } from '@/domain/eventView';
+import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import { type EventView, getItemDisplayName } from '@/domain/eventView';
 import { useCommands } from '@/hooks/useCommands';
 import type { Item } from '@/types/models';
 
@@ -40,7 +41,10 @@ export function CloseEventSheet({ view, onClose }: CloseEventSheetProps): ReactE
         {...getRowPosition(index, unsettledItems.length)}
       >
         <ChipRow>
-          <ItemStatusChip state={item.state} holderName={getAttendeeName(view, item.holderId)} />
+          <ItemStatusChip
+            state={item.state}
+            holderName={getAttendeeDisplayName(view, item.holderId)}
+          />
           {conflictsByItemId.has(item.id) && <ConflictChip />}
         </ChipRow>
       </ListRow>

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MenuAction, MenuSheet } from '@/components/ui/MenuSheet';
+import { Text } from '@/components/ui/Text';
 import type { EventView } from '@/domain/eventView';
 import { useCommands } from '@/hooks/useCommands';
+import { useCsvExport } from '@/hooks/useCsvExport';
 import { useErrorDescriber } from '@/hooks/useErrorDescriber';
 import { showToast } from '@/platform/feedback';
 
@@ -25,6 +27,7 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
   const { navigate } = useNavigation();
   const commands = useCommands();
   const describeError = useErrorDescriber();
+  const { exportGear, exportLoanHistory } = useCsvExport(view);
   const { event } = view;
   const eventId = event.id;
 
@@ -71,6 +74,8 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
       requiredStatus: 'active',
       onPress: () => navigate('Import', { eventId, kind: 'attendees' }),
     },
+    { icon: 'share-outline', label: t('csv.exportGear'), onPress: exportGear },
+    { icon: 'time-outline', label: t('csv.exportLoanHistory'), onPress: exportLoanHistory },
     {
       icon: 'create-outline',
       label: t('events.editor.editTitle'),
@@ -104,6 +109,12 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
         ({ requiredStatus }) => !requiredStatus || requiredStatus === event.status,
       )}
       onClose={closeSheet}
-    />
+    >
+      {event.notes ? (
+        <Text variant="detail" color="textSecondary" selectable>
+          {event.notes}
+        </Text>
+      ) : null}
+    </MenuSheet>
   );
 }

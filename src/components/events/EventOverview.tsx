@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KeyboardScanHandler } from '@/components/scanner/KeyboardScanHandler';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import type { HeaderAction } from '@/components/ui/Header/types';
@@ -86,6 +87,7 @@ export function EventOverview({ view }: { view: EventView }): ReactElement {
       <EventTabs view={view} banner={isDesktop ? null : banners} />
       {!isDesktop && <FloatingButton {...mainAction} />}
       {openSheet && <EventMenu view={view} openSheet={openSheet} onChangeSheet={setOpenSheet} />}
+      <KeyboardScanHandler view={view} />
     </Screen>
   );
 }

@@ -1,13 +1,17 @@
 import { memo, type ReactElement } from 'react';
 
+import { HoldingsLayout } from '@/components/events/HoldingsLayout';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { EventView } from '@/domain/eventView';
 import { useGearSearch } from '@/hooks/useGearSearch';
+import { useLayout } from '@/hooks/useLayout';
 
 import { GearList } from './GearList';
 import { NoGear } from './NoGear';
+import { GearTablePane } from './table/GearTablePane';
 
 export const GearTab = memo(function GearTab({ view }: { view: EventView }): ReactElement {
+  const { isWide } = useLayout();
   const search = useGearSearch(view);
   if (view.items.length === 0) {
     return (
@@ -16,5 +20,10 @@ export const GearTab = memo(function GearTab({ view }: { view: EventView }): Rea
       </ScrollContent>
     );
   }
-  return <GearList view={view} search={search} />;
+  if (!isWide) return <GearList view={view} search={search} />;
+  return (
+    <HoldingsLayout view={view}>
+      <GearTablePane view={view} search={search} />
+    </HoldingsLayout>
+  );
 });

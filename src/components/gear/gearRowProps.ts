@@ -1,5 +1,6 @@
 import type { SyncMarksProps } from '@/components/events/SyncMarks';
-import { type EventView, getAttendeeName, getItemDisplayName } from '@/domain/eventView';
+import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import { type EventView, getItemDisplayName } from '@/domain/eventView';
 import type { Item } from '@/types/models';
 
 /** What a list or table row shows of an item. Each value is stable, so rows can be memoised. */
@@ -17,7 +18,7 @@ export function getGearRowProps(
   return {
     item,
     displayName: getItemDisplayName(view, item.id),
-    holderName: getAttendeeName(view, item.holderId),
+    holderName: getAttendeeDisplayName(view, item.holderId),
     isPending: view.pendingIds.has(item.id),
     isRefused: refusedIds.has(item.id),
     hasConflict: view.conflictsByItemId.has(item.id),

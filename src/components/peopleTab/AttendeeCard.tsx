@@ -18,6 +18,7 @@ const MAX_LISTED_ITEMS = 6;
 
 export const AttendeeCard = memo(function AttendeeCard({
   attendee,
+  displayName,
   itemNames,
   showsContact = false,
   ...marks
@@ -37,7 +38,7 @@ export const AttendeeCard = memo(function AttendeeCard({
       style={styles.card}
     >
       <RowContent
-        title={attendee.name}
+        title={displayName}
         leading={<Avatar name={attendee.name} />}
         trailing={count > 0 && <Chip tone="warning" label={t('common.itemCount', { count })} />}
       >

@@ -12,6 +12,7 @@ import { areRowPropsEqual, type AttendeeRowProps } from './attendeeRowProps';
 
 export const AttendeeRow = memo(function AttendeeRow({
   attendee,
+  displayName,
   itemNames,
   isFirst,
   isLast,
@@ -22,7 +23,7 @@ export const AttendeeRow = memo(function AttendeeRow({
   const count = itemNames.length;
   return (
     <ListRow
-      title={attendee.name}
+      title={displayName}
       subtitle={count > 0 ? itemNames.join(', ') : t('event.people.nothingOnLoan')}
       leading={<Avatar name={attendee.name} />}
       trailing={count > 0 && <Chip tone="warning" label={t('common.itemCount', { count })} />}

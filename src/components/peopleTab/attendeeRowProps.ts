@@ -1,4 +1,5 @@
 import type { SyncMarksProps } from '@/components/events/SyncMarks';
+import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
 import { type EventView, getItemDisplayName } from '@/domain/eventView';
 import type { Attendee } from '@/types/models';
 import { isShallowEqual, reuseIfEqual } from '@/utils/collections';
@@ -6,6 +7,7 @@ import { isShallowEqual, reuseIfEqual } from '@/utils/collections';
 /** What a row or a card shows of an attendee. */
 export interface AttendeeRowProps extends SyncMarksProps {
   attendee: Attendee;
+  displayName: string;
   itemNames: string[];
 }
 
@@ -21,6 +23,7 @@ export function getAttendeeRowProps(
 ): AttendeeRowProps {
   return {
     attendee,
+    displayName: getAttendeeDisplayName(view, attendee.id),
     itemNames: getHeldItemNames(view, attendee),
     isPending: view.pendingIds.has(attendee.id),
     isRefused: refusedIds.has(attendee.id),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from './Icon';
@@ -19,15 +19,19 @@ interface MenuSheetProps {
   actions: readonly MenuAction[];
   /** Also called before the chosen action runs. */
   onClose: () => void;
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
-export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
+export function MenuSheet({ title, actions, onClose, children }: MenuSheetProps): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <View>
         {actions.map(({ icon, label, detail, isDestructive, onPress }, index) => (
           <ListRow
             key={label}
+            isCompact
             title={label}
             subtitle={detail}
             leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={36} />}

@@ -12,8 +12,8 @@ import type { Theme } from '@/styles/theme';
 import { dispatchTap } from '@/utils/doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** `opacity` suits filled controls, and `background` suits rows and cards. */
-  feedback?: 'opacity' | 'background';
+  /** `opacity` suits filled controls, `background` rows and cards, `headerBackground` the sidebar. */
+  feedback?: 'opacity' | 'background' | 'headerBackground';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +44,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     opacity: { opacity: 0.88 },
     background: { backgroundColor: colors.hover },
+    headerBackground: { backgroundColor: colors.headerButton },
     pressed: { opacity: 0.7 },
     disabled: { opacity: 0.45 },
   });

@@ -11,8 +11,6 @@ export const event = {
     gearCheck: 'Gear check',
     importGear: 'Import gear',
     importPeople: 'Import people',
-    exportGear: 'Export gear as CSV',
-    exportHistory: 'Export loan history as CSV',
     close: 'Close event',
     reopen: 'Reopen event',
     delete: 'Delete event',

@@ -1,0 +1,129 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LendSheet } from '@/components/loans/LendSheet';
+import { Card } from '@/components/ui/Card';
+import { VirtualList } from '@/components/ui/VirtualList';
+import type { EventView } from '@/domain/eventView';
+import { type GearSort, sortItems } from '@/domain/gearList';
+import type { GearSearch } from '@/hooks/useGearSearch';
+import { useLoanActions } from '@/hooks/useLoanActions';
+import { useLoanGate } from '@/hooks/useLoanGate';
+import { useRefusedIds } from '@/hooks/useRefusedIds';
+import { useSelection } from '@/hooks/useSelection';
+import { useStyles } from '@/hooks/useStyles';
+import type { Item } from '@/types/models';
+import { isHandlingSecondTap } from '@/utils/doubleTap';
+
+import { getGearRowProps } from '../gearRowProps';
+import { NoMatchingGear } from '../NoMatchingGear';
+import { ColumnHeaders } from './ColumnHeaders';
+import { GearTableRow } from './GearTableRow';
+import { SelectionBar } from './SelectionBar';
+import { TableCheckbox } from './TableCheckbox';
+import { createTableStyles, ROW_HEIGHT } from './tableStyles';
+
+/** The selection outlives the search, so that items can be collected over several queries. */
+export function GearTable({ view, search }: { view: EventView; search: GearSearch }): ReactElement {
+  const { t } = useTranslation();
+  const tableStyles = useStyles(createTableStyles);
+  const { fontScale } = useWindowDimensions();
+  const refusedIds = useRefusedIds();
+  const requireEntitlement = useLoanGate();
+  const { checkInItems } = useLoanActions(view);
+  const { selectedIds, toggleId, selectIds } = useSelection();
+  const [sort, setSort] = useState<GearSort>({ column: 'name', direction: 'ascending' });
+  const [itemsToLend, setItemsToLend] = useState<readonly Item[] | null>(null);
+  const rows = useMemo(() => sortItems(view, search.matches, sort), [view, search.matches, sort]);
+  const selectedItems = view.items.filter((item) => selectedIds.has(item.id));
+  const isEveryRowSelected = rows.every((item) => selectedIds.has(item.id));
+  const isEditable = view.event.status === 'active';
+
+  const openLendSheet = useCallback(
+    (items: readonly Item[]) => {
+      // The second click of a double click on Check in lands on Check out.
+      if (!isHandlingSecondTap() && requireEntitlement()) setItemsToLend(items);
+    },
+    [requireEntitlement],
+  );
+
+  function deselectItems(items: readonly Item[]): void {
+    const removedIds = new Set(items.map((item) => item.id));
+    selectIds([...selectedIds].filter((id) => !removedIds.has(id)));
+  }
+
+  function toggleAllRows(): void {
+    if (isEveryRowSelected) deselectItems(rows);
+    else selectIds([...selectedIds, ...rows.map((item) => item.id)]);
+  }
+
+  async function checkInSelection(items: readonly Item[]): Promise<void> {
+    if (await checkInItems(items)) deselectItems(items);
+  }
+
+  const header = (
+    <View role="row" style={[tableStyles.row, tableStyles.headerRow]}>
+      <View role="cell">
+        <TableCheckbox
+          label={t('common.selectAll')}
+          isChecked={isEveryRowSelected}
+          onPress={toggleAllRows}
+        />
+      </View>
+      {selectedItems.length > 0 ? (
+        <SelectionBar
+          event={view.event}
+          selectedItems={selectedItems}
+          onLend={openLendSheet}
+          onCheckIn={checkInSelection}
+          onClear={() => selectIds([])}
+        />
+      ) : (
+        <ColumnHeaders sort={sort} isEditable={isEditable} onSort={setSort} />
+      )}
+    </View>
+  );
+
+  // A virtualised list fills its parent, so a short table must limit the card to its rows.
+  const maxHeight = (rows.length + 1) * ROW_HEIGHT * Math.max(1, fontScale) + 2;
+  const table = (
+    <Card role="table" aria-label={t('event.tabs.Gear')} style={[styles.card, { maxHeight }]}>
+      {header}
+      <VirtualList
+        data={rows}
+        keyExtractor={(item) => item.id}
+        contentContainerStyle={styles.rows}
+        renderItem={({ item }) => (
+          <GearTableRow
+            {...getGearRowProps(view, item, refusedIds)}
+            isEditable={isEditable}
+            isSelected={selectedIds.has(item.id)}
+            onToggle={toggleId}
+            onLend={openLendSheet}
+            onCheckIn={checkInItems}
+          />
+        )}
+      />
+    </Card>
+  );
+
+  return (
+    <>
+      {rows.length > 0 ? table : <NoMatchingGear search={search} />}
+      {itemsToLend && (
+        <LendSheet
+          view={view}
+          items={itemsToLend}
+          onLent={() => deselectItems(itemsToLend)}
+          onClose={() => setItemsToLend(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  rows: { paddingTop: 0, paddingBottom: 0, paddingHorizontal: 0 },
+});
