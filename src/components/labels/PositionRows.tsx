@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { getCellCount, LABEL_STOCKS } from '@/documents/labels/labelStocks';
+import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
+
+import { OffsetSheet } from './OffsetSheet';
+import { SettingRow } from './SettingRow';
+import { Stepper } from './Stepper';
+
+interface PositionRowsProps {
+  preferencesState: PrintPreferencesState;
+  isFirst?: boolean;
+}
+
+/** The start cell and the printer offset. */
+export function PositionRows({
+  preferencesState: { preferences, updatePreferences },
+  isFirst,
+}: PositionRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { paper, labelSize, startCellIndex, offset } = preferences;
+  return (
+    <View>
+      <ListRow
+        isCompact
+        isFirst={isFirst}
+        title={t('labels.startCell.title')}
+        trailing={
+          <Stepper
+            value={startCellIndex}
+            valueText={String(startCellIndex + 1)}
+            min={0}
+            max={getCellCount(LABEL_STOCKS[paper][labelSize]) - 1}
+            decrementButton={{ icon: 'remove', label: t('labels.startCell.decrement') }}
+            incrementButton={{ icon: 'add', label: t('labels.startCell.increment') }}
+            onChange={(value) => updatePreferences({ startCellIndex: value })}
+          />
+        }
+      />
+      <SettingRow
+        isLast
+        title={t('labels.offset.title')}
+        value={t(offset.x || offset.y ? 'labels.offset.adjusted' : 'labels.offset.none')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OffsetSheet
+          offset={offset}
+          onChange={(value) => updatePreferences({ offset: value })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
