@@ -27,6 +27,18 @@ export const report = {
   deleted: 'Deleted',
   stillOut: 'Still out',
   eventStatus: { active: 'Active', closed: 'Closed' },
+  heldSince: 'since {{time}}',
+  neverLent: 'Never lent',
+  showAll: 'Show all {{count, number}}',
+  showFewer: 'Show fewer',
+  exportPdf: 'Export PDF',
+  exportingPdf: 'Making the PDF…',
+  exportCsv: 'Export CSV',
+  failure: 'Couldn’t make the PDF.',
+  empty: {
+    title: 'Nothing to report yet',
+    message: 'Once this event has gear, you’ll see who borrowed what, and for how long.',
+  },
   document: {
     title: 'Loan report',
     dates: 'Event dates',

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow, type RowPosition } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import type { ReportPeriod } from '@/domain/report';
+import { formatDateTime } from '@/i18n/formatDate';
+import { joinDetails } from '@/utils/text';
+
+interface NoteRowProps extends RowPosition {
+  view: EventView;
+  period: ReportPeriod;
+}
+
+export function NoteRow({ view, period, ...position }: NoteRowProps): ReactElement {
+  return (
+    <ListRow
+      title={getItemDisplayName(view, period.itemId)}
+      subtitle={joinDetails(
+        getAttendeeDisplayName(view, period.holderId),
+        formatDateTime(period.endedAt ?? period.startedAt),
+      )}
+      leading={<IconTile icon="document-text-outline" tone="warning" />}
+      {...position}
+    >
+      <Text variant="detail">{period.notes.join('\n')}</Text>
+    </ListRow>
+  );
+}
