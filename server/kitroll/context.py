@@ -1,6 +1,9 @@
 from dataclasses import dataclass
 
 from kitroll.database import SessionFactory
+from kitroll.services.apple_client import AppleClient
+from kitroll.services.live import NotificationListener
+from kitroll.services.task_queue import TaskQueue
 from kitroll.settings import Settings
 
 
@@ -10,3 +13,6 @@ class AppContext:
 
     settings: Settings
     database: SessionFactory
+    apple_client: AppleClient
+    task_queue: TaskQueue
+    listener: NotificationListener

@@ -1,9 +1,20 @@
-from sqlalchemy import Engine, create_engine
+from typing import Any
+
+from sqlalchemy import Engine, create_engine, exc, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
-CONNECT_TIMEOUT_SECONDS = 5
+CONNECT_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    # Detects a silently dropped connection within 30 seconds.
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "options": "-c timezone=UTC",
+}
+# The database is unreachable or overloaded, so the same request can succeed later.
+UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 SessionFactory = sessionmaker[Session]
 
@@ -16,9 +27,14 @@ def create_database_engine(database_url: str) -> Engine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters hold password hashes and contact notes, and exceptions are logged.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECT_PARAMETERS,
     )
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def get_libpq_url(database_url: str) -> str:
+    """Remove SQLAlchemy's driver suffix, which psycopg and PostgreSQL's own tools reject."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)

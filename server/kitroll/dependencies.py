@@ -39,7 +39,9 @@ def authenticate_request(
 ) -> Principal:
     if credentials is None:
         raise RequestError(ErrorCode.UNAUTHORIZED, "Authorization header has no bearer token")
-    return sessions.authenticate_token(context.database, context.settings, credentials.credentials)
+    principal = sessions.decode_token(context.settings, credentials.credentials)
+    sessions.verify_session(context.database, principal)
+    return principal
 
 
 CurrentPrincipal = Annotated[Principal, Depends(authenticate_request)]

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -49,3 +49,12 @@ class Settings(DatabaseSettings):
     @classmethod
     def strip_trailing_slash(cls, web_origin: str | None) -> str | None:
         return web_origin and web_origin.rstrip("/")
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        reasons = (f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors())
+        raise SystemExit(f"Invalid environment: {'; '.join(reasons)}") from None

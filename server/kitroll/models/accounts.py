@@ -30,7 +30,7 @@ class User(Base):
     password_hash: Mapped[str | None]
     apple_subject: Mapped[str | None] = mapped_column(unique=True)
     apple_client_id: Mapped[str | None]
-    apple_refresh_token: Mapped[str | None]
+    encrypted_apple_refresh_token: Mapped[str | None]
     entitlement_active: Mapped[bool] = mapped_column(default=False)
     entitlement_plan: Mapped[Plan | None]
     entitlement_expires_at: Mapped[datetime | None]

@@ -14,9 +14,7 @@ from kitroll.services import apple_auth, password_auth, password_resets, rate_li
 
 def limit_request_rate(request: Request, context: Context) -> None:
     rate_limits.limit_client_address(
-        context.database,
-        request.client.host if request.client else "",
-        context.settings.auth_rate_limit_per_minute,
+        context.database, context.settings, request.client.host if request.client else ""
     )
 
 
@@ -46,8 +44,7 @@ def sign_in_with_apple(body: AppleSignInRequest, context: Context) -> AuthSessio
     response_class=Response,
 )
 def request_password_reset(body: ResetRequest, context: Context) -> None:
-    rate_limits.limit_reset_requests(context.database, context.settings, body.email)
-    context.task_queue.enqueue_reset_mail(body.email)
+    password_resets.request_reset(context.database, context.settings, context.task_queue, body)
 
 
 @router.post("/reset/confirm", dependencies=RATE_LIMITED)

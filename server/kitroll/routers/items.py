@@ -6,7 +6,7 @@ from kitroll.dependencies import Database, OwnerId
 from kitroll.schemas.base import Batch
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.items import Item, ItemCreate, ItemUpdate
-from kitroll.services import items
+from kitroll.services import item_creation, items
 
 router = APIRouter(tags=["items"])
 
@@ -28,7 +28,7 @@ def create_items(
     event_id: UUID, body: Batch[ItemCreate], owner_id: OwnerId, database: Database
 ) -> Changes:
     with database.begin() as session:
-        return items.create_items(session, owner_id, event_id, body)
+        return item_creation.create_items(session, owner_id, event_id, body)
 
 
 @router.patch("/events/{event_id}/items/{item_id}")

@@ -54,6 +54,10 @@ def require_string(value: object) -> object:
     return value
 
 
+def convert_to_utc(timestamp: datetime) -> datetime:
+    return timestamp.astimezone(UTC)
+
+
 def constrain_text(max_length: int, min_length: int | None = None) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
@@ -65,7 +69,10 @@ Name = Annotated[str, constrain_text(limits.MAX_NAME_LENGTH, min_length=1), WITH
 Notes = Annotated[str, constrain_text(limits.MAX_NOTES_LENGTH), WITHOUT_NUL]
 CalendarDate = Annotated[date, BeforeValidator(require_string)]
 Timestamp = Annotated[
-    AwareDatetime, Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP), BeforeValidator(require_string)
+    AwareDatetime,
+    Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP),
+    BeforeValidator(require_string),
+    AfterValidator(convert_to_utc),
 ]
 
 RecordT = TypeVar("RecordT")

@@ -33,7 +33,7 @@ class EventCreate(RequestSchema):
 
 class EventUpdate(RequestSchema):
     name: Name | MISSING = MISSING
-    start_date: CalendarDate | None | MISSING = MISSING
-    end_date: CalendarDate | None | MISSING = MISSING
+    start_date: CalendarDate | MISSING | None = MISSING
+    end_date: CalendarDate | MISSING | None = MISSING
     notes: Notes | MISSING = MISSING
     status: EventStatus | MISSING = MISSING

@@ -42,6 +42,8 @@ class ItemCreate(RequestSchema):
     notes: Notes = ""
     photo_id: UUID | None = None
     reuses_label: bool = False
+    # `id` is derived from the label, so only this tells a resend from adding a deleted item again.
+    creation_id: UUID | None = None
 
 
 class ItemUpdate(RequestSchema):
@@ -50,5 +52,5 @@ class ItemUpdate(RequestSchema):
     make_model: MakeModel | MISSING = MISSING
     serial: Serial | MISSING = MISSING
     notes: Notes | MISSING = MISSING
-    photo_id: UUID | None | MISSING = MISSING
+    photo_id: UUID | MISSING | None = MISSING
     is_retired: bool | MISSING = MISSING

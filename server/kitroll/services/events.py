@@ -1,0 +1,70 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from kitroll import models
+from kitroll.clock import get_current_time
+from kitroll.enums import EventStatus
+from kitroll.errors import ErrorCode, RequestError
+from kitroll.schemas.changes import Changes
+from kitroll.schemas.events import Event, EventCreate, EventUpdate
+from kitroll.schemas.live import EventChanged
+from kitroll.services import records
+from kitroll.services.event_queries import EVENT_COLUMNS, lock_event
+from kitroll.services.event_write import EventWrite
+from kitroll.services.notifications import publish_notification
+
+
+def list_events(session: Session, owner_id: UUID) -> list[Event]:
+    statement = (
+        select(*EVENT_COLUMNS)
+        .where(models.Event.owner_id == owner_id)
+        .order_by(models.Event.created_at.desc())
+    )
+    return records.parse_rows(Event, session.execute(statement))
+
+
+def create_event(session: Session, owner_id: UUID, request: EventCreate) -> Changes:
+    check_date_order(request.id, request.start_date, request.end_date)
+    now = get_current_time()
+    inserted_id = session.scalar(
+        insert(models.Event)
+        .values(**request.model_dump(), owner_id=owner_id, created_at=now, updated_at=now)
+        .on_conflict_do_nothing()
+        .returning(models.Event.id)
+    )
+    if session.get(models.DeletedEvent, (owner_id, request.id)):
+        raise records.build_not_found_error("id", request.id, request.id)
+    write = EventWrite(session, owner_id, request.id)
+    if inserted_id:
+        write.begin_change(request.id)
+    return write.finish()
+
+
+def update_event(session: Session, owner_id: UUID, event_id: UUID, request: EventUpdate) -> Changes:
+    write = EventWrite(session, owner_id, event_id)
+    event = write.event
+    if values := records.get_changed_values(event, request.model_dump()):
+        if request.status is EventStatus.ACTIVE:
+            event.status = EventStatus.ACTIVE
+        write.begin_change(event_id)
+        records.assign_values(event, values | {"updated_at": write.timestamp})
+        check_date_order(event_id, event.start_date, event.end_date)
+    return write.finish()
+
+
+def delete_event(session: Session, owner_id: UUID, event_id: UUID) -> None:
+    session.delete(lock_event(session, owner_id, event_id))
+    session.add(models.DeletedEvent(owner_id=owner_id, id=event_id))
+    publish_notification(session, EventChanged(owner_id=owner_id, event_id=event_id, revision=None))
+
+
+def check_date_order(event_id: UUID, start_date: date | None, end_date: date | None) -> None:
+    if start_date and end_date and end_date < start_date:
+        message = f"endDate {end_date} is before startDate {start_date}"
+        raise RequestError(
+            ErrorCode.VALIDATION_ERROR, message, record_id=event_id, fields={"endDate": message}
+        )
