@@ -1,0 +1,66 @@
+import json
+import os
+import subprocess
+import sys
+
+import pytest
+from websockets.sync.client import connect
+
+from dev.api_process import run_api_process
+from dev.database import SERVER_DIRECTORY
+from tests.factories import (
+    EMAIL,
+    create_event,
+    log_in,
+)
+from tests.support.helpers import get_error
+
+
+@pytest.fixture(scope="module")
+def api(database_url):
+    with run_api_process(database_url, AUTH_RATE_LIMIT_PER_MINUTE="1") as api:
+        yield api
+
+
+@pytest.mark.parametrize(("module", "secret_key"), [("main", ""), ("worker", "short-secret")])
+def test_refuses_to_start_without_a_long_secret_key(module, secret_key):
+    result = subprocess.run(
+        [sys.executable, "-m", f"kitroll.{module}"],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | {"SECRET_KEY": secret_key},
+        capture_output=True,
+        text=True,
+    )
+
+    [line] = result.stderr.splitlines()
+    assert result.returncode == 1
+    assert "SECRET_KEY" in line
+    assert "short-secret" not in line
+
+
+def test_has_no_dev_routes(api):
+    with api.create_client() as client:
+        response = client.post("/dev/apple/identity-token", json={"nonce": "n"})
+
+    assert get_error(response) == (404, "not_found")
+
+
+@pytest.mark.usefixtures("database")
+def test_rate_limits_the_address_that_a_trusted_proxy_forwards(api):
+    with api.create_client() as client:
+        responses = [
+            client.post("/auth/reset", json={"email": EMAIL}, headers={"X-Forwarded-For": address})
+            for address in ["192.0.2.1", "192.0.2.1", "192.0.2.2"]
+        ]
+
+    assert [response.status_code for response in responses] == [202, 429, 202]
+
+
+def test_a_socket_receives_the_writes_of_another_process(api, client):
+    with connect(api.live_url) as socket:
+        socket.send(json.dumps({"token": log_in(client).json()["token"]}))
+        socket.recv(timeout=30)
+
+        event = create_event(client)
+
+        assert json.loads(socket.recv(timeout=30)) == {"eventId": event["id"], "revision": 1}
