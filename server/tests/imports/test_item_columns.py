@@ -35,7 +35,7 @@ def test_maps_an_export_without_help(source):
 
 def test_reads_kitrolls_own_gear_export():
     preview = import_items(
-        "\ufeffName,Category,Brand and model,Serial number,Kitroll code,Status,Holder,Notes\r\n"
+        "\ufeffName,Category,Brand and model,Serial number,Label code,Status,Holder,Notes\r\n"
         '"\'+2 close-up",Other,Hoya,00981\t,23456E78\t,Retired,,"\'- Scratched\nNo case"\r\n'
     )
 
@@ -78,9 +78,15 @@ def test_reads_the_quantity(cell, expected_quantity):
     assert import_items(f"Item,Qty\nTorch,{cell}").details[0].quantity == expected_quantity
 
 
-@pytest.mark.parametrize(("header", "cell"), [("Qty", "a few"), ("Kitroll code", "OOOO1111")])
-def test_reports_an_invalid_value(header, cell):
-    assert get_skip_reasons(import_items(f"Item,{header}\nTorch,{cell}")) == {2: "invalid_value"}
+@pytest.mark.parametrize(("field", "cell"), [("quantity", "a few"), ("labelCode", "OOOO1111")])
+def test_reports_an_invalid_value(field, cell):
+    preview = import_items(f"Item,Extra\nTorch,{cell}", mapping={field: [1]})
+
+    assert get_skip_reasons(preview) == {2: "invalid_value"}
+
+
+def test_ignores_the_label_codes_of_another_tool():
+    assert import_items("Item,Label code\nTorch,A-1").details[0].label_code is None
 
 
 def test_keeps_identical_items_without_a_serial():

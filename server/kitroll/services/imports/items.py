@@ -27,6 +27,20 @@ def guess_mapping_from_content(table: Table) -> ColumnMapping:
     }
 
 
+def normalize_label_code(text: str) -> str:
+    return text.replace(" ", "").upper()
+
+
+def is_label_code(text: str) -> bool:
+    return bool(re.fullmatch(limits.LABEL_CODE_PATTERN, normalize_label_code(text)))
+
+
+def guess_label_code(table: Table) -> list[int]:
+    """Ignore a column that holds another tool's codes."""
+    column = table.find_by_role("label_code")
+    return get_indexes(column) if column and column.has_mostly(is_label_code) else []
+
+
 def guess_mapping(table: Table) -> ColumnMapping:
     def find_indexes(*roles: str) -> list[int]:
         return get_indexes(*map(table.find_by_role, roles))
@@ -40,7 +54,7 @@ def guess_mapping(table: Table) -> ColumnMapping:
         ImportField.SERIAL: find_indexes("serial"),
         ImportField.NOTES: find_indexes("description", "notes") if name else find_indexes("notes"),
         ImportField.QUANTITY: find_indexes("quantity"),
-        ImportField.LABEL_CODE: find_indexes("label_code"),
+        ImportField.LABEL_CODE: guess_label_code(table),
         ImportField.STATUS: find_indexes("status", "archived"),
     }
     if not mapping[ImportField.NAME]:
@@ -58,10 +72,10 @@ def read_quantity(record: Record) -> int:
 
 
 def read_label_code(record: Record) -> str | None:
-    label_code = record.read_text(ImportField.LABEL_CODE).replace(" ", "").upper()
-    if label_code and not re.fullmatch(limits.LABEL_CODE_PATTERN, label_code):
+    text = record.read_text(ImportField.LABEL_CODE)
+    if text and not is_label_code(text):
         raise SkippedRowError(SkipReason.INVALID_VALUE, ImportField.LABEL_CODE)
-    return label_code or None
+    return normalize_label_code(text) or None
 
 
 class ParsedItem(NamedTuple):
@@ -76,7 +90,8 @@ def parse_record(record: Record) -> ParsedItem:
     if not name:
         raise SkippedRowError(SkipReason.MISSING_NAME)
     quantity = read_quantity(record)
-    last_copy_name = f"{name} {quantity}" if quantity > 1 else name
+    # The app appends a number to the name of each copy.
+    last_copy_name = f"{name} #{quantity}" if quantity > 1 else name
     if len(last_copy_name) > limits.MAX_NAME_LENGTH:
         raise SkippedRowError(SkipReason.TOO_LONG, ImportField.NAME)
     category = find_category(record.read_text(ImportField.CATEGORY)) or find_category(name)

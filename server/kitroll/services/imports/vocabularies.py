@@ -61,7 +61,7 @@ ITEM_VOCABULARY = Vocabulary(
         ),
         "notes": "notes, note, comments, comment, remarks, notizen, bemerkung, notas",
         "quantity": "quantity, qty, anzahl, menge, quantité, cantidad",
-        "label_code": "kitroll code",
+        "label_code": "label code",
         "status": "status",
         "archived": "archived, retired",
     },
