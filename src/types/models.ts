@@ -33,3 +33,9 @@ export type ApiError = Schemas['ApiError'];
 export type AppleSignInRequest = Schemas['AppleSignInRequest'];
 export type Credentials = Schemas['LoginRequest'];
 export type ResetConfirmRequest = Schemas['ResetConfirmRequest'];
+
+export type AttendeeImportPreview = Schemas['AttendeeImportPreview'];
+export type ItemImportPreview = Schemas['ItemImportPreview'];
+export type ImportColumn = Schemas['ImportColumn'];
+export type ImportField = Schemas['ImportField'];
+export type SkippedRow = Schemas['SkippedRow'];

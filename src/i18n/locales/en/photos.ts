@@ -1,1 +1,20 @@
-export const photos = {};
+export const photos = {
+  label: 'Photo',
+  description: 'Photo of this item',
+  add: 'Add photo',
+  replace: 'Replace',
+  replaceTitle: 'Replace photo',
+  remove: 'Remove photo',
+  take: 'Take a photo',
+  choose: 'Choose from library',
+  uploading: 'Uploading… {{percentage, number}}%',
+  cancelUpload: 'Cancel upload',
+  offline: 'Photos need a connection. Save the item now and add its photo later.',
+  openSettings: 'Open Settings',
+  errors: {
+    camera_denied: 'Allow camera access to take a photo, or choose one from your library.',
+    undecodable_image: 'Kitroll can’t read that photo. Choose a JPEG, PNG or WebP file.',
+    limit: 'Your account has reached its limit of 5,000 photos.',
+    unreachable: 'The photo wasn’t uploaded. Check your connection and add it again.',
+  },
+};

@@ -1,0 +1,118 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SettingRow } from '@/components/labels/SettingRow';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { ImportOptions, ImportPreview } from '@/types/imports';
+import type { ImportField } from '@/types/models';
+
+import { ColumnSheet } from './ColumnSheet';
+import { getColumnName } from './describeImport';
+
+interface ColumnSettingsProps {
+  preview: ImportPreview;
+  isDisabled?: boolean;
+  /** Starts with only the fields that have a column, to leave room for the rows. */
+  isCollapsible: boolean;
+  onChange: (options: ImportOptions) => void;
+}
+
+export function ColumnSettings({
+  preview,
+  isDisabled,
+  isCollapsible,
+  onChange,
+}: ColumnSettingsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(!isCollapsible);
+  const [openSheet, setOpenSheet] = useState<ImportField | 'worksheet' | null>(null);
+  const { columns, mapping, hasHeader, worksheets } = preview;
+  const worksheet = preview.worksheet ?? undefined;
+  const hasWorksheetRow = worksheets.length > 1;
+  const hasHeaderRow = isExpanded || !hasHeader;
+  const fields = (Object.keys(mapping) as ImportField[]).filter(
+    (field) => isExpanded || field === 'name' || mapping[field]?.length,
+  );
+
+  function describeColumns(field: ImportField): string {
+    const names = (mapping[field] ?? [])
+      .flatMap((index) => columns.filter((column) => column.index === index))
+      .map(getColumnName);
+    return names.join(' + ') || t('imports.columns.unused');
+  }
+
+  function changeColumns(field: ImportField, indexes: number[]): void {
+    setOpenSheet(null);
+    onChange({ worksheet, hasHeader, mapping: { ...mapping, [field]: indexes } });
+  }
+
+  const toggleAction = {
+    label: t(isExpanded ? 'imports.columns.showFewer' : 'imports.columns.showAll'),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+
+  return (
+    <View style={isDisabled && styles.disabled}>
+      <SectionHeader
+        title={t('imports.columns.title')}
+        action={isCollapsible ? toggleAction : undefined}
+      />
+      {hasWorksheetRow && (
+        <SettingRow
+          isFirst
+          title={t('imports.columns.worksheet')}
+          value={worksheet ?? ''}
+          onPress={() => setOpenSheet('worksheet')}
+        />
+      )}
+      {fields.map((field, index) => (
+        <SettingRow
+          key={field}
+          isFirst={index === 0 && !hasWorksheetRow}
+          isLast={index === fields.length - 1 && !hasHeaderRow}
+          title={t(`imports.fields.${field}`)}
+          value={describeColumns(field)}
+          onPress={() => setOpenSheet(field)}
+        />
+      ))}
+      {hasHeaderRow && (
+        <ListRow
+          isLast
+          role="checkbox"
+          aria-checked={hasHeader}
+          title={t('imports.columns.hasHeader')}
+          trailing={<CheckMark isChecked={hasHeader} />}
+          onPress={() => onChange({ worksheet, hasHeader: !hasHeader })}
+        />
+      )}
+      {openSheet === 'worksheet' && (
+        <MenuSheet
+          title={t('imports.columns.worksheet')}
+          actions={worksheets.map((name) => ({
+            icon: name === worksheet ? 'checkmark' : 'grid-outline',
+            label: name,
+            onPress: () => onChange({ worksheet: name }),
+          }))}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet !== null && openSheet !== 'worksheet' && (
+        <ColumnSheet
+          field={openSheet}
+          columns={columns}
+          initialIndexes={mapping[openSheet] ?? []}
+          onSubmit={(indexes) => changeColumns(openSheet, indexes)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.6, pointerEvents: 'none' },
+});

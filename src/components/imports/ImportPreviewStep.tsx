@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import type { EventView } from '@/domain/eventView';
+import { EVENT_LIMITS } from '@/domain/limits';
+import { useImportPlan } from '@/hooks/useImportPlan';
+import type { ImportSession } from '@/hooks/useImportPreview';
+import { useLayout } from '@/hooks/useLayout';
+import { showToast } from '@/platform/feedback';
+import { SPACING } from '@/styles/tokens/layout';
+import type { ImportPreview } from '@/types/imports';
+
+import { ColumnSettings } from './ColumnSettings';
+import { ImportBanners } from './ImportBanners';
+import { ImportFileRow } from './ImportFileRow';
+import { ImportRowList } from './ImportRowList';
+
+interface ImportPreviewStepProps {
+  view: EventView;
+  preview: ImportPreview;
+  session: ImportSession;
+}
+
+/** The Import screen once a file has been read. */
+export function ImportPreviewStep({
+  view,
+  preview,
+  session,
+}: ImportPreviewStepProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDesktop } = useLayout();
+  const { kind } = preview;
+  const { failure, isReading } = session;
+  const plan = useImportPlan(view, preview, (count) => {
+    showToast({ tone: 'success', title: t(`imports.${kind}.added`, { count }) });
+    navigation.goBack();
+  });
+  const { additionCount, remainingCount } = plan;
+  const isOverLimit = additionCount > remainingCount;
+  const limitMessage = t(`imports.${kind}.overLimit`, {
+    limit: EVENT_LIMITS[kind],
+    remainingCount,
+  });
+  const errorMessage = failure?.message ?? (isOverLimit ? limitMessage : plan.errorMessage);
+
+  const settings = (
+    <View>
+      <ImportFileRow session={session} />
+      <ColumnSettings
+        preview={preview}
+        isDisabled={isReading}
+        isCollapsible={!isDesktop}
+        onChange={session.applyOptions}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t(`imports.${kind}.title`)}
+      subtitle={view.event.name}
+      exit="close"
+      contentWidth={isDesktop ? 'wide' : 'regular'}
+      banner={<ImportBanners view={view} />}
+      footer={
+        <>
+          {errorMessage !== null && (
+            <Banner
+              tone="danger"
+              message={errorMessage}
+              action={failure?.retry && { label: t('common.retry'), onPress: failure.retry }}
+            />
+          )}
+          <Button
+            label={t(`imports.${kind}.confirm`, { count: additionCount })}
+            disabled={additionCount === 0 || isOverLimit}
+            isLoading={plan.isSaving || isReading}
+            onPress={plan.confirmImport}
+          />
+        </>
+      }
+    >
+      <View style={styles.panes}>
+        {isDesktop && (
+          <View style={styles.settingsPane}>
+            <ScrollContent>{settings}</ScrollContent>
+          </View>
+        )}
+        <View style={styles.rowsPane}>
+          <ImportRowList
+            eventId={view.event.id}
+            plan={plan}
+            skippedRows={preview.skipped}
+            header={isDesktop ? undefined : settings}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  // Each pane has its own gutters, and one is enough between them.
+  settingsPane: { width: '45%', maxWidth: 480, marginRight: -SPACING.xxl, zIndex: 1 },
+  rowsPane: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+export const csv = {
+  exportGear: 'Export gear as CSV',
+  exportLoanHistory: 'Export loan history as CSV',
+  exportFailed: 'Couldn’t export the file',
+  fileNames: { gear: 'gear', loanHistory: 'loan history' },
+  columns: {
+    name: 'Name',
+    category: 'Category',
+    makeModel: 'Brand and model',
+    serial: 'Serial number',
+    labelCode: 'Label code',
+    status: 'Status',
+    holder: 'Holder',
+    notes: 'Notes',
+    item: 'Item',
+    swappedFrom: 'Swapped from',
+    startedAt: 'From ({{timeZone}})',
+    endedAt: 'Until ({{timeZone}})',
+    minutes: 'Minutes out',
+    outcome: 'Outcome',
+  },
+  outcomes: { in: 'Checked in', swap: 'Swapped to {{name}}', open: 'Still out' },
+};
