@@ -2,7 +2,6 @@ import type {
   Attendee,
   AttendeeCreate,
   Event,
-  EventCreate,
   Item,
   ItemCreate,
   ItemUpdate,
@@ -10,57 +9,27 @@ import type {
   LoanEntryCreate,
 } from '@/types/models';
 
-import type { EventRecords } from './eventRecords';
+import { EMPTY_ENTRY_INDEX, type EntryIndex, insertEntries } from './entryIndex';
+import type { EventState } from './eventView';
+import {
+  buildPendingAttendee,
+  buildPendingEvent,
+  buildPendingItem,
+  getPendingEntry,
+} from './pendingRecords';
 import type { QueuedWrite } from './writes';
-
-/** The revision of a record that only exists in the queue. It sorts after any real revision. */
-const PENDING_REVISION = Number.MAX_SAFE_INTEGER;
 
 interface Draft {
   event: Event;
   itemsById: Map<string, Item>;
   attendeesById: Map<string, Attendee>;
-  entriesById: Map<string, LoanEntry>;
-}
-
-function buildPendingEvent(fields: EventCreate, ownerId: string, queuedAt: string): Event {
-  return {
-    id: fields.id,
-    ownerId,
-    name: fields.name,
-    startDate: fields.startDate ?? null,
-    endDate: fields.endDate ?? null,
-    notes: fields.notes ?? '',
-    status: 'active',
-    createdAt: queuedAt,
-    updatedAt: queuedAt,
-    revision: PENDING_REVISION,
-    onLoanCount: 0,
-    itemCount: 0,
-    attendeeCount: 0,
-  };
+  entryIndex: EntryIndex;
+  newEntriesById: Map<string, LoanEntry>;
 }
 
 function createItem(draft: Draft, fields: ItemCreate, queuedAt: string): void {
   if (draft.itemsById.get(fields.id)?.deletedAt === null) return;
-  draft.itemsById.set(fields.id, {
-    id: fields.id,
-    eventId: draft.event.id,
-    ownerId: draft.event.ownerId,
-    name: fields.name,
-    category: fields.category,
-    makeModel: fields.makeModel ?? '',
-    serial: fields.serial ?? '',
-    notes: fields.notes ?? '',
-    labelCode: fields.labelCode,
-    state: 'available',
-    holderId: null,
-    photoId: fields.photoId ?? null,
-    createdAt: queuedAt,
-    updatedAt: queuedAt,
-    revision: PENDING_REVISION,
-    deletedAt: null,
-  });
+  draft.itemsById.set(fields.id, buildPendingItem(fields, draft.event, queuedAt));
 }
 
 function updateItem(draft: Draft, itemId: string, update: ItemUpdate, queuedAt: string): void {
@@ -81,16 +50,7 @@ function deleteItem(draft: Draft, itemId: string, queuedAt: string): void {
 
 function createAttendee(draft: Draft, fields: AttendeeCreate, queuedAt: string): void {
   if (draft.attendeesById.has(fields.id)) return;
-  draft.attendeesById.set(fields.id, {
-    id: fields.id,
-    eventId: draft.event.id,
-    ownerId: draft.event.ownerId,
-    name: fields.name,
-    contact: fields.contact ?? '',
-    createdAt: queuedAt,
-    revision: PENDING_REVISION,
-    deletedAt: null,
-  });
+  draft.attendeesById.set(fields.id, buildPendingAttendee(fields, draft.event, queuedAt));
 }
 
 function updateAttendee(draft: Draft, attendeeId: string, fields: Partial<Attendee>): void {
@@ -103,17 +63,22 @@ function deleteAttendee(draft: Draft, attendeeId: string, queuedAt: string): voi
   if (!holdsItems) updateAttendee(draft, attendeeId, { contact: '', deletedAt: queuedAt });
 }
 
+function hasEntry(draft: Draft, itemId: string, entryId: string): boolean {
+  const itemEntries = draft.entryIndex.entriesByItemId.get(itemId) ?? [];
+  return draft.newEntriesById.has(entryId) || itemEntries.some((entry) => entry.id === entryId);
+}
+
 function hasUnknownReference(draft: Draft, entry: LoanEntryCreate): boolean {
   const attendeeIds = [entry.attendeeId, entry.fromAttendeeId];
   return (
     attendeeIds.some((id) => id !== null && !draft.attendeesById.has(id)) ||
-    Boolean(entry.revertsId && !draft.entriesById.has(entry.revertsId))
+    Boolean(entry.revertsId && !hasEntry(draft, entry.itemId, entry.revertsId))
   );
 }
 
 function createLoanEntry(draft: Draft, entry: LoanEntryCreate, queuedAt: string): void {
   // After a lost response the cache can hold the entry already, and newer handovers too.
-  if (draft.entriesById.has(entry.id)) return;
+  if (hasEntry(draft, entry.itemId, entry.id)) return;
   const holderId = entry.attendeeId;
   const item = draft.itemsById.get(entry.itemId);
   if (!item || hasUnknownReference(draft, entry) || (item.state === 'retired' && holderId)) return;
@@ -124,14 +89,7 @@ function createLoanEntry(draft: Draft, entry: LoanEntryCreate, queuedAt: string)
   if (holderId && draft.attendeesById.get(holderId)?.deletedAt) {
     updateAttendee(draft, holderId, { deletedAt: null });
   }
-  draft.entriesById.set(entry.id, {
-    ...entry,
-    eventId: draft.event.id,
-    revertsId: entry.revertsId ?? null,
-    note: entry.note ?? '',
-    recordedAt: queuedAt,
-    revision: PENDING_REVISION,
-  });
+  draft.newEntriesById.set(entry.id, getPendingEntry(entry, draft.event, queuedAt));
 }
 
 function applyRecordWrite(draft: Draft, { operation, queuedAt }: QueuedWrite): void {
@@ -176,19 +134,18 @@ export function applyEventWrites(
  * that is already stored changes nothing, and neither does a write that its records now rule out.
  */
 export function applyWrites(
-  records: EventRecords | undefined,
+  state: EventState | undefined,
   writes: readonly QueuedWrite[],
   ownerId: string,
-): EventRecords | undefined {
-  if (writes.length === 0) return records;
-  const event = applyEventWrites(records?.event, writes, ownerId);
+): EventState | undefined {
+  if (writes.length === 0) return state;
+  const event = applyEventWrites(state?.event, writes, ownerId);
   if (!event) return undefined;
-  const draft: Draft = {
-    event,
-    itemsById: new Map(records?.itemsById),
-    attendeesById: new Map(records?.attendeesById),
-    entriesById: new Map(records?.entriesById),
-  };
+  const itemsById = new Map(state?.itemsById);
+  const attendeesById = new Map(state?.attendeesById);
+  const entryIndex = state ?? EMPTY_ENTRY_INDEX;
+  const draft: Draft = { event, itemsById, attendeesById, entryIndex, newEntriesById: new Map() };
   for (const write of writes) applyRecordWrite(draft, write);
-  return draft;
+  const newEntries = [...draft.newEntriesById.values()];
+  return { event, itemsById, attendeesById, ...insertEntries(entryIndex, newEntries) };
 }

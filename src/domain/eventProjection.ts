@@ -1,13 +1,16 @@
-import { isShallowEqual, reuseIfEqual } from '@/utils/collections';
+import type { LoanEntry } from '@/types/models';
+import { getAppendedValues, reuseIfEqual } from '@/utils/collections';
 
 import { applyWrites } from './applyWrites';
+import { EMPTY_ENTRY_INDEX, insertEntries } from './entryIndex';
 import type { EventRecords } from './eventRecords';
-import { deriveEventView, type EventView } from './eventView';
+import { deriveEventView, type EventState, type EventView } from './eventView';
 import { getAffectedIds, type QueuedWrite } from './writes';
 
 /** An event's view, with the inputs that it was derived from. */
 export interface EventProjection {
   cachedRecords: EventRecords | undefined;
+  cachedState: EventState | undefined;
   writes: readonly QueuedWrite[];
   view: EventView | undefined;
 }
@@ -23,26 +26,39 @@ function reuseEqualRecords<Value extends object>(
   return reused;
 }
 
+function listEntries(records: EventRecords | undefined): LoanEntry[] {
+  return [...(records?.entriesById.values() ?? [])];
+}
+
+/** The cache mostly gains entries at its end, and then only those are sorted into the index. */
+function indexRecords(records: EventRecords, previous?: EventProjection): EventState {
+  const { event, itemsById, attendeesById } = records;
+  const entries = listEntries(records);
+  const newEntries = getAppendedValues(listEntries(previous?.cachedRecords), entries);
+  const entryIndex =
+    previous?.cachedState && newEntries
+      ? insertEntries(previous.cachedState, newEntries)
+      : insertEntries(EMPTY_ENTRY_INDEX, entries);
+  return { event, itemsById, attendeesById, ...entryIndex };
+}
+
 function extendView(view: EventView, newWrites: QueuedWrite[]): EventView | undefined {
   if (newWrites.length === 0) return view;
-  const records = applyWrites(view, newWrites, view.event.ownerId);
+  const state = applyWrites(view, newWrites, view.event.ownerId);
   const pendingIds = new Set(view.pendingIds);
   newWrites.flatMap(getAffectedIds).forEach((id) => pendingIds.add(id));
-  return records && deriveEventView(records, pendingIds, view);
+  return state && deriveEventView(state, pendingIds, view);
 }
 
 function rebuildView(
-  records: EventRecords,
+  state: EventState,
   writes: readonly QueuedWrite[],
   previous?: EventView,
 ): EventView {
-  const reusedRecords = {
-    event: records.event,
-    itemsById: reuseEqualRecords(records.itemsById, previous?.itemsById),
-    attendeesById: reuseEqualRecords(records.attendeesById, previous?.attendeesById),
-    entriesById: reuseEqualRecords(records.entriesById, previous?.entriesById),
-  };
-  return deriveEventView(reusedRecords, new Set(writes.flatMap(getAffectedIds)), previous);
+  const itemsById = reuseEqualRecords(state.itemsById, previous?.itemsById);
+  const attendeesById = reuseEqualRecords(state.attendeesById, previous?.attendeesById);
+  const pendingIds = new Set(writes.flatMap(getAffectedIds));
+  return deriveEventView({ ...state, itemsById, attendeesById }, pendingIds, previous);
 }
 
 /**
@@ -55,14 +71,12 @@ export function projectEvent(
   ownerId: string,
   previous?: EventProjection,
 ): EventProjection {
-  if (
-    previous?.view &&
-    previous.cachedRecords === cachedRecords &&
-    isShallowEqual(previous.writes, writes.slice(0, previous.writes.length))
-  ) {
-    const view = extendView(previous.view, writes.slice(previous.writes.length));
-    return { cachedRecords, writes, view };
+  if (previous?.view && previous.cachedRecords === cachedRecords) {
+    const newWrites = getAppendedValues(previous.writes, writes);
+    if (newWrites) return { ...previous, writes, view: extendView(previous.view, newWrites) };
   }
-  const records = applyWrites(cachedRecords, writes, ownerId);
-  return { cachedRecords, writes, view: records && rebuildView(records, writes, previous?.view) };
+  const cachedState = cachedRecords && indexRecords(cachedRecords, previous);
+  const state = applyWrites(cachedState, writes, ownerId);
+  const view = state && rebuildView(state, writes, previous?.view);
+  return { cachedRecords, cachedState, writes, view };
 }

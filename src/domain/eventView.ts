@@ -1,9 +1,9 @@
 import type { Attendee, Event, Item, LoanEntry } from '@/types/models';
 import { groupBy, reuseIfEqual } from '@/utils/collections';
-import { updateSortedList } from '@/utils/sortedList';
+import { compareCodeUnits, insertSorted } from '@/utils/sortedList';
 import { compareNames } from '@/utils/text';
 
-import type { EventRecords } from './eventRecords';
+import type { EntryIndex } from './entryIndex';
 
 /** A late sync overwrote a newer handover: the item's latest entry disagrees with its holder. */
 export interface HolderConflict {
@@ -17,17 +17,21 @@ export interface EventSummary extends Event {
   isPending: boolean;
 }
 
+/** An event's records. The two maps include tombstones. */
+export interface EventState extends EntryIndex {
+  event: Event;
+  itemsById: ReadonlyMap<string, Item>;
+  attendeesById: ReadonlyMap<string, Attendee>;
+}
+
 /** What screens show of an event: the cached records with the queued writes applied. */
-export interface EventView extends EventRecords {
+export interface EventView extends EventState {
   /** Without tombstones, by name. */
   items: Item[];
   /** Without tombstones, by name. */
   attendees: Attendee[];
-  /** By `at`, oldest first. */
-  entries: LoanEntry[];
   itemsByLabelCode: ReadonlyMap<string, Item>;
   itemsByHolderId: ReadonlyMap<string, Item[]>;
-  entriesByItemId: ReadonlyMap<string, LoanEntry[]>;
   /** Names by item id, with the label code added where two items share a name. */
   itemDisplayNames: ReadonlyMap<string, string>;
   /** The event, item, attendee and entry ids that have a queued write. */
@@ -35,50 +39,47 @@ export interface EventView extends EventRecords {
   conflictsByItemId: ReadonlyMap<string, HolderConflict>;
 }
 
-function compareIds(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 function compareItems(left: Item, right: Item): number {
-  return compareNames(left.name, right.name) || compareIds(left.labelCode, right.labelCode);
+  return compareNames(left.name, right.name) || compareCodeUnits(left.labelCode, right.labelCode);
 }
 
 function compareAttendees(left: Attendee, right: Attendee): number {
-  return compareNames(left.name, right.name) || compareIds(left.id, right.id);
+  return compareNames(left.name, right.name) || compareCodeUnits(left.id, right.id);
 }
 
-function compareEntries(left: LoanEntry, right: LoanEntry): number {
-  return (
-    Date.parse(left.at) - Date.parse(right.at) ||
-    left.revision - right.revision ||
-    compareIds(left.id, right.id)
+/** Sorts the records that are not tombstones, comparing only those that have changed. */
+function sortRecords<Value extends Item | Attendee>(
+  recordsById: ReadonlyMap<string, Value>,
+  compare: (left: Value, right: Value) => number,
+  previousById?: ReadonlyMap<string, Value>,
+  previousList: Value[] = [],
+): Value[] {
+  if (recordsById === previousById) return previousList;
+  const unchanged = previousList.filter((record) => recordsById.get(record.id) === record);
+  const changed = [...recordsById.values()].filter(
+    (record) => previousById?.get(record.id) !== record && !record.deletedAt,
   );
+  return reuseIfEqual(previousList, insertSorted(unchanged, changed, compare));
 }
 
-function omitTombstones<Value extends Item | Attendee>(list: Value[], previous?: Value[]): Value[] {
-  const liveRecords = list.filter((record) => record.deletedAt === null);
-  return reuseIfEqual(previous, liveRecords);
-}
-
-function groupEntries(entries: LoanEntry[], previous?: EventView): EventView['entriesByItemId'] {
-  if (entries === previous?.entries) return previous.entriesByItemId;
-  const groups = groupBy(entries, (entry) => entry.itemId);
-  return reuseEqualGroups(groups, previous?.entriesByItemId);
-}
-
-function reuseEqualGroups<Value>(
-  groups: Map<string, Value[]>,
-  previous?: ReadonlyMap<string, Value[]>,
-): Map<string, Value[]> {
-  groups.forEach((group, key) => groups.set(key, reuseIfEqual(previous?.get(key), group)));
+function groupByHolder(items: Item[], previous?: EventView): Map<string, Item[]> {
+  const groups = groupBy(items, (item) => item.holderId);
+  groups.forEach((group, holderId) => {
+    groups.set(holderId, reuseIfEqual(previous?.itemsByHolderId.get(holderId), group));
+  });
   return groups;
 }
 
+function hasSameItemNames({ itemsById }: EventState, previous: EventState): boolean {
+  const isUnchanged = ({ id, name, deletedAt }: Item): boolean => {
+    const previousItem = previous.itemsById.get(id);
+    return previousItem?.name === name && previousItem.deletedAt === deletedAt;
+  };
+  return itemsById.size === previous.itemsById.size && [...itemsById.values()].every(isUnchanged);
+}
+
 /** A deleted item counts as a namesake only while the history still mentions it. */
-function buildDisplayNames(
-  itemsById: EventView['itemsById'],
-  entriesByItemId: EventView['entriesByItemId'],
-): Map<string, string> {
+function buildDisplayNames({ itemsById, entriesByItemId }: EventState): Map<string, string> {
   const items = [...itemsById.values()];
   const visibleItems = items.filter((item) => !item.deletedAt || entriesByItemId.has(item.id));
   const displayNames = new Map(items.map((item) => [item.id, item.name]));
@@ -103,32 +104,23 @@ function findConflicts(
   return conflicts;
 }
 
-/** Sorts and indexes `records`. Lists that equal those of `previous` keep their identity. */
+/** Sorts and indexes `state`. Lists that equal those of `previous` keep their identity. */
 export function deriveEventView(
-  records: EventRecords,
+  state: EventState,
   pendingIds: ReadonlySet<string>,
   previous?: EventView,
 ): EventView {
-  const { itemsById, attendeesById, entriesById } = records;
-  const items = omitTombstones(
-    updateSortedList(itemsById, compareItems, previous?.itemsById, previous?.items),
-    previous?.items,
-  );
-  const attendees = omitTombstones(
-    updateSortedList(attendeesById, compareAttendees, previous?.attendeesById, previous?.attendees),
+  const { itemsById, attendeesById, entries, entriesByItemId } = state;
+  const items = sortRecords(itemsById, compareItems, previous?.itemsById, previous?.items);
+  const attendees = sortRecords(
+    attendeesById,
+    compareAttendees,
+    previous?.attendeesById,
     previous?.attendees,
   );
-  const entries = updateSortedList(
-    entriesById,
-    compareEntries,
-    previous?.entriesById,
-    previous?.entries,
-  );
-  const entriesByItemId = groupEntries(entries, previous);
-  const itemsByHolderId = groupBy(items, (item) => item.holderId);
   return {
     event: reuseIfEqual(previous?.event, {
-      ...records.event,
+      ...state.event,
       itemCount: items.length,
       attendeeCount: attendees.length,
       onLoanCount: items.filter((item) => item.state === 'on_loan').length,
@@ -138,11 +130,13 @@ export function deriveEventView(
     entries,
     itemsById,
     attendeesById,
-    entriesById,
     itemsByLabelCode: new Map(items.map((item) => [item.labelCode, item])),
-    itemsByHolderId: reuseEqualGroups(itemsByHolderId, previous?.itemsByHolderId),
+    itemsByHolderId: groupByHolder(items, previous),
     entriesByItemId,
-    itemDisplayNames: buildDisplayNames(itemsById, entriesByItemId),
+    itemDisplayNames:
+      previous && hasSameItemNames(state, previous)
+        ? previous.itemDisplayNames
+        : buildDisplayNames(state),
     pendingIds,
     conflictsByItemId: findConflicts(items, entriesByItemId),
   };

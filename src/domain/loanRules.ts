@@ -96,7 +96,7 @@ export function planHandovers(
 }
 
 function reverseEntry(view: EventView, entryId: string): Transition {
-  const entry = view.entriesById.get(entryId);
+  const entry = view.entries.find(({ id }) => id === entryId);
   if (!entry) throw new DomainError('not_found', `Entry ${entryId} does not exist`);
   const { itemId, attendeeId, fromAttendeeId } = entry;
   if (view.entriesByItemId.get(itemId)?.at(-1)?.id !== entryId) {

@@ -17,6 +17,9 @@ import { StatusTracker, type SyncStatus } from './syncStatus';
 import { Views } from './views';
 import type { QueuedWrites } from './writeQueue';
 
+/** Long enough for the Events screen to appear first. */
+const PRELOAD_DELAY_MS = 500;
+
 export interface SyncClientOptions {
   userId: string;
   token: string;
@@ -49,7 +52,7 @@ export class SyncClient {
   private readonly puller: Puller;
   private readonly engine: SyncEngine;
   private readonly liveClient: LiveClient;
-  private subscriptions: (() => void)[] = [];
+  private cleanups: (() => void)[] = [];
 
   constructor(private readonly options: SyncClientOptions) {
     const { api, connectivity } = options;
@@ -94,7 +97,9 @@ export class SyncClient {
 
   start(): void {
     const { connectivity } = this.options;
-    this.subscriptions = [
+    const preloadTimer = setTimeout(() => void this.preloadRecentEvent(), PRELOAD_DELAY_MS);
+    this.cleanups = [
+      () => clearTimeout(preloadTimer),
       this.store.subscribe(() => this.handleStoreChange()),
       connectivity.onForeground(() => this.reconnect()),
       connectivity.onOnlineChange((isOnline) => {
@@ -108,7 +113,7 @@ export class SyncClient {
   }
 
   stop(): void {
-    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    this.cleanups.splice(0).forEach((cleanup) => cleanup());
     this.store.disconnectTabs();
     this.engine.stop();
     this.liveClient.disconnect();
@@ -148,6 +153,18 @@ export class SyncClient {
 
   loadInventory(): Promise<void> {
     return this.store.runExclusive(() => this.store.cache.inventory.load());
+  }
+
+  /** The organiser nearly always opens the running event, and a large one takes time to read. */
+  private async preloadRecentEvent(): Promise<void> {
+    const { events } = this.store.cache;
+    const preloading = this.store.runExclusive(async () => {
+      const event = (await events.listInEvictionOrder()).at(-1);
+      if (event?.status === 'active' && (await events.load(event.id)))
+        this.views.getEventView(event.id);
+    });
+    // Opening the event reads it again, and shows any error.
+    await preloading.catch(() => {});
   }
 
   private syncNow(): Promise<void> {

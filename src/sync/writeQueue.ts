@@ -1,6 +1,7 @@
 import type { QueuedWrite, Refusal, RefusedWrite } from '@/domain/writes';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import { indexById, reuseIfEqual } from '@/utils/collections';
+import { compareCodeUnits } from '@/utils/sortedList';
 
 import { StorageTable } from './storageTable';
 
@@ -22,7 +23,7 @@ interface StoredRefusal extends Refusal {
 
 // Two tabs can assign the same sequence at the same moment; the id orders those writes.
 function compareWrites(left: QueuedWrite, right: QueuedWrite): number {
-  return left.sequence - right.sequence || (left.id < right.id ? -1 : 1);
+  return left.sequence - right.sequence || compareCodeUnits(left.id, right.id);
 }
 
 /**
@@ -65,7 +66,8 @@ export class WriteQueue {
       await this.writeTable.remove(writes.map((write) => write.id));
       throw error;
     }
-    this.setWrites(this.writes.concat(writes));
+    this.writes = this.writes.concat(writes);
+    this.snapshot = { ...this.snapshot, pending: this.snapshot.pending.concat(writes) };
   }
 
   async prepend(newWrite: NewWrite): Promise<void> {

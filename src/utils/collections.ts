@@ -36,3 +36,12 @@ export function reuseIfEqual<Value extends object>(
 ): Value {
   return previous && isShallowEqual(previous, next) ? previous : next;
 }
+
+/** Returns the values that `next` adds to the end of `previous`, or null if it differs otherwise. */
+export function getAppendedValues<Value>(
+  previous: readonly Value[],
+  next: readonly Value[],
+): Value[] | null {
+  const isPrefix = previous.every((value, index) => value === next[index]);
+  return isPrefix ? next.slice(previous.length) : null;
+}

@@ -1,5 +1,9 @@
 type Compare<Value> = (left: Value, right: Value) => number;
 
+export function compareCodeUnits(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
 function findInsertionIndex<Value>(list: Value[], value: Value, compare: Compare<Value>): number {
   let low = 0;
   let high = list.length;
@@ -11,21 +15,14 @@ function findInsertionIndex<Value>(list: Value[], value: Value, compare: Compare
   return low;
 }
 
-/**
- * Sorts the values of `valuesById`, given that `previousList` is sorted and was built from
- * `previousById`. Only the values that changed are compared.
- */
-export function updateSortedList<Value extends { id: string }>(
-  valuesById: ReadonlyMap<string, Value>,
+/** Returns a copy of `sortedList` with `values` inserted in order. */
+export function insertSorted<Value>(
+  sortedList: Value[],
+  values: Value[],
   compare: Compare<Value>,
-  previousById?: ReadonlyMap<string, Value>,
-  previousList: Value[] = [],
 ): Value[] {
-  if (valuesById === previousById) return previousList;
-  const list = previousList.filter((value) => valuesById.get(value.id) === value);
-  const changed = [...valuesById.values()].filter((value) => previousById?.get(value.id) !== value);
-  if (changed.length === 0 && list.length === previousList.length) return previousList;
-  if (changed.length > list.length) return list.concat(changed).sort(compare);
-  for (const value of changed) list.splice(findInsertionIndex(list, value, compare), 0, value);
+  if (values.length > sortedList.length) return sortedList.concat(values).sort(compare);
+  const list = sortedList.slice();
+  for (const value of values) list.splice(findInsertionIndex(list, value, compare), 0, value);
   return list;
 }

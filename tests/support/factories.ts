@@ -1,5 +1,6 @@
+import { projectEvent } from '@/domain/eventProjection';
 import { mergeChanges } from '@/domain/eventRecords';
-import { deriveEventView, type EventView } from '@/domain/eventView';
+import type { EventView } from '@/domain/eventView';
 import { LABEL_ALPHABET } from '@/domain/labelCodes';
 import type { Operation, QueuedWrite } from '@/domain/writes';
 import type { Attendee, Event, Item, LoanEntry } from '@/types/models';
@@ -113,7 +114,7 @@ interface EventViewFields {
 export function buildEventView(fields: EventViewFields = {}): EventView {
   const { event = buildEvent(), items = [], attendees = [], entries = [], pendingIds } = fields;
   const records = mergeChanges(undefined, { event, items, attendees, loans: entries });
-  return deriveEventView(records, new Set(pendingIds));
+  return { ...projectEvent(records, [], OWNER_ID).view, pendingIds: new Set(pendingIds) };
 }
 
 export function buildQueuedWrite(

@@ -29,6 +29,16 @@ test("reads neither an event's records nor the inventory at start-up", async () 
   expect(getItems.mock.calls.flat(2)).toEqual([expect.stringContaining('/cache/list/events/')]);
 });
 
+test('has the running event in memory soon after start-up', async () => {
+  const { device, eventId } = await startWorkshop();
+  device.goOffline();
+  await device.restart();
+
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(device.getView(eventId).items).toHaveLength(2);
+});
+
 test('caches an active event that was never opened', async () => {
   const { account, eventId } = await startWorkshop();
   const laptop = await startDevice(account);
