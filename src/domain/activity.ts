@@ -7,6 +7,8 @@ import { getAttendeeDisplayName } from './attendeeChoices';
 import type { EventView } from './eventView';
 import { findPeriodEndedBy, getDurationMs } from './loanHistory';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "Out to Dana", "In from Dana · 2 h 5 min" or "Swap: Dana → Lee". */
 export function describeEntry(view: EventView, entry: LoanEntry): string {
   const names = {
@@ -17,9 +19,10 @@ export function describeEntry(view: EventView, entry: LoanEntry): string {
 
   const endedPeriod =
     entry.action === 'in' && findPeriodEndedBy(view.entriesByItemId.get(entry.itemId), entry.id);
+  const duration = endedPeriod && formatDuration(getDurationMs(endedPeriod, Date.parse(entry.at)));
   return joinDetails(
     i18n.t(`activity.entry.${entry.action}`, names),
-    endedPeriod && formatDuration(getDurationMs(endedPeriod, Date.parse(entry.at))),
+    duration && duration.replaceAll(' ', NO_BREAK_SPACE),
   );
 }
 

@@ -20,7 +20,7 @@ import { EventTabs } from './EventTabs';
 export function EventOverview({ view }: { view: EventView }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDesktop } = useLayout();
+  const { isDesktop, isLargeDesktop } = useLayout();
   const [openSheet, setOpenSheet] = useState<EventSheetName | null>(null);
   const { id: eventId, name, status, startDate, endDate, onLoanCount, attendeeCount } = view.event;
   const isActive = status === 'active';
@@ -70,7 +70,7 @@ export function EventOverview({ view }: { view: EventView }): ReactElement {
       dates,
       t(`events.onLoanCount.${status}`, { total: onLoanCount }),
       t('event.availableCount', { total: availableCount }),
-      t('common.personCount', { count: attendeeCount }),
+      isLargeDesktop && t('common.personCount', { count: attendeeCount }),
     ),
     badge: <SyncBadge />,
     banner: banners,

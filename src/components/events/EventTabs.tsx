@@ -5,10 +5,10 @@ import { ActivityTab } from '@/components/activity/ActivityTab';
 import { GearTab } from '@/components/gear/GearTab';
 import { PeopleTab } from '@/components/peopleTab/PeopleTab';
 import type { EventView } from '@/domain/eventView';
-import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
 import type { EventTabParamList } from '@/types/navigation';
 
 import { EventTabBar } from './EventTabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<EventTabParamList>();
 
@@ -39,9 +39,9 @@ export function EventTabs({ view, banner }: EventTabsProps): ReactElement {
       {TABS.map(({ name, Content }) => (
         <Tab.Screen key={name} name={name}>
           {() => (
-            <PausedWhileHidden>
+            <TabScene>
               <Content view={view} />
-            </PausedWhileHidden>
+            </TabScene>
           )}
         </Tab.Screen>
       ))}

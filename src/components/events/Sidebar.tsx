@@ -42,7 +42,6 @@ export function Sidebar({ currentEventId }: { currentEventId: string | undefined
     >
       <View style={styles.header}>
         <Touchable
-          role="link"
           aria-label={t('events.allEvents')}
           onPress={() => navigation.dispatch(StackActions.popTo('Events'))}
           style={styles.brand}

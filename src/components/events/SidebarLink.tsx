@@ -26,7 +26,6 @@ export function SidebarLink({
   const styles = useStyles(createStyles);
   return (
     <Touchable
-      role="link"
       aria-current={isCurrent ? 'page' : undefined}
       feedback="headerBackground"
       onPress={onPress}

@@ -21,14 +21,6 @@ export const GearButtons = memo(function GearButtons({
   const { isWide, isDesktop } = useLayout();
   return (
     <ButtonRow>
-      {isEditable && isWide && (
-        <Button
-          variant="tonal"
-          icon={isDesktop ? undefined : 'download-outline'}
-          label={t('event.import')}
-          onPress={() => navigate('Import', { eventId, kind: 'items' })}
-        />
-      )}
       {isEditable && (
         <Button
           variant="tonal"
@@ -43,6 +35,14 @@ export const GearButtons = memo(function GearButtons({
           icon="print-outline"
           label={t('gear.printLabels')}
           onPress={() => navigate('LabelSheet', { eventId })}
+        />
+      )}
+      {isEditable && isWide && (
+        <Button
+          variant="tonal"
+          icon={isDesktop ? undefined : 'download-outline'}
+          label={t('event.import')}
+          onPress={() => navigate('Import', { eventId, kind: 'items' })}
         />
       )}
     </ButtonRow>

@@ -11,6 +11,8 @@ import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import { dispatchTap } from '@/utils/doubleTap';
 
+import { getSpaceKeyProps } from './spaceKey';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** `opacity` suits filled controls, `background` rows and cards, `headerBackground` the sidebar. */
   feedback?: 'opacity' | 'background' | 'headerBackground';
@@ -20,6 +22,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** The base of every control: a button role, and pressed, hovered and disabled states. */
 export function Touchable({
   feedback = 'opacity',
+  role = 'button',
   style,
   onPress,
   ...pressableProps
@@ -27,7 +30,8 @@ export function Touchable({
   const styles = useStyles(createStyles);
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...getSpaceKeyProps(role)}
       onPress={(event) => dispatchTap(event.nativeEvent, () => onPress?.(event))}
       style={({ pressed, hovered }) => [
         style,

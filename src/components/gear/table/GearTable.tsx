@@ -1,10 +1,9 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LendSheet } from '@/components/loans/LendSheet';
 import { Card } from '@/components/ui/Card';
-import { VirtualList } from '@/components/ui/VirtualList';
 import type { EventView } from '@/domain/eventView';
 import { type GearSort, sortItems } from '@/domain/gearList';
 import type { GearSearch } from '@/hooks/useGearSearch';
@@ -24,11 +23,14 @@ import { SelectionBar } from './SelectionBar';
 import { TableCheckbox } from './TableCheckbox';
 import { createTableStyles, ROW_HEIGHT } from './tableStyles';
 
+const INITIAL_ROW_COUNT = 12;
+
 /** The selection outlives the search, so that items can be collected over several queries. */
 export function GearTable({ view, search }: { view: EventView; search: GearSearch }): ReactElement {
   const { t } = useTranslation();
   const tableStyles = useStyles(createTableStyles);
-  const { fontScale } = useWindowDimensions();
+  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const listRef = useRef<FlatList<Item>>(null);
   const refusedIds = useRefusedIds();
   const requireEntitlement = useLoanGate();
   const { checkInItems } = useLoanActions(view);
@@ -39,6 +41,10 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
   const selectedItems = view.items.filter((item) => selectedIds.has(item.id));
   const isEveryRowSelected = rows.every((item) => selectedIds.has(item.id));
   const isEditable = view.event.status === 'active';
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search.query, search.filter, sort]);
 
   const openLendSheet = useCallback(
     (items: readonly Item[]) => {
@@ -85,18 +91,23 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
     </View>
   );
 
-  // A virtualised list fills its parent, so a short table must limit the card to its rows.
-  const maxHeight = (rows.length + 1) * ROW_HEIGHT * Math.max(1, fontScale) + 2;
+  // VirtualList recycles rows out of document order, which would scramble the order of the Tab key.
+  // Index keys let a search update the mounted rows instead of replacing them.
   const table = (
-    <Card role="table" aria-label={t('event.tabs.Gear')} style={[styles.card, { maxHeight }]}>
+    <Card role="table" aria-label={t('event.tabs.Gear')} style={styles.card}>
       {header}
-      <VirtualList
+      <FlatList
+        ref={listRef}
         data={rows}
-        keyExtractor={(item) => item.id}
-        contentContainerStyle={styles.rows}
+        keyExtractor={(_item, index) => String(index)}
+        getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <GearTableRow
             {...getGearRowProps(view, item, refusedIds)}
+            height={rowHeight}
             isEditable={isEditable}
             isSelected={selectedIds.has(item.id)}
             onToggle={toggleId}
@@ -124,6 +135,5 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  rows: { paddingTop: 0, paddingBottom: 0, paddingHorizontal: 0 },
+  card: { flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden' },
 });

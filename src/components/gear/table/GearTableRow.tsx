@@ -19,6 +19,7 @@ import { createTableStyles } from './tableStyles';
 import type { ItemsHandler, LoanHandlers } from './types';
 
 interface GearTableRowProps extends GearRowProps, LoanHandlers {
+  height: number;
   isEditable: boolean;
   isSelected: boolean;
   onToggle: (itemId: string) => void;
@@ -28,6 +29,7 @@ export const GearTableRow = memo(function GearTableRow({
   item,
   displayName,
   holderName,
+  height,
   isEditable,
   isSelected,
   onToggle,
@@ -52,7 +54,10 @@ export const GearTableRow = memo(function GearTableRow({
   }
 
   return (
-    <View role="row" style={[tableStyles.row, isSelected && tableStyles.selectedRow]}>
+    <View
+      role="row"
+      style={[tableStyles.row, isSelected && tableStyles.selectedRow, { minHeight: height }]}
+    >
       <View role="cell">
         <TableCheckbox
           label={t('gear.table.selectItem', { name: displayName })}
@@ -62,7 +67,6 @@ export const GearTableRow = memo(function GearTableRow({
       </View>
       <View role="cell" style={tableStyles.name}>
         <Touchable
-          role="link"
           feedback="background"
           onPress={() => navigate('Item', { eventId: item.eventId, itemId: item.id })}
           style={styles.link}
@@ -110,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: CONTROL_HEIGHT.small,
+    marginLeft: -SPACING.xs,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.button,
   },

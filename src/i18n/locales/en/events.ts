@@ -7,7 +7,10 @@ export const events = {
   status: { active: 'Active', closed: 'Closed' },
   itemsOnLoan_one: '{{count, number}} item on loan',
   itemsOnLoan_other: '{{count, number}} items on loan',
-  onLoanCount: { active: '{{total, number}} on loan', closed: '{{total, number}} outstanding' },
+  onLoanCount: {
+    active: '{{total, number}}\u00a0on\u00a0loan',
+    closed: '{{total, number}}\u00a0outstanding',
+  },
   syncState: {
     saved: 'All changes saved',
     pending: 'Saving changes…',

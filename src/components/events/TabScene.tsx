@@ -1,0 +1,1 @@
+export { PausedWhileHidden as TabScene } from '@/components/ui/PausedWhileHidden';
