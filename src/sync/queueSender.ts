@@ -57,11 +57,10 @@ export class QueueSender {
     const refusedWrite = writes.find(
       (write) => writes.length === 1 || getAffectedIds(write).some((id) => id === refusal.recordId),
     );
-    if (!refusedWrite) {
-      // The server named no record, so the writes go singly until one is accepted.
-      this.canMergeWrites = false;
-      return;
-    }
+    // Writes go singly until one is accepted. That finds the refused write if the server named no
+    // record, and avoids uploading a closed event's whole queue again for each of its writes.
+    this.canMergeWrites = false;
+    if (!refusedWrite) return;
     await store.runExclusive(() =>
       store.addToQueue(eventId, () => store.queue.markRefused(refusedWrite.id, refusal)),
     );

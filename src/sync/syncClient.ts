@@ -199,7 +199,7 @@ export class SyncClient {
   }
 
   private handleQueueChange(): void {
-    // Without a network, the scheduled retry is enough; an attempt per handover would only cost time.
+    // Without a network, the scheduled retry is enough: an attempt per handover only costs time.
     if (this.options.connectivity.isOnline() || !this.engine.isBusy()) void this.engine.run();
   }
 

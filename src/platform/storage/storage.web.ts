@@ -4,8 +4,7 @@ import type { KeyValueStorage } from './types';
 
 const store = createStore('kitroll', 'keyValues');
 
-// Without this grant the browser may evict the write queue when the disk runs low.
-void navigator.storage?.persist();
+let persistenceRequest: Promise<boolean> | undefined;
 
 export const storage: KeyValueStorage = {
   getItem: async (key) => (await get<string>(key, store)) ?? null,
@@ -15,7 +14,11 @@ export const storage: KeyValueStorage = {
     return values.map((value) => value ?? null);
   },
 
-  setItem: (key, value) => set(key, value, store),
+  setItem(key, value) {
+    // Without this grant the browser may evict the write queue when the disk runs low.
+    persistenceRequest ??= navigator.storage.persist();
+    return set(key, value, store);
+  },
 
   removeItems: (keys) => delMany([...keys], store),
 
