@@ -22,6 +22,7 @@ EXPORTS = {
     ),
     "brand_in_model": "S/N;Make;Model;Gear;Kind\n0020417;Nikon;Nikon Z 20mm;Wide;lens",
     "formula_serial": 'Item,Type,Make / Model,Serial #\nWide,Lens,Nikon Z 20mm,"=""0020417"""',
+    "numbered_lines": "Item,Description,Type,Model,Serial\n1,Wide,Lens,Nikon Z 20mm,0020417",
     "no_header": "Wide, Lens, Nikon Z 20mm, 0020417",
 }
 

@@ -52,6 +52,8 @@ def test_numbers_rows_as_a_spreadsheet_does():
         "Ana Lima,ana@example.com\nBo Chen,0161 496 0000",
         "ana@example.com;Ana Lima\n0161 496 0000;Bo Chen",
         "1,Ana,Lima,2027-03-01,ana@example.com\n2,Bo,Chen,2027-03-02,0161 496 0000",
+        "Ana Lima,ana@example.com,Student\nBo Chen,0161 496 0000,Guest",
+        "Attendees\nAna Lima,ana@example.com\nBo Chen,0161 496 0000",
         "Osoba,Spojení\nAna Lima,ana@example.com\nBo Chen,0161 496 0000",
     ],
 )
@@ -61,7 +63,9 @@ def test_maps_columns_by_content_without_a_known_header(content):
     assert get_values(import_attendees(content)) == expected_values
 
 
-@pytest.mark.parametrize("prefix", ["", "Name\n", "Guest list\n\n", "# Exported today\n"])
+@pytest.mark.parametrize(
+    "prefix", ["", "Name\n", "Guest list\n\n", "Participants\nName\n", "# Exported today\n"]
+)
 def test_keeps_the_commas_of_a_one_column_list(prefix):
     preview = import_attendees(prefix + 'Lima, Ana\n"Chen, Bo"\nCy Ford, Jr.\nDee')
 
@@ -70,6 +74,12 @@ def test_keeps_the_commas_of_a_one_column_list(prefix):
 
 def test_keeps_a_first_name_that_stands_above_an_empty_row():
     assert get_names(import_attendees("Ana Lima\n\nBo Chen")) == ["Ana Lima", "Bo Chen"]
+
+
+def test_takes_no_repeated_value_for_a_header():
+    preview = import_attendees("Ana Lima,Student\nBo Chen,Student")
+
+    assert get_names(preview) == ["Ana Lima", "Bo Chen"]
 
 
 def test_takes_no_later_name_for_a_header():

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SettingRow } from '@/components/labels/SettingRow';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SettingRow } from '@/components/ui/SettingRow';
 import type { ImportOptions, ImportPreview } from '@/types/imports';
 import type { ImportField } from '@/types/models';
 

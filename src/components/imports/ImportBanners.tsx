@@ -14,7 +14,6 @@ export function ImportBanners({ view }: { view: EventView }): ReactElement {
   return (
     <Banner
       isFullWidth
-      tone="warning"
       icon="cloud-offline-outline"
       title={t('imports.offlineTitle')}
       message={t('imports.offlineMessage')}

@@ -11,9 +11,9 @@ from itertools import islice
 from charset_normalizer import from_bytes
 
 from kitroll.services.imports.errors import FileLimitError, UnreadableFileError
-from kitroll.services.imports.headers import Vocabulary
+from kitroll.services.imports.headers import Vocabulary, has_contact
 from kitroll.services.imports.rows import MAX_COLUMN_COUNT, Row, check_cell_count, collect_rows
-from kitroll.services.imports.values import is_category, is_contact
+from kitroll.services.imports.values import is_category
 
 # In order of preference: a list of names is too short for the library to rank encodings itself.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -54,12 +54,12 @@ def has_several_columns(sample: str, delimiter: str, vocabulary: Vocabulary) -> 
     rows = split_sample(sample, delimiter)
     if header := vocabulary.find_header(rows):
         return len(header.cells) > 1
-    split_values = [value for row in rows if len(row.values) > 1 for value in row.values]
-    if any(is_contact(value.strip()) for value in split_values):
+    wide_rows = [row for row in rows if len(row.values) > 1]
+    if any(map(has_contact, wide_rows)):
         return True
     if count_aligned_rows(rows) * 2 <= len(rows):
         return False
-    has_categories = sum(map(is_category, split_values)) * 2 > len(rows)
+    has_categories = sum(any(map(is_category, row.values)) for row in wide_rows) * 2 > len(rows)
     return delimiter != "," or has_categories or bool(COMMA_WITHOUT_SPACE.search(sample))
 
 
@@ -79,7 +79,7 @@ def parse_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     # strict mode would also refuse harmless text such as `"Bud" Smith`.
     for cells in split_rows(text + "\n\n\n", delimiter):
         row_count += 1
-        yield [cell.rstrip(",; ") for cell in cells] if delimiter == NO_DELIMITER else cells
+        yield [cell.rstrip(", ") for cell in cells] if delimiter == NO_DELIMITER else cells
     if cells:
         message = f"row {row_count} opens a quote that is never closed"
         raise UnreadableFileError("unclosed_quote", message, row_count)

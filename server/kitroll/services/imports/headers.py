@@ -7,6 +7,7 @@ from enum import IntEnum
 from typing import NamedTuple
 
 from kitroll.services.imports.rows import Row
+from kitroll.services.imports.values import is_contact
 
 HEADER_SEARCH_ROW_COUNT = 30
 LIKELY_HEADER_ROW_COUNT = 3
@@ -16,6 +17,7 @@ MAX_HEADER_LENGTH = 120
 ANNOTATION = re.compile(r"\(.*?\)|\[.*?\]|, ?type:.*")
 CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
 WORD = re.compile(r"[^\W\d_]+")
+NAME_WORD = re.compile(r"name\b", re.IGNORECASE)
 
 # Forms ask questions. Homebox prefixes `HB.` and `HB.field.`, and Shelf prefixes `cf:`.
 FILLER_WORDS = re.compile(
@@ -42,6 +44,14 @@ def split_words(header: str) -> list[str]:
     decomposed = unicodedata.normalize("NFKD", re.sub(r"['\u2019]s\b", "", text.casefold()))
     unaccented = "".join(letter for letter in decomposed if not unicodedata.combining(letter))
     return [word for word in WORD.findall(unaccented) if not FILLER_WORDS.fullmatch(word)]
+
+
+def has_contact(row: Row) -> bool:
+    return any(is_contact(value.strip()) for value in row.values)
+
+
+def mentions_name(row: Row) -> bool:
+    return any(NAME_WORD.search(value) for value in row.values)
 
 
 class Vocabulary:
@@ -80,18 +90,31 @@ class Vocabulary:
 
     def score_header(self, row: Row) -> int:
         """Count the distinct roles that the row names. `Guest 1` is a value, not a header."""
+        if has_contact(row):
+            return 0
         matches = (self.match_header(cell) for cell in row.values if not re.search(r"\d", cell))
         return len({match.role for match in matches if match})
 
     def score_best_header(self, rows: Sequence[Row]) -> int:
         return max(map(self.score_header, rows[:HEADER_SEARCH_ROW_COUNT]), default=0)
 
-    def find_header(self, rows: Sequence[Row]) -> Row | None:
-        header = max(rows[:HEADER_SEARCH_ROW_COUNT], key=self.score_header, default=None)
-        if header is None:
-            return None
-        # Further down a list, a single word such as "Guest" is more likely a value.
-        is_likely = header in rows[:LIKELY_HEADER_ROW_COUNT] or any(
-            "name" in value.casefold() for value in header.values
+    def rank_header(self, row: Row) -> tuple[int, bool, int]:
+        return self.score_header(row), mentions_name(row), len(row.values)
+
+    def is_likely_header(self, row: Row, rows: Sequence[Row]) -> bool:
+        """Judge a row with a single known word, which may also be a title or a value."""
+        index = rows.index(row)
+        later_rows = [later_row for later_row in rows[index:] if later_row.cells != row.cells]
+        word = next(value for value in row.values if self.match_header(value))
+        is_value = any(word in later_row.values for later_row in later_rows)
+        is_title = len(row.values) == 1 and any(map(has_contact, later_rows))
+        return mentions_name(row) or (
+            index < LIKELY_HEADER_ROW_COUNT and not (is_value or is_title)
         )
-        return header if self.score_header(header) >= (1 if is_likely else 2) else None
+
+    def find_header(self, rows: Sequence[Row]) -> Row | None:
+        candidates = rows[:HEADER_SEARCH_ROW_COUNT]
+        header = max(candidates, key=self.rank_header, default=None)
+        if header is None or (score := self.score_header(header)) == 0:
+            return None
+        return header if score > 1 or self.is_likely_header(header, candidates) else None

@@ -45,10 +45,12 @@ def guess_mapping(table: Table) -> ColumnMapping:
     def find_indexes(*roles: str) -> list[int]:
         return get_indexes(*map(table.find_by_role, roles))
 
-    name = find_indexes("name")
+    name_column = table.find_by_role("name")
+    # Insurance schedules number their lines in a column called "Item".
+    name = [] if name_column and name_column.has_mostly(str.isdigit) else get_indexes(name_column)
     make_model = find_indexes("make_model") or find_indexes("make", "model")
     mapping = {
-        ImportField.NAME: name or find_indexes("description") or make_model,
+        ImportField.NAME: name or find_indexes("description") or make_model or find_indexes("name"),
         ImportField.CATEGORY: find_indexes("category"),
         ImportField.MAKE_MODEL: make_model,
         ImportField.SERIAL: find_indexes("serial"),

@@ -63,10 +63,11 @@ def is_comment(row: Row) -> bool:
 
 
 def count_headings(rows: list[Row]) -> int:
-    """Count the comments, or the title above a blank row, that open a file with no known header."""
+    """Count the title or comments that open a file with no known header."""
     if len(rows) > 1 and len(rows[0].values) == 1:
         is_above_blank_row = rows[1].number > rows[0].number + 1
-        if is_above_blank_row and TITLE_WORD.search(rows[0].values[0]):
+        is_above_table = len(rows[1].values) > 1
+        if (is_above_blank_row or is_above_table) and TITLE_WORD.search(rows[0].values[0]):
             return 1
     return len(list(takewhile(is_comment, rows)))
 
