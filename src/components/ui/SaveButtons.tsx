@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -17,6 +20,7 @@ export function SaveButtons({
   disabled,
 }: SaveButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const { isDesktop } = useLayout();
   return (
     <ButtonRow>
       {onSaveAndAddAnother && (
@@ -27,7 +31,16 @@ export function SaveButtons({
           onPress={onSaveAndAddAnother}
         />
       )}
-      <Button label={t('common.save')} disabled={disabled} onPress={onSave} />
+      <Button
+        label={t('common.save')}
+        disabled={disabled}
+        onPress={onSave}
+        style={isDesktop && styles.desktopSave}
+      />
     </ButtonRow>
   );
 }
+
+const styles = StyleSheet.create({
+  desktopSave: { minWidth: 140 },
+});

@@ -29,3 +29,6 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Like the system's navigation bars, fixed headers grow less than content, which needs the room. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
+
+/** A small phone's header can truncate a longer title, so its screen repeats it in full. */
+export const HEADER_TITLE_LENGTH = 32;

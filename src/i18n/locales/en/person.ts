@@ -1,1 +1,45 @@
-export const person = {};
+export const person = {
+  title: 'Person',
+  edit: 'Edit attendee',
+  noContact: 'No contact details',
+  loanCount_zero: 'No loans at this event',
+  loanCount_one: '{{count, number}} loan at this event',
+  loanCount_other: '{{count, number}} loans at this event',
+  holding_zero: 'Holding',
+  holding_one: 'Holding {{count, number}} item',
+  holding_other: 'Holding {{count, number}} items',
+  nothingOnLoan: 'Nothing on loan',
+  allReturned: 'It’s all back, or passed on.',
+  neverBorrowed: 'Gear they borrow is listed here.',
+  earlier: 'Earlier',
+  swapAll: 'Swap all',
+  checkInItem: 'Check in {{name}}',
+  swapItem: 'Swap {{name}}',
+  passedTo: 'passed to {{name}}',
+  delete: {
+    action: 'Delete attendee',
+    title: 'Delete {{name}}?',
+    message:
+      'They leave this event, and their contact details are erased. Their name stays on past loans.',
+    blockedTitle_one: '{{name}} still holds {{count, number}} item',
+    blockedTitle_other: '{{name}} still holds {{count, number}} items',
+    blockedMessage: 'Their gear has to be checked in before you can delete them.',
+    done: '{{name}} deleted',
+  },
+  assign: {
+    title: 'Assign items',
+    subtitle: 'To {{name}}',
+    confirm_zero: 'Check out',
+    confirm_one: 'Check out {{count, number}} item',
+    confirm_other: 'Check out {{count, number}} items',
+    addItem: 'Add item',
+    noGear: {
+      title: 'No gear yet',
+      message: 'Add an item to this event, and it can be lent here.',
+    },
+    noneAvailable: {
+      title: 'Nothing is available',
+      message: 'Every item is on loan or retired. Check one in, or add another.',
+    },
+  },
+};

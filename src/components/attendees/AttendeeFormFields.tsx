@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/ui/FormTextField';
+import { NamesakeWarning } from '@/components/ui/NamesakeWarning';
+import type { AttendeeFields } from '@/domain/attendeeSchema';
+import type { Attendee } from '@/types/models';
+
+interface AttendeeFormFieldsProps {
+  form: UseFormReturn<AttendeeFields>;
+  otherAttendees: readonly Attendee[];
+  isNew: boolean;
+  onSubmit: () => void;
+}
+
+export function AttendeeFormFields({
+  form: { control, setFocus },
+  otherAttendees,
+  isNew,
+  onSubmit,
+}: AttendeeFormFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('people.editor.name')}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('contact')}
+      />
+      <NamesakeWarning
+        control={control}
+        otherRecords={otherAttendees}
+        getMessage={(name) => t('people.editor.namesake', { name })}
+      />
+      <FormTextField
+        control={control}
+        name="contact"
+        label={t('people.editor.contact')}
+        placeholder={t('common.optional')}
+        hint={t('people.editor.contactHint')}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => onSubmit()}
+      />
+    </>
+  );
+}

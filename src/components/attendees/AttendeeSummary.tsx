@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PendingChip } from '@/components/sync/PendingChip';
+import { RefusedChip } from '@/components/sync/RefusedChip';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/styles/tokens/layout';
+import { HEADER_TITLE_LENGTH } from '@/styles/tokens/typography';
+import type { Attendee } from '@/types/models';
+
+interface AttendeeSummaryProps {
+  attendee: Attendee;
+  loanCount: number;
+  isPending: boolean;
+  isRefused: boolean;
+}
+
+/** Shows the contact note in full and selectable, which a header's subtitle cannot. */
+export function AttendeeSummary({
+  attendee: { name, contact, deletedAt },
+  loanCount,
+  isPending,
+  isRefused,
+}: AttendeeSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Avatar name={name} />
+      <View style={styles.body}>
+        {name.length > HEADER_TITLE_LENGTH && (
+          <Text selectable variant="bodyStrong">
+            {name}
+          </Text>
+        )}
+        <Text selectable color={contact ? 'text' : 'textSecondary'}>
+          {contact || t('person.noContact')}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {t('person.loanCount', { count: loanCount })}
+        </Text>
+        <ChipRow>
+          {deletedAt !== null && (
+            <Chip label={t('item.deletedChip')} tone="neutral" icon="trash-outline" />
+          )}
+          {isPending && <PendingChip />}
+          {isRefused && <RefusedChip />}
+        </ChipRow>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  body: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import type { AttendeeFields } from '../attendeeSchema';
+
+export interface PastedEntry extends AttendeeFields {
+  /** The line reads as a title or as column headings. */
+  isHeading?: boolean;
+}

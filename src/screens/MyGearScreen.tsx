@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventFormScreen } from '@/components/events/EventFormScreen';
+import { EventLoader } from '@/components/events/EventLoader';
+import { MyGearFallback } from '@/components/items/MyGearFallback';
+import { MyGearList } from '@/components/items/MyGearList';
+import { Button } from '@/components/ui/Button';
+import type { EventView } from '@/domain/eventView';
+import { buildReusedItem } from '@/domain/labelReuse';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCommands } from '@/hooks/useCommands';
+import { useMyGear } from '@/hooks/useMyGear';
+import { showToast } from '@/platform/feedback';
+import type { ScreenProps } from '@/types/navigation';
+
+export function MyGearScreen({ route }: ScreenProps<'MyGear'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EventLoader eventId={route.params.eventId} title={t('myGear.title')}>
+      {(view) => <MyGearContent view={view} />}
+    </EventLoader>
+  );
+}
+
+function MyGearContent({ view }: { view: EventView }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { addItems } = useCommands();
+  const myGear = useMyGear(view);
+  const count = myGear.selectedItems.length;
+
+  const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
+    await addItems(view.event.id, myGear.selectedItems.map(buildReusedItem));
+    showToast({
+      tone: 'success',
+      title: t('myGear.added', { count }),
+      detail: t('myGear.labelsKept'),
+    });
+    navigation.goBack();
+  });
+
+  const addButton = (
+    <Button
+      icon="add"
+      label={t('myGear.addItems', { count })}
+      disabled={count === 0}
+      isLoading={isRunning}
+      onPress={runAction}
+    />
+  );
+
+  return (
+    <EventFormScreen
+      view={view}
+      title={t('myGear.title')}
+      errorMessage={errorMessage}
+      footer={myGear.items.length > 0 && addButton}
+    >
+      {myGear.status === 'ready' ? (
+        <MyGearList myGear={myGear} />
+      ) : (
+        <MyGearFallback eventId={view.event.id} status={myGear.status} />
+      )}
+    </EventFormScreen>
+  );
+}
