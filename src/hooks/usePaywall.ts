@@ -41,7 +41,7 @@ function describeFailure(failure: PaywallFailure, billing: Billing): PaywallNoti
   };
 }
 
-export function usePaywall(onActivated: () => void): PaywallState {
+export function usePaywall(): PaywallState {
   const { billing, saveEntitlement } = useEntitlement();
   const {
     data: plans,
@@ -61,8 +61,7 @@ export function usePaywall(onActivated: () => void): PaywallState {
           ? billing.restore()
           : billing.purchase(request));
         saveEntitlement(entitlement);
-        if (canLend(entitlement, Date.now())) onActivated();
-        else setFailure('not_found');
+        if (!canLend(entitlement, Date.now())) setFailure('not_found');
       } catch (error) {
         if (!(error instanceof BillingError)) throw error;
         setFailure(error.reason);

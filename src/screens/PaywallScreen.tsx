@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeatureList } from '@/components/subscription/FeatureList';
@@ -8,7 +9,7 @@ import { PlanPicker } from '@/components/subscription/PlanPicker';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { useEntitlement } from '@/contexts/EntitlementContext';
-import { getEntitlementStatus } from '@/domain/entitlement';
+import { canLend, getEntitlementStatus } from '@/domain/entitlement';
 import { useNow } from '@/hooks/useNow';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { usePaywall } from '@/hooks/usePaywall';
@@ -18,13 +19,18 @@ import type { ScreenProps } from '@/types/navigation';
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { entitlement } = useEntitlement();
-  const hasLapsed = getEntitlementStatus(entitlement, useNow()) === 'lapsed';
-  const paywall = usePaywall(() => {
-    showToast({ tone: 'success', title: t('paywall.activated') });
-    // The store can answer after the user has closed this screen.
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const paywall = usePaywall();
+  const nowMs = useNow();
+  const hasLapsed = getEntitlementStatus(entitlement, nowMs) === 'lapsed';
+  const shouldClose = useIsFocused() && canLend(entitlement, nowMs);
   usePageTitle(t('paywall.subscribe'));
+
+  // An entitlement arrives by a purchase, a restore, or a check in the background.
+  useEffect(() => {
+    if (!shouldClose) return;
+    showToast({ tone: 'success', title: t('paywall.activated') });
+    navigation.goBack();
+  }, [shouldClose, navigation, t]);
 
   const footer = (
     <>

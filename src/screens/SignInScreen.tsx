@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { expiredUser } = useSession();
   const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: expiredUser?.email ?? '', password: '' },
+    values: { email: expiredUser?.email ?? '', password: '' },
   });
   const { signIn, isRunning, errorMessage, errorCode } = useSignIn(logIn);
   const submit = handleSubmit(signIn);

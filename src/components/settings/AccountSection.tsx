@@ -5,8 +5,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAuthenticatedSession } from '@/contexts/SessionContext';
-import { formatDate } from '@/i18n/formatDate';
-import { joinDetails } from '@/utils/text';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
@@ -19,10 +17,7 @@ export function AccountSection(): ReactElement {
         isLast
         leading={<IconTile icon={user.authMethod === 'apple' ? 'logo-apple' : 'person-outline'} />}
         title={user.email ?? t('settings.account.withoutEmail')}
-        subtitle={joinDetails(
-          t(`settings.account.authMethod.${user.authMethod}`),
-          t('settings.account.joined', { date: formatDate(user.createdAt) }),
-        )}
+        subtitle={t(`settings.account.authMethod.${user.authMethod}`)}
       />
     </>
   );

@@ -23,7 +23,7 @@ export function EntitlementWarning({ event }: { event: Event }): ReactElement | 
   const text = isExpiring
     ? {
         title: t('paywall.warning.expiringTitle', { date: formatDate(expiresAt) }),
-        message: t('paywall.warning.expiringMessage', { graceEndDate }),
+        message: t('paywall.warning.expiringMessage'),
       }
     : {
         title: t('paywall.warning.graceTitle'),

@@ -40,8 +40,8 @@ export const paywall = {
     check: 'I’ve subscribed',
   },
   warning: {
-    expiringTitle: 'Your subscription is paid until {{date}}, during this event.',
-    expiringMessage: 'If it renews, go online by {{graceEndDate}} to keep lending.',
+    expiringTitle: 'Your subscription is up for renewal on {{date}}, during this event.',
+    expiringMessage: 'Go online in the 3 days after that to keep lending.',
     graceTitle: 'Your renewal isn’t confirmed yet.',
     graceMessage:
       'Open Kitroll on your phone with a connection by {{graceEndDate}} to keep lending.',

@@ -4,7 +4,6 @@ export const settings = {
     title: 'Account',
     withoutEmail: 'Apple account',
     authMethod: { apple: 'Signed in with Apple', password: 'Signed in with email' },
-    joined: 'Joined {{date}}',
   },
   subscription: {
     title: 'Subscription',
