@@ -6,6 +6,8 @@ export interface HoldingPeriod {
   holderId: string;
   startEntryId: string;
   startedAt: string;
+  /** `startedAt`, parsed once so that sorting thousands of periods is cheap. */
+  startedAtMs: number;
   /** The attendee who handed the item over; null if the period starts a loan. */
   previousHolderId: string | null;
   endEntryId: string | null;
@@ -118,8 +120,8 @@ export function getTotalDurationMs(intervals: readonly Interval[], nowMs: number
   return intervals.reduce((totalMs, interval) => totalMs + getDurationMs(interval, nowMs), 0);
 }
 
-export function compareStartTimes(first: Interval, second: Interval): number {
-  return Date.parse(first.startedAt) - Date.parse(second.startedAt);
+export function compareStartTimes(left: HoldingPeriod, right: HoldingPeriod): number {
+  return left.startedAtMs - right.startedAtMs;
 }
 
 function createPeriod(
@@ -132,6 +134,7 @@ function createPeriod(
     holderId,
     startEntryId: entry.id,
     startedAt: entry.at,
+    startedAtMs: Date.parse(entry.at),
     previousHolderId,
     endEntryId: null,
     endedAt: null,

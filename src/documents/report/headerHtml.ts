@@ -6,7 +6,6 @@ import { i18n } from '@/i18n/i18n';
 import { BRAND_MARK } from '@/styles/brandMark';
 import type { Event } from '@/types/models';
 import { parseCalendarDate } from '@/utils/calendarDates';
-import { joinDetails } from '@/utils/text';
 
 import { wrapText } from '../textLayout';
 import type { ReportFormatters } from './reportFormatters';
@@ -62,10 +61,7 @@ export function renderRunningHeader(
   pageNumber: number,
   pageCount: number,
 ): string {
-  const details = joinDetails(
-    i18n.t('report.document.title'),
-    i18n.t('report.document.pageNumber', { pageNumber, pageCount }),
-  );
+  const details = i18n.t('report.document.runningHeader', { pageNumber, pageCount });
   return `<header class="running-header">
 ${MARK_SVG}<bdi>${escapeHtml(eventName)}</bdi><span>${escapeHtml(details)}</span></header>`;
 }

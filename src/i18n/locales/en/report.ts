@@ -47,7 +47,7 @@ export const report = {
     timeZone: 'Time zone',
     method:
       'A loan runs from checkout to check-in; a swap continues it. Open loans count up to the time of export.',
-    pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
+    runningHeader: 'Loan report · Page {{pageNumber}} of {{pageCount}}',
     continued: 'continued',
     noItems: 'This event has no items.',
     noLoans: 'Nothing was lent at this event.',
