@@ -1,4 +1,4 @@
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
 import { memoize } from '@/utils/memoize';
 
@@ -29,4 +29,14 @@ export function formatDuration(durationMs: number): string {
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** A single unit, for narrow spaces: "48 min", "9.8 h", "46 h" or "35 d". */
+export function formatCompactDuration(durationMs: number): string {
+  const hours = durationMs / millisecondsInHour;
+  if (hours < 1) return formatDuration(durationMs);
+  const roundValue = (value: number): number => Number(value.toFixed(value < 10 ? 1 : 0));
+  return hours < MAX_HOURS_WITHOUT_DAYS
+    ? formatHours(roundValue(hours))
+    : formatDays(roundValue(hours / HOURS_IN_DAY));
 }

@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,12 +14,9 @@ import { buildReport } from '@/domain/report';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
-import { formatDuration } from '@/i18n/formatDuration';
+import { formatCompactDuration, formatDuration } from '@/i18n/formatDuration';
 import type { ScreenProps } from '@/types/navigation';
 import { joinDetails } from '@/utils/text';
-
-/** From this duration on, a count tile has no room for the minutes. */
-const MIN_ROUNDED_DURATION_MS = 10 * millisecondsInHour;
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const { t } = useTranslation();
@@ -29,12 +25,6 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
       {(view) => <Report view={view} />}
     </EventLoader>
   );
-}
-
-function formatTileDuration(durationMs: number): string {
-  if (durationMs === 0) return '–';
-  if (durationMs < MIN_ROUNDED_DURATION_MS) return formatDuration(durationMs);
-  return formatDuration(durationMs - (durationMs % millisecondsInHour));
 }
 
 function Report({ view }: { view: EventView }): ReactElement {
@@ -64,6 +54,7 @@ function Report({ view }: { view: EventView }): ReactElement {
     );
   }
 
+  const formatTotal = isWide ? formatDuration : formatCompactDuration;
   const recordCounts = [
     { label: t('report.counts.items'), value: view.items.length },
     { label: t('report.counts.people'), value: view.attendees.length },
@@ -90,7 +81,7 @@ function Report({ view }: { view: EventView }): ReactElement {
         { label: t('report.counts.loans'), value: report.loanCount },
         {
           label: t('report.counts.totalDuration'),
-          value: formatTileDuration(report.totalDurationMs),
+          value: report.loanCount > 0 ? formatTotal(report.totalDurationMs) : '–',
         },
       ]}
       banner={<SyncBanner />}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { formatPeriod } from '@/components/items/formatPeriod';
+import { LoanNotes } from '@/components/items/LoanNotes';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
 import { getItemDisplayName } from '@/domain/eventView';
 import type { EventReport, ReportPeriod } from '@/domain/report';
-import { formatDateTime } from '@/i18n/formatDate';
 import { formatDuration } from '@/i18n/formatDuration';
 
 interface HistorySheetProps {
@@ -18,14 +18,12 @@ interface HistorySheetProps {
 }
 
 export function HistorySheet({ report, recordId, onClose }: HistorySheetProps): ReactElement {
-  const { t } = useTranslation();
   const { view } = report;
   const itemReport = report.itemReports.find(({ item }) => item.id === recordId);
   const attendeeReport = report.attendeeReports.find(({ attendee }) => attendee.id === recordId);
   const periods = [...((itemReport ?? attendeeReport)?.periods ?? [])].reverse();
 
   function renderRow(period: ReportPeriod, index: number): ReactElement {
-    const end = period.endedAt ? formatDateTime(period.endedAt) : t('report.stillOut');
     return (
       <ListRow
         title={
@@ -33,14 +31,17 @@ export function HistorySheet({ report, recordId, onClose }: HistorySheetProps): 
             ? getAttendeeDisplayName(view, period.holderId)
             : getItemDisplayName(view, period.itemId)
         }
-        subtitle={`${formatDateTime(period.startedAt)} – ${end}`}
+        subtitle={formatPeriod(period)}
         trailing={
           <Text variant="detail" color="textSecondary">
             {formatDuration(period.durationMs)}
           </Text>
         }
+        isHighlighted={period.endedAt === null}
         {...getRowPosition(index, periods.length)}
-      />
+      >
+        <LoanNotes notes={period.notes} />
+      </ListRow>
     );
   }
 

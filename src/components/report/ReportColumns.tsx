@@ -11,8 +11,8 @@ import { ReportList } from './ReportList';
 import type { SectionName } from './reportRows';
 
 const ALL_SECTIONS: SectionName[] = ['outstanding', 'notes', 'items', 'attendees'];
-const LEFT_SECTIONS: SectionName[] = ['outstanding', 'notes', 'attendees'];
-const RIGHT_SECTIONS: SectionName[] = ['items'];
+const SECTIONS_BY_COLUMN: SectionName[][] = [['outstanding', 'notes', 'attendees'], ['items']];
+const COLUMN_PADDING = SPACING.md;
 
 export function ReportColumns({ report }: { report: EventReport }): ReactElement {
   const { isWide, gutter } = useLayout();
@@ -26,9 +26,12 @@ export function ReportColumns({ report }: { report: EventReport }): ReactElement
         </View>
       )}
       {isWide ? (
-        <View style={styles.columns}>
-          <ReportList sections={LEFT_SECTIONS} contentStyle={styles.left} {...listProps} />
-          <ReportList sections={RIGHT_SECTIONS} contentStyle={styles.right} {...listProps} />
+        <View style={[styles.columns, { paddingHorizontal: gutter - COLUMN_PADDING }]}>
+          {SECTIONS_BY_COLUMN.map((sections) => (
+            <View key={sections[0]} style={styles.column}>
+              <ReportList sections={sections} contentStyle={styles.columnContent} {...listProps} />
+            </View>
+          ))}
         </View>
       ) : (
         <ReportList sections={ALL_SECTIONS} {...listProps} />
@@ -48,6 +51,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH.wide },
   banner: { paddingTop: SPACING.lg },
   columns: { flex: 1, flexDirection: 'row' },
-  left: { paddingRight: SPACING.md },
-  right: { paddingLeft: SPACING.md },
+  column: { flex: 1 },
+  columnContent: { paddingTop: SPACING.xl, paddingHorizontal: COLUMN_PADDING },
 });

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   },
   fullWidth: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
   desktopFullWidth: { marginHorizontal: SPACING.xxl, marginTop: SPACING.md },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 10 },
   action: {
     justifyContent: 'center',
     minWidth: CONTROL_HEIGHT.small,
