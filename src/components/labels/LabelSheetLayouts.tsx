@@ -4,6 +4,7 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { ItemSelectionList } from '@/components/items/ItemSelectionList';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SettingRow } from '@/components/ui/SettingRow';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 import type { Selection } from '@/hooks/useSelection';
 import { CONTENT_WIDTH, SPACING } from '@/styles/tokens/layout';
@@ -12,7 +13,6 @@ import type { Item } from '@/types/models';
 import { LabelSizeControl } from './LabelSizeControl';
 import { PaperRow } from './PaperRow';
 import { PositionRows } from './PositionRows';
-import { SettingRow } from './SettingRow';
 import { SheetPreview } from './SheetPreview';
 
 interface LayoutProps {

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 
 import { CheckMark } from '@/components/ui/CheckMark';
 import { getRowPosition, ListRow, type RowPosition } from '@/components/ui/ListRow';
+import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { LABEL_STOCKS, type LabelStock } from '@/documents/labels/labelStocks';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 import { joinDetails } from '@/utils/text';
-
-import { SettingRow } from './SettingRow';
 
 interface PaperRowProps extends RowPosition {
   preferencesState: PrintPreferencesState;

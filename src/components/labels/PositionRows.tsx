@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { SettingRow } from '@/components/ui/SettingRow';
 import { getCellCount, LABEL_STOCKS } from '@/documents/labels/labelStocks';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 
 import { OffsetSheet } from './OffsetSheet';
-import { SettingRow } from './SettingRow';
 import { Stepper } from './Stepper';
 
 interface PositionRowsProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ListRow, type RowPosition } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
+import { ListRow, type RowPosition } from './ListRow';
+import { Text } from './Text';
 
 interface SettingRowProps extends RowPosition {
   title: string;
