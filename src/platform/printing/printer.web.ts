@@ -32,8 +32,10 @@ async function printDocument({ baseName, html }: HtmlDocument): Promise<void> {
   // Chromium names a saved PDF after the top-level document's title.
   const pageTitle = document.title;
   document.title = baseName;
+  frameWindow.addEventListener('afterprint', () => {
+    document.title = pageTitle;
+  });
   frameWindow.print();
-  document.title = pageTitle;
 }
 
 async function downloadTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
