@@ -8,7 +8,7 @@ import { useSyncSelector } from './useSyncSelector';
 
 /**
  * Returns what `select` finds in memory. SWR runs `load` to bring it there, shares that call among
- * components, and repeats it after a failure, on foreground and on reconnect.
+ * components, and repeats it on foreground and on reconnect. Timed retries are the sync engine's.
  */
 export function useCachedResource<Data>(
   key: string,
@@ -18,7 +18,9 @@ export function useCachedResource<Data>(
   const client = useSyncClient();
   const data = useSyncSelector(select);
   // SWR re-renders only for the fields that were read, so they are read only without `data`.
-  const loading = useSWR(key, () => load(client).then(() => 'loaded'));
+  const loading = useSWR(key, () => load(client).then(() => 'loaded'), {
+    shouldRetryOnError: false,
+  });
 
   if (data !== undefined) return { status: 'ready', data };
   if (loading.data) return { status: 'not_found' };

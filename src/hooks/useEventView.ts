@@ -6,7 +6,7 @@ import { useCachedResource } from './useCachedResource';
 export function useEventView(eventId: string): Resource<EventView> {
   return useCachedResource(
     `events/${eventId}`,
-    (client) => client.loadEvent(eventId),
+    (client) => client.loader.loadEvent(eventId),
     (client) => client.views.getEventView(eventId),
   );
 }

@@ -7,7 +7,7 @@ import { useCachedResource } from './useCachedResource';
 export function useEvents(): Resource<EventSummary[]> {
   return useCachedResource(
     'events',
-    (client) => client.loadEvents(),
+    (client) => client.loader.loadEvents(),
     (client) => client.views.getEvents(),
   );
 }

@@ -6,8 +6,9 @@ import type { TabCoordinator } from '@/platform/tabs/types';
 import type { ApiClient } from '@/services/apiClient';
 
 import { type Commands, createCommands } from './commands';
-import { createFailureReporter } from './failureReporter';
+import { createFailureReporter, type ReportFailure } from './failureReporter';
 import { LiveClient } from './liveClient';
+import { Loader } from './loader';
 import { LocalStore } from './localStore';
 import { Puller } from './puller';
 import { createQueueControls, type QueueControls } from './queueControls';
@@ -45,8 +46,10 @@ export interface SyncControls extends QueueControls {
 /** The sync layer of one signed-in user. This class connects its parts. */
 export class SyncClient {
   readonly views: Views;
+  readonly loader: Loader;
   readonly commands: Commands;
   readonly controls: SyncControls;
+  private readonly reportFailure: ReportFailure;
   private readonly store: LocalStore;
   private readonly statusTracker: StatusTracker;
   private readonly puller: Puller;
@@ -68,6 +71,7 @@ export class SyncClient {
       onError: reportFailure,
     });
     const puller = new Puller(api, store);
+    this.reportFailure = reportFailure;
     this.store = store;
     this.statusTracker = statusTracker;
     this.puller = puller;
@@ -87,6 +91,7 @@ export class SyncClient {
       onPoll: () => this.pollEventList(),
     });
     this.views = new Views(store, options.userId);
+    this.loader = new Loader(store, this.views, puller, this.engine);
     this.commands = createCommands({ ...options, store, views: this.views });
     this.controls = {
       ...createQueueControls(store, options.getRandomBytes),
@@ -97,7 +102,9 @@ export class SyncClient {
 
   start(): void {
     const { connectivity } = this.options;
-    const preloadTimer = setTimeout(() => void this.preloadRecentEvent(), PRELOAD_DELAY_MS);
+    const preloadTimer = setTimeout(() => {
+      this.loader.preloadRecentEvent().catch(this.reportFailure);
+    }, PRELOAD_DELAY_MS);
     this.cleanups = [
       () => clearTimeout(preloadTimer),
       this.store.subscribe(() => this.handleStoreChange()),
@@ -132,39 +139,6 @@ export class SyncClient {
 
   getQueuedWrites(): QueuedWrites {
     return this.store.queue.snapshot;
-  }
-
-  /** Reads the event list from storage or, if it has never been pulled, from the server. */
-  async loadEvents(): Promise<void> {
-    await this.store.load();
-    if (this.views.getEvents()) return;
-    await this.engine.trackRequest(this.puller.pullEventList());
-    void this.engine.run();
-  }
-
-  /** Reads an event from storage or, if it is not cached, from the server. */
-  async loadEvent(eventId: string): Promise<void> {
-    const { store } = this;
-    const cached = await store.runExclusive(() => store.cache.events.load(eventId));
-    if (cached) await store.runExclusive(() => store.cache.markEventOpened(eventId));
-    else if (!this.views.getEventView(eventId))
-      await this.engine.trackRequest(this.puller.pullEvent(eventId));
-  }
-
-  loadInventory(): Promise<void> {
-    return this.store.runExclusive(() => this.store.cache.inventory.load());
-  }
-
-  /** The organiser nearly always opens the running event, and a large one takes time to read. */
-  private async preloadRecentEvent(): Promise<void> {
-    const { events } = this.store.cache;
-    const preloading = this.store.runExclusive(async () => {
-      const event = (await events.listInEvictionOrder()).at(-1);
-      if (event?.status === 'active' && (await events.load(event.id)))
-        this.views.getEventView(event.id);
-    });
-    // Opening the event reads it again, and shows any error.
-    await preloading.catch(() => {});
   }
 
   private syncNow(): Promise<void> {
@@ -206,7 +180,7 @@ export class SyncClient {
   private handleStoreChange(): void {
     const { queue, cache } = this.store;
     this.statusTracker.trackQueue(queue.snapshot);
-    if (!this.getStatus().lastSyncedAt)
-      this.statusTracker.update({ lastSyncedAt: cache.eventList.pulledAt });
+    const lastSyncedAt = this.getStatus().lastSyncedAt ?? cache.eventList.pulledAt;
+    this.statusTracker.update({ lastSyncedAt });
   }
 }

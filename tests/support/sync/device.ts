@@ -58,6 +58,7 @@ export class Device {
   isSessionExpired = false;
   signedOutTabCount = 0;
   private tabCoordinator = createSharedTabCoordinator();
+  private lastResponse: Promise<unknown> | undefined;
   private responseRelease: Promise<void> | undefined;
 
   constructor(
@@ -137,6 +138,7 @@ export class Device {
   async waitUntilIdle() {
     const isSyncing = () => this.tabs.some((client) => client.getStatus().isSyncing);
     do {
+      await Promise.allSettled([this.lastResponse]);
       // The second task delivers the messages that tabs posted during the first.
       await waitForNextTask();
       await waitForNextTask();
@@ -171,6 +173,7 @@ export class Device {
 
   private async forwardRequest(config: Parameters<AxiosAdapter>[0]) {
     const response = this.account.adapter(config);
+    this.lastResponse = response;
     const { status } = await response.catch((error) => error);
     const route = `${config.method?.toUpperCase()} ${config.url}`;
     this.requests.push({ route, body: config.data, since: config.params?.since, status });

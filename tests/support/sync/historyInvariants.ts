@@ -75,12 +75,12 @@ async function expectClientToMatch(
   server: ServerState,
   openedEvents: Changes[],
 ) {
-  await client.loadInventory();
+  await client.loader.loadInventory();
   const summaries = server.events.map(({ event }) => ({ ...event, isPending: false }));
   expect(sortById(client.views.getEvents())).toEqual(sortById(summaries));
   expect(sortById(client.views.getInventory())).toEqual(sortById(server.inventory));
   for (const { event, items, attendees, loans } of openedEvents) {
-    await client.loadEvent(event.id);
+    await client.loader.loadEvent(event.id);
     const view = client.views.getEventView(event.id);
     const liveRecords = [...items, ...attendees].filter(({ deletedAt }) => !deletedAt);
     expect(view.event).toEqual(event);
@@ -110,7 +110,7 @@ export function expectHandoversStored(device: Device, writes: QueuedWrite[]) {
     const queuedIds = [...copy.queue.pending, ...copy.queue.refused].map(({ id }) => id);
     for (const { id, eventId, operation } of writes) {
       if (operation.kind !== 'createLoanEntries' || queuedIds.includes(id)) continue;
-      await Promise.allSettled([copy.client.loadEvent(eventId)]);
+      await Promise.allSettled([copy.client.loader.loadEvent(eventId)]);
       const storedIds = copy.getView(eventId)?.entries.map((entry) => entry.id);
       if (storedIds) operation.records.forEach((entry) => expect(storedIds).toContain(entry.id));
     }

@@ -76,7 +76,7 @@ export class SimulatedUser {
     if (name === 'createEvent' || !event) {
       return this.recordConfirmation(client, commands.createEvent({ name: uniqueText }));
     }
-    await Promise.allSettled([client.loadEvent(event.id)]);
+    await Promise.allSettled([client.loader.loadEvent(event.id)]);
     const view = client.views.getEventView(event.id);
     const command = view && ACTIONS[name]({ commands, view, pick, uniqueText });
     if (command) await this.recordConfirmation(client, command);

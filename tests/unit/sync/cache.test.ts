@@ -14,7 +14,7 @@ async function addClosedEvent(device) {
 async function openAfterOfflineRestart(device, eventId) {
   device.goOffline();
   await device.restart();
-  await Promise.allSettled([device.client.loadEvent(eventId)]);
+  await Promise.allSettled([device.client.loader.loadEvent(eventId)]);
   return device.getView(eventId);
 }
 
@@ -24,7 +24,7 @@ test("reads neither an event's records nor the inventory at start-up", async () 
   const getItems = jest.spyOn(device.storage, 'getItems');
 
   await device.restart();
-  await device.client.loadEvents();
+  await device.client.loader.loadEvents();
 
   expect(getItems.mock.calls.flat(2)).toEqual([expect.stringContaining('/cache/list/events/')]);
 });
@@ -59,7 +59,7 @@ test('caches a closed event once it is opened', async () => {
   const closedId = await addClosedEvent(device);
   const laptop = await startDevice(account);
 
-  await laptop.client.loadEvent(closedId);
+  await laptop.client.loader.loadEvent(closedId);
 
   expect((await openAfterOfflineRestart(laptop, closedId)).attendees).toHaveLength(10);
 });
@@ -68,7 +68,7 @@ test('evicts the least recently opened of eleven closed events', async () => {
   const { device } = await startWorkshop();
   const closedIds = [];
   while (closedIds.length < 10) closedIds.push(await addClosedEvent(device));
-  await device.client.loadEvent(closedIds[0]);
+  await device.client.loader.loadEvent(closedIds[0]);
 
   await addClosedEvent(device);
 
@@ -95,7 +95,7 @@ test('pulls an event again when one of its pages is unreadable', async () => {
   device.storage.values.set(pageKey, '{"formatVersion":1,"val');
   await device.restart();
 
-  await device.client.loadEvent(eventId);
+  await device.client.loader.loadEvent(eventId);
 
   expect(device.getView(eventId).items).toHaveLength(2);
 });
@@ -170,7 +170,7 @@ test('loads the events on a second attempt after storage failed at start-up', as
   await device.restart();
 
   device.storage.setFailing(false);
-  await device.client.loadEvents();
+  await device.client.loader.loadEvents();
 
   expect(device.client.views.getEvents()).toHaveLength(1);
 });

@@ -90,14 +90,14 @@ test('fails to load an event list that was never pulled while offline', async ()
   device.goOffline();
   await device.restart();
 
-  await expect(device.client.loadEvents()).rejects.toThrow('unreachable');
+  await expect(device.client.loader.loadEvents()).rejects.toThrow('unreachable');
 });
 
 test('has no view of an event that the server does not know', async () => {
   const { device } = await startWorkshop();
   const unknownId = buildId();
 
-  await device.client.loadEvent(unknownId);
+  await device.client.loader.loadEvent(unknownId);
 
   expect(device.getView(unknownId)).toBeUndefined();
 });
@@ -124,7 +124,7 @@ describe('inventory', () => {
 
     device.goOffline();
     await device.restart();
-    await device.client.loadInventory();
+    await device.client.loader.loadInventory();
 
     expect(device.client.views.getInventory().find(({ id }) => id === lensId).state).toBe(
       'on_loan',

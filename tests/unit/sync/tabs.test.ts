@@ -6,7 +6,7 @@ beforeEach(installFakeTimers);
 async function startTwoTabs() {
   const workshop = await startWorkshop();
   const secondTab = workshop.device.openTab();
-  await secondTab.loadEvent(workshop.eventId);
+  await secondTab.loader.loadEvent(workshop.eventId);
   await workshop.device.waitUntilIdle();
   return { ...workshop, secondTab };
 }
