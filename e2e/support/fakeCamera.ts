@@ -1,39 +1,20 @@
+import { Resvg } from '@resvg/resvg-js';
 import { writeFileSync } from 'node:fs';
-import { create as createQrCode } from 'qrcode';
+import { toString as renderQrCode } from 'qrcode';
 
 import { formatLabelPayload } from '@/domain/labelCodes';
 
 const WIDTH = 640;
 const HEIGHT = 480;
-const MODULE_SIZE = 4;
-const QUIET_ZONE = 4;
-const LUMA = { background: 70, black: 16, white: 235 };
 const Y4M_HEADER = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
 const NEUTRAL_CHROMA = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
 
-function drawQrCode(pixels, payload) {
-  const { modules } = createQrCode(payload, { errorCorrectionLevel: 'Q' });
-  const left = (WIDTH - modules.size * MODULE_SIZE) / 2;
-  const top = (HEIGHT - modules.size * MODULE_SIZE) / 2;
-
-  function fillSquare(row, column, moduleCount, luma) {
-    const size = moduleCount * MODULE_SIZE;
-    for (let line = 0; line < size; line += 1) {
-      const offset = (top + row * MODULE_SIZE + line) * WIDTH + left + column * MODULE_SIZE;
-      pixels.fill(luma, offset, offset + size);
-    }
-  }
-
-  fillSquare(-QUIET_ZONE, -QUIET_ZONE, modules.size + 2 * QUIET_ZONE, LUMA.white);
-  modules.data.forEach((isDark, index) => {
-    if (isDark) fillSquare(Math.floor(index / modules.size), index % modules.size, 1, LUMA.black);
-  });
-}
-
-function buildVideo(payload) {
-  const pixels = Buffer.alloc(WIDTH * HEIGHT, LUMA.background);
-  if (payload) drawQrCode(pixels, payload);
-  return Buffer.concat([Y4M_HEADER, pixels, NEUTRAL_CHROMA]);
+function buildGreyscaleVideo(svgContent) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">${svgContent}</svg>`;
+  const options = { background: '#464646', font: { loadSystemFonts: false } };
+  const { pixels } = new Resvg(svg, options).render();
+  const luma = Uint8Array.from({ length: WIDTH * HEIGHT }, (_, index) => pixels[4 * index]);
+  return Buffer.concat([Y4M_HEADER, luma, NEUTRAL_CHROMA]);
 }
 
 /**
@@ -41,10 +22,23 @@ function buildVideo(payload) {
  * with `launchArguments`. It rereads the open file for each frame, so the picture can be changed.
  */
 export function createFakeCamera(videoPath) {
-  writeFileSync(videoPath, buildVideo(null));
+  writeFileSync(videoPath, buildGreyscaleVideo(''));
 
-  function showPayload(payload) {
-    writeFileSync(videoPath, buildVideo(payload), { flag: 'r+' });
+  function overwriteFrame(svgContent) {
+    writeFileSync(videoPath, buildGreyscaleVideo(svgContent), { flag: 'r+' });
+  }
+
+  /** Shows the SVG markup of a QR code in the centre of a white label. */
+  function showQrCode(svg) {
+    overwriteFrame(`
+      <g transform="translate(${WIDTH / 2} ${HEIGHT / 2})">
+        <rect x="-58" y="-58" width="116" height="116" rx="4" fill="white" />
+        <image x="-42" y="-42" width="84" height="84" href="data:image/svg+xml;base64,${btoa(svg)}" />
+      </g>`);
+  }
+
+  async function showPayload(payload) {
+    showQrCode(await renderQrCode(payload, { type: 'svg', errorCorrectionLevel: 'Q', margin: 0 }));
   }
 
   return {
@@ -52,8 +46,9 @@ export function createFakeCamera(videoPath) {
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${videoPath}`,
     ],
+    showQrCode,
     showPayload,
     showLabel: (labelCode) => showPayload(formatLabelPayload(labelCode)),
-    clearFrame: () => showPayload(null),
+    clearFrame: () => overwriteFrame(''),
   };
 }

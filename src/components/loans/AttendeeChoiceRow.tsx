@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -13,7 +13,7 @@ interface AttendeeChoiceRowProps extends RowPosition {
   onPress: (choice: AttendeeChoice) => void;
 }
 
-export function AttendeeChoiceRow({
+export const AttendeeChoiceRow = memo(function AttendeeChoiceRow({
   choice,
   isSelected,
   onPress,
@@ -36,4 +36,4 @@ export function AttendeeChoiceRow({
       {...position}
     />
   );
-}
+});

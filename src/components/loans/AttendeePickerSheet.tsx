@@ -1,11 +1,12 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { getRowPosition } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
-import { type AttendeeChoice, type Borrower, listAttendeeChoices } from '@/domain/attendeeChoices';
+import type { AttendeeChoice, Borrower } from '@/domain/attendeeChoices';
 import type { EventView } from '@/domain/eventView';
+import { useAttendeeChoices } from '@/hooks/useAttendeeChoices';
 import { useSearch } from '@/hooks/useSearch';
 import { isHandlingSecondTap } from '@/utils/doubleTap';
 
@@ -41,16 +42,17 @@ export function AttendeePickerSheet({
   onClose,
 }: AttendeePickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const choices = useMemo(() => listAttendeeChoices(view, excludedId), [view, excludedId]);
+  const choices = useAttendeeChoices(view, excludedId);
   const { query, setQuery, matches } = useSearch(choices, getSearchText);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selection, setSelection] = useState<Borrower | null>(null);
   const [isAdding, setIsAdding] = useState(choices.length === 0);
-  const selectedChoice = matches.find(({ id }) => id === selectedId);
+  const selectedChoice = matches.find(({ id }) => id === selection?.id);
 
-  function handleChoicePress(choice: AttendeeChoice): void {
-    if (getConfirmLabel) setSelectedId(choice.id);
-    else if (!isHandlingSecondTap()) void onPick(choice);
+  function pickImmediately(choice: AttendeeChoice): void {
+    if (!isHandlingSecondTap()) void onPick(choice);
   }
+
+  const handleChoicePress = getConfirmLabel ? setSelection : pickImmediately;
 
   function handleSearchSubmit(): void {
     const [firstMatch] = matches;
@@ -63,7 +65,7 @@ export function AttendeePickerSheet({
     await onPick(borrower);
     // The sheet stays open if the pick fails, and a retry must not add the attendee again.
     setQuery('');
-    setSelectedId(borrower.id);
+    setSelection(borrower);
     setIsAdding(false);
   }
 
@@ -116,7 +118,7 @@ export function AttendeePickerSheet({
         renderRow: (choice, index) => (
           <AttendeeChoiceRow
             choice={choice}
-            isSelected={getConfirmLabel && choice.id === selectedId}
+            isSelected={getConfirmLabel && choice === selectedChoice}
             onPress={handleChoicePress}
             {...getRowPosition(index, matches.length)}
           />

@@ -5,7 +5,6 @@ import type { Borrower } from '@/domain/attendeeChoices';
 import { describeItems } from '@/domain/describeItems';
 import type { EventView } from '@/domain/eventView';
 import { useHandoverSheet } from '@/hooks/useHandoverSheet';
-
 import type { Item } from '@/types/models';
 
 import { AttendeePickerSheet } from './AttendeePickerSheet';

@@ -25,15 +25,16 @@ export function CameraSplitView({ camera, session, children }: CameraSplitViewPr
     <View style={styles.columns}>
       <ScrollView style={styles.inputColumn} contentContainerStyle={styles.inputContent}>
         <CameraNotice camera={camera} />
-        {!camera.problem && (
-          <Viewfinder camera={camera} session={session} style={styles.viewfinder} />
-        )}
         <Card>
           <CodeEntryForm
             hint={t('scanner.codeEntry.desktopHint')}
             onSubmit={session.submitLabelCode}
           />
         </Card>
+        {/* Last, so that a toast covers the preview and not the code field. */}
+        {!camera.problem && (
+          <Viewfinder camera={camera} session={session} style={styles.viewfinder} />
+        )}
       </ScrollView>
       <View style={styles.panel}>{children}</View>
     </View>
@@ -48,7 +49,7 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_WIDTH.wide,
     alignSelf: 'center',
   },
-  inputColumn: { flex: 5 },
+  inputColumn: { flexGrow: 5, flexBasis: 0 },
   inputContent: {
     flexGrow: 1,
     gap: SPACING.lg,
@@ -57,5 +58,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xxl,
   },
   viewfinder: { flex: 1, minHeight: 240, maxHeight: 640, paddingVertical: SPACING.xl },
-  panel: { flex: 4, minWidth: 420 },
+  panel: { flex: 4, minWidth: 400 },
 });

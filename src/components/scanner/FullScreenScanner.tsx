@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -61,11 +61,12 @@ const createStyles = ({ colors }: Theme) =>
       flexShrink: 1,
       minHeight: CONTROL_HEIGHT.large,
       paddingVertical: SPACING.xs,
+      borderRadius: RADIUS.pill,
     },
     pill: {
       flexGrow: 1,
       justifyContent: 'center',
-      paddingHorizontal: SPACING.sm,
+      paddingHorizontal: SPACING.xs,
       borderRadius: RADIUS.pill,
     },
     selectedPill: { backgroundColor: colors.gold },

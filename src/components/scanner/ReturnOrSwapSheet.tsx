@@ -7,8 +7,8 @@ import { LoanItemHeader } from '@/components/loans/LoanItemHeader';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
-import { listAttendeeChoices } from '@/domain/attendeeChoices';
 import type { EventView } from '@/domain/eventView';
+import { useAttendeeChoices } from '@/hooks/useAttendeeChoices';
 import { useHandoverSheet } from '@/hooks/useHandoverSheet';
 import type { Item } from '@/types/models';
 
@@ -25,6 +25,7 @@ export function ReturnOrSwapSheet({ view, item, onClose }: ReturnOrSwapSheetProp
   const [step, setStep] = useState<'actions' | 'swap' | 'note'>('actions');
   const { shownView, submitHandover } = useHandoverSheet(view, onClose);
   const shownItem = shownView.itemsById.get(item.id) ?? item;
+  const choices = useAttendeeChoices(shownView, shownItem.holderId);
 
   if (step === 'note') return <CheckInNoteSheet view={view} item={item} onClose={onClose} />;
   // Another device can check the item in while this sheet is open.
@@ -60,7 +61,7 @@ export function ReturnOrSwapSheet({ view, item, onClose }: ReturnOrSwapSheetProp
         />
       </ButtonRow>
       <QuickSwapGrid
-        choices={listAttendeeChoices(shownView, shownItem.holderId)}
+        choices={choices}
         onPick={(choice) => submitHandover(({ lendItems }) => lendItems([shownItem], choice))}
       />
     </Sheet>
