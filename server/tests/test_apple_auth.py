@@ -7,7 +7,7 @@ from fastapi.testclient import TestClient
 from dev import apple
 from dev.network import LOOPBACK
 from kitroll.app import create_app
-from kitroll.services.apple_client import AppleClient
+from kitroll.services.apple_client import AppleClient, AppleUnavailableError
 from tests.factories import (
     EMAIL,
     create_client,
@@ -136,6 +136,20 @@ def test_stores_the_refresh_token_encrypted(engine, apple_issuer, sign_in):
 
 def test_deleting_the_account_revokes_the_refresh_token(app, apple_issuer, sign_in):
     client = create_client(app, sign_in())
+
+    client.delete("/account").raise_for_status()
+
+    assert apple_issuer.refresh_tokens == set()
+
+
+def test_revocation_is_retried_after_an_outage(app, apple_issuer, sign_in, monkeypatch):
+    client = create_client(app, sign_in())
+
+    def fail_once(*_arguments):
+        monkeypatch.undo()
+        raise AppleUnavailableError("POST /auth/revoke to Apple returned 503")
+
+    monkeypatch.setattr(AppleClient, "revoke_token", fail_once)
 
     client.delete("/account").raise_for_status()
 

@@ -58,3 +58,8 @@ def test_an_unexpected_exception_gives_an_api_error_without_details(app, client,
 
     assert response.status_code == 500
     assert response.json() == {"code": "internal_error", "message": "Unexpected server error"}
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/auth/logout"), ("DELETE", "/account")])
+def test_ending_a_session_clears_the_browser_cache(client, method, path):
+    assert client.request(method, path).headers["Clear-Site-Data"] == '"cache"'

@@ -1,6 +1,6 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter, Depends, status
 
-from kitroll.dependencies import Context, Database, OwnerId
+from kitroll.dependencies import Context, OwnerId, Runner, clear_browser_cache
 from kitroll.schemas.accounts import Account, Entitlement
 from kitroll.services import accounts
 
@@ -8,17 +8,17 @@ router = APIRouter(prefix="/account", tags=["account"])
 
 
 @router.get("")
-def get_account(owner_id: OwnerId, database: Database) -> Account:
-    with database.begin() as session:
-        return accounts.get_account(session, owner_id)
+async def get_account(runner: Runner) -> Account:
+    return await runner.run_service(accounts.get_account)
 
 
 @router.put("/entitlement")
-def update_entitlement(body: Entitlement, owner_id: OwnerId, database: Database) -> Account:
-    with database.begin() as session:
-        return accounts.update_entitlement(session, owner_id, body)
+async def update_entitlement(body: Entitlement, runner: Runner) -> Account:
+    return await runner.run_service(accounts.update_entitlement, body)
 
 
-@router.delete("", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete(
+    "", status_code=status.HTTP_204_NO_CONTENT, dependencies=[Depends(clear_browser_cache)]
+)
 def delete_account(owner_id: OwnerId, context: Context) -> None:
     accounts.delete_account(context.database, context.settings, context.task_queue, owner_id)

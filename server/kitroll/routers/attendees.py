@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from kitroll.dependencies import Database, OwnerId
+from kitroll.dependencies import Runner
 from kitroll.schemas.attendees import Attendee, AttendeeCreate, AttendeeUpdate
 from kitroll.schemas.base import Batch
 from kitroll.schemas.changes import Changes
@@ -12,30 +12,22 @@ router = APIRouter(prefix="/events/{event_id}/attendees", tags=["attendees"])
 
 
 @router.get("")
-def list_attendees(event_id: UUID, owner_id: OwnerId, database: Database) -> list[Attendee]:
-    with database.begin() as session:
-        return attendees.list_attendees(session, owner_id, event_id)
+async def list_attendees(event_id: UUID, runner: Runner) -> list[Attendee]:
+    return await runner.run_service(attendees.list_attendees, event_id)
 
 
 @router.post("")
-def create_attendees(
-    event_id: UUID, body: Batch[AttendeeCreate], owner_id: OwnerId, database: Database
-) -> Changes:
-    with database.begin() as session:
-        return attendees.create_attendees(session, owner_id, event_id, body)
+async def create_attendees(event_id: UUID, body: Batch[AttendeeCreate], runner: Runner) -> Changes:
+    return await runner.run_service(attendees.create_attendees, event_id, body)
 
 
 @router.patch("/{attendee_id}")
-def update_attendee(
-    event_id: UUID, attendee_id: UUID, body: AttendeeUpdate, owner_id: OwnerId, database: Database
+async def update_attendee(
+    event_id: UUID, attendee_id: UUID, body: AttendeeUpdate, runner: Runner
 ) -> Changes:
-    with database.begin() as session:
-        return attendees.update_attendee(session, owner_id, event_id, attendee_id, body)
+    return await runner.run_service(attendees.update_attendee, event_id, attendee_id, body)
 
 
 @router.delete("/{attendee_id}")
-def delete_attendee(
-    event_id: UUID, attendee_id: UUID, owner_id: OwnerId, database: Database
-) -> Changes:
-    with database.begin() as session:
-        return attendees.delete_attendee(session, owner_id, event_id, attendee_id)
+async def delete_attendee(event_id: UUID, attendee_id: UUID, runner: Runner) -> Changes:
+    return await runner.run_service(attendees.delete_attendee, event_id, attendee_id)

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Depends, Request, Response, status
 
-from kitroll.dependencies import Context, CurrentPrincipal, Database
+from kitroll.dependencies import Context, CurrentPrincipal, Database, clear_browser_cache
 from kitroll.schemas.auth import (
     AppleSignInRequest,
     AuthSession,
@@ -52,7 +52,9 @@ def confirm_password_reset(body: ResetConfirmRequest, context: Context) -> AuthS
     return password_resets.confirm_reset(context.database, context.settings, body)
 
 
-@router.post("/logout", status_code=status.HTTP_204_NO_CONTENT)
+@router.post(
+    "/logout", status_code=status.HTTP_204_NO_CONTENT, dependencies=[Depends(clear_browser_cache)]
+)
 def log_out(principal: CurrentPrincipal, database: Database) -> None:
     with database.begin() as session:
         sessions.revoke_session(session, principal)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, status
 
-from kitroll.dependencies import Database, OwnerId
+from kitroll.dependencies import Database, OwnerId, Runner
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.events import Event, EventCreate, EventUpdate
 from kitroll.services import changes, events
@@ -14,31 +14,26 @@ router = APIRouter(prefix="/events", tags=["events"])
 
 
 @router.get("")
-def list_events(owner_id: OwnerId, database: Database) -> list[Event]:
-    with database.begin() as session:
-        return events.list_events(session, owner_id)
+async def list_events(runner: Runner) -> list[Event]:
+    return await runner.run_service(events.list_events)
 
 
 @router.post("")
-def create_event(body: EventCreate, owner_id: OwnerId, database: Database) -> Changes:
-    with database.begin() as session:
-        return events.create_event(session, owner_id, body)
+async def create_event(body: EventCreate, runner: Runner) -> Changes:
+    return await runner.run_service(events.create_event, body)
 
 
 @router.patch("/{event_id}")
-def update_event(
-    event_id: UUID, body: EventUpdate, owner_id: OwnerId, database: Database
-) -> Changes:
-    with database.begin() as session:
-        return events.update_event(session, owner_id, event_id, body)
+async def update_event(event_id: UUID, body: EventUpdate, runner: Runner) -> Changes:
+    return await runner.run_service(events.update_event, event_id, body)
 
 
 @router.delete("/{event_id}", status_code=status.HTTP_204_NO_CONTENT)
-def delete_event(event_id: UUID, owner_id: OwnerId, database: Database) -> None:
-    with database.begin() as session:
-        events.delete_event(session, owner_id, event_id)
+async def delete_event(event_id: UUID, runner: Runner) -> None:
+    await runner.run_service(events.delete_event, event_id)
 
 
+# Without Runner, because the service sets its isolation level before the first statement.
 @router.get("/{event_id}/changes")
 def get_changes(
     event_id: UUID,

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from kitroll.dependencies import Database, OwnerId
+from kitroll.dependencies import Runner
 from kitroll.schemas.base import Batch
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.loans import LoanEntry, LoanEntryCreate
@@ -12,14 +12,12 @@ router = APIRouter(prefix="/events/{event_id}/loans", tags=["loans"])
 
 
 @router.get("")
-def list_loan_entries(event_id: UUID, owner_id: OwnerId, database: Database) -> list[LoanEntry]:
-    with database.begin() as session:
-        return loans.list_entries(session, owner_id, event_id)
+async def list_loan_entries(event_id: UUID, runner: Runner) -> list[LoanEntry]:
+    return await runner.run_service(loans.list_entries, event_id)
 
 
 @router.post("")
-def create_loan_entries(
-    event_id: UUID, body: Batch[LoanEntryCreate], owner_id: OwnerId, database: Database
+async def create_loan_entries(
+    event_id: UUID, body: Batch[LoanEntryCreate], runner: Runner
 ) -> Changes:
-    with database.begin() as session:
-        return loans.create_entries(session, owner_id, event_id, body)
+    return await runner.run_service(loans.create_entries, event_id, body)

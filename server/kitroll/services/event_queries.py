@@ -27,7 +27,6 @@ IS_OWNED_EVENT = (models.Event.owner_id == bindparam("owner_id")) & (
     models.Event.id == bindparam("event_id")
 )
 SELECT_EVENT = select(*EVENT_COLUMNS).where(IS_OWNED_EVENT)
-LOCK_EVENT = select(models.Event).where(IS_OWNED_EVENT).with_for_update(key_share=True)
 
 
 def get_event(session: Session, owner_id: UUID, event_id: UUID) -> Event:
@@ -36,10 +35,3 @@ def get_event(session: Session, owner_id: UUID, event_id: UUID) -> Event:
     if not events:
         raise build_not_found_error("eventId", event_id)
     return events[0]
-
-
-def lock_event(session: Session, owner_id: UUID, event_id: UUID) -> models.Event:
-    event = session.scalar(LOCK_EVENT, {"owner_id": owner_id, "event_id": event_id})
-    if event is None:
-        raise build_not_found_error("eventId", event_id)
-    return event

@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from kitroll import models
@@ -9,52 +10,87 @@ from kitroll.enums import EventStatus
 from kitroll.errors import ErrorCode, RequestError
 from kitroll.schemas.attendees import Attendee
 from kitroll.schemas.changes import Changes
+from kitroll.schemas.events import Event
 from kitroll.schemas.items import Item
 from kitroll.schemas.live import EventChanged
 from kitroll.schemas.loans import LoanEntry
-from kitroll.services.event_queries import get_event, lock_event
-from kitroll.services.notifications import publish_notification
-from kitroll.services.records import parse_row
+from kitroll.services.event_queries import EVENT_COLUMNS, IS_OWNED_EVENT, get_event
+from kitroll.services.notifications import NOTIFY
+from kitroll.services.records import build_not_found_error, parse_row, parse_rows
+
+# Built once, because constructing a statement costs more than running it.
+LOCK_EVENT = (
+    select(models.Event.status, models.Event.revision, models.Event.entry_count)
+    .where(IS_OWNED_EVENT)
+    .with_for_update(key_share=True)
+)
+PUBLISH_REVISION = (
+    update(models.Event)
+    .where(models.Event.id == bindparam("event_id"))
+    .values(revision=bindparam("revision"), entry_count=bindparam("entry_count"))
+    .returning(*EVENT_COLUMNS, NOTIFY)
+)
 
 
 class EventWrite:
     """One write to an event. It holds the event's row lock, so revisions commit in order."""
 
     def __init__(self, session: Session, owner_id: UUID, event_id: UUID) -> None:
+        parameters = {"owner_id": owner_id, "event_id": event_id}
+        row = session.connection().execute(LOCK_EVENT, parameters).one_or_none()
+        if row is None:
+            raise build_not_found_error("eventId", event_id)
+        status, stored_revision, entry_count = row
         self.session = session
-        self.event = lock_event(session, owner_id, event_id)
+        self.owner_id = owner_id
+        self.event_id = event_id
+        self.is_closed = status is EventStatus.CLOSED
+        self.entry_count = entry_count
+        self.revision = stored_revision + 1
         # Read under the lock, so that timestamps increase with revisions.
         self.timestamp = get_current_time()
-        self.revision = self.event.revision + 1
+        self._has_changes = False
 
     def begin_change(self, record_id: UUID) -> None:
         """Call before each real change. A resent write has none, so a closed event accepts it."""
-        if self.event.status is EventStatus.CLOSED:
+        if self.is_closed:
             raise RequestError(
-                ErrorCode.EVENT_CLOSED, f"Event {self.event.id} is closed", record_id=record_id
+                ErrorCode.EVENT_CLOSED, f"Event {self.event_id} is closed", record_id=record_id
             )
-        self.event.revision = self.revision
+        self._has_changes = True
 
     def finish(
         self,
         *,
-        items: Iterable[models.Item] = (),
-        attendees: Iterable[models.Attendee] = (),
+        items: Iterable[models.Item | Item] = (),
+        attendees: Iterable[models.Attendee | Attendee] = (),
         loans: Iterable[LoanEntry] = (),
     ) -> Changes:
         """Publish the new revision if anything changed, and build the response."""
-        event = self.event
-        if event.revision == self.revision:
-            publish_notification(
-                self.session,
-                EventChanged(owner_id=event.owner_id, event_id=event.id, revision=event.revision),
-            )
+        if self._has_changes:
+            event = self._publish_revision()
+        else:
+            event = get_event(self.session, self.owner_id, self.event_id)
         return Changes(
-            event=get_event(self.session, event.owner_id, event.id),
+            event=event,
             items=[parse_row(Item, row) for row in items],
             attendees=[parse_row(Attendee, row) for row in attendees],
             loans=list(loans),
         )
+
+    def _publish_revision(self) -> Event:
+        self.session.flush()
+        notification = EventChanged(
+            owner_id=self.owner_id, event_id=self.event_id, revision=self.revision
+        )
+        parameters = {
+            "event_id": self.event_id,
+            "revision": self.revision,
+            "entry_count": self.entry_count,
+            "payload": notification.model_dump_json(),
+        }
+        [event] = parse_rows(Event, self.session.connection().execute(PUBLISH_REVISION, parameters))
+        return event
 
 
 def check_event_limit(record_count: int, limit: int, record_type: str, record_id: UUID) -> None:

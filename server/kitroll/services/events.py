@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,7 +13,7 @@ from kitroll.schemas.changes import Changes
 from kitroll.schemas.events import Event, EventCreate, EventUpdate
 from kitroll.schemas.live import EventChanged
 from kitroll.services import records
-from kitroll.services.event_queries import EVENT_COLUMNS, lock_event
+from kitroll.services.event_queries import EVENT_COLUMNS, IS_OWNED_EVENT
 from kitroll.services.event_write import EventWrite
 from kitroll.services.notifications import publish_notification
 
@@ -46,10 +46,10 @@ def create_event(session: Session, owner_id: UUID, request: EventCreate) -> Chan
 
 def update_event(session: Session, owner_id: UUID, event_id: UUID, request: EventUpdate) -> Changes:
     write = EventWrite(session, owner_id, event_id)
-    event = write.event
+    event = session.get_one(models.Event, event_id)
     if values := records.get_changed_values(event, request.model_dump()):
         if request.status is EventStatus.ACTIVE:
-            event.status = EventStatus.ACTIVE
+            write.is_closed = False
         write.begin_change(event_id)
         records.assign_values(event, values | {"updated_at": write.timestamp})
         check_date_order(event_id, event.start_date, event.end_date)
@@ -57,7 +57,9 @@ def update_event(session: Session, owner_id: UUID, event_id: UUID, request: Even
 
 
 def delete_event(session: Session, owner_id: UUID, event_id: UUID) -> None:
-    session.delete(lock_event(session, owner_id, event_id))
+    statement = delete(models.Event).where(IS_OWNED_EVENT).returning(models.Event.id)
+    if not session.connection().scalar(statement, {"owner_id": owner_id, "event_id": event_id}):
+        raise records.build_not_found_error("eventId", event_id)
     session.add(models.DeletedEvent(owner_id=owner_id, id=event_id))
     publish_notification(session, EventChanged(owner_id=owner_id, event_id=event_id, revision=None))
 

@@ -17,18 +17,18 @@ from kitroll.services.items import change_item, lock_owned_photos
 class LabelRegistry:
     """Where the owner already uses `label_codes`, seen from one event."""
 
-    def __init__(self, session: Session, event: models.Event, label_codes: list[str]) -> None:
+    def __init__(self, write: EventWrite, label_codes: list[str]) -> None:
         item = models.Item
-        rows = session.execute(
+        rows = write.session.execute(
             select(item.id, item.event_id, item.label_code, item.deleted_at).where(
-                item.owner_id == event.owner_id, item.label_code.in_(label_codes)
+                item.owner_id == write.owner_id, item.label_code.in_(label_codes)
             )
         ).all()
         self._item_ids_by_code = {
-            row.label_code: row.id for row in rows if row.event_id == event.id
+            row.label_code: row.id for row in rows if row.event_id == write.event_id
         }
         self._codes_in_other_events = {
-            row.label_code for row in rows if row.event_id != event.id and not row.deleted_at
+            row.label_code for row in rows if row.event_id != write.event_id and not row.deleted_at
         }
 
     def reserve_code(self, request: ItemCreate) -> None:
@@ -54,7 +54,7 @@ def create_items(
     write = EventWrite(session, owner_id, event_id)
     item_ids = [request.id for request in requests]
     items = records.find_stored_rows(session, models.Item, event_id, item_ids)
-    labels = LabelRegistry(session, write.event, [request.label_code for request in requests])
+    labels = LabelRegistry(write, [request.label_code for request in requests])
     photo_ids = [request.photo_id for request in requests if request.photo_id]
     owned_photo_ids = lock_owned_photos(session, owner_id, photo_ids)
     item_count = get_event(session, owner_id, event_id).item_count
@@ -82,7 +82,7 @@ def store_item(
     owned_photo_ids: set[UUID],
 ) -> models.Item:
     item = tombstone or models.Item(
-        event_id=write.event.id, owner_id=write.event.owner_id, creation_ids=[]
+        event_id=write.event_id, owner_id=write.owner_id, creation_ids=[]
     )
     change_item(write, item, request.model_dump(exclude={"reuses_label", "creation_id"}))
     item.photo_id = request.photo_id if request.photo_id in owned_photo_ids else None

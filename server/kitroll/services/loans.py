@@ -2,25 +2,19 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, any_, bindparam, insert, select
+from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from kitroll import limits, models
 from kitroll.enums import ItemState, LoanAction
 from kitroll.errors import ErrorCode, RequestError
+from kitroll.schemas.attendees import Attendee
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.loans import LoanEntry, LoanEntryCreate
+from kitroll.services import loan_queries
 from kitroll.services.event_queries import get_event
 from kitroll.services.event_write import EventWrite, check_event_limit
-from kitroll.services.items import change_item
 from kitroll.services.records import build_not_found_error, parse_rows, select_fields
-
-# Built once, because constructing a statement costs more than running it.
-ANY_ID = any_(bindparam("ids"))
-SELECT_ENTRIES = select_fields(models.LoanEntry, LoanEntry).where(models.LoanEntry.id == ANY_ID)
-SELECT_ITEMS = select(models.Item).where(models.Item.id == ANY_ID)
-SELECT_ATTENDEES = select(models.Attendee).where(models.Attendee.id == ANY_ID)
-INSERT_ENTRIES = insert(models.LoanEntry).execution_options(render_nulls=True)
 
 
 def select_entries(event_id: UUID) -> Select[*tuple[Any, ...]]:
@@ -51,21 +45,16 @@ class LoanBatch:
     def __init__(self, write: EventWrite, requests: list[LoanEntryCreate]) -> None:
         self._write = write
         self._requests = requests
-        session, event_id = write.session, write.event.id
-        entries = session.execute(SELECT_ENTRIES, self._collect_ids("id", "reverts_id"))
-        self._entries = {entry.id: entry for entry in parse_rows(LoanEntry, entries)}
-        items = session.scalars(SELECT_ITEMS, self._collect_ids("item_id"))
-        self._items = {item.id: item for item in items if item.event_id == event_id}
-        attendees = session.scalars(
-            SELECT_ATTENDEES, self._collect_ids("attendee_id", "from_attendee_id")
-        )
-        self._attendees = {row.id: row for row in attendees if row.event_id == event_id}
+        records = loan_queries.load_records(write.session, write.event_id, requests)
+        self._entries = records.entries
+        self._items = records.items
+        self._attendees = records.attendees
         self._new_entries: list[LoanEntry] = []
-        self._restored_attendees: list[models.Attendee] = []
+        self._restored_attendees: list[Attendee] = []
 
     def add_entry(self, request: LoanEntryCreate) -> None:
         if stored_entry := self._entries.get(request.id):
-            if stored_entry.event_id != self._write.event.id:
+            if stored_entry.event_id != self._write.event_id:
                 raise build_not_found_error("id", request.id, request.id)
             return
         self._write.begin_change(request.id)
@@ -76,17 +65,16 @@ class LoanBatch:
         self._append_entry(request)
 
     def save_entries(self) -> Changes:
+        session, revision = self._write.session, self._write.revision
         if self._new_entries:
-            rows = [entry.model_dump() for entry in self._new_entries]
-            self._write.session.execute(INSERT_ENTRIES, rows)
+            changed_items = [item for item in self._items.values() if item.revision == revision]
+            loan_queries.save_records(session, self._new_entries, changed_items)
+        if self._restored_attendees:
+            loan_queries.restore_attendees(session, self._restored_attendees, revision)
         entries = {request.id: self._entries[request.id] for request in self._requests}
         return self._write.finish(
             items=self._items.values(), attendees=self._restored_attendees, loans=entries.values()
         )
-
-    def _collect_ids(self, *field_names: str) -> dict[str, list[UUID]]:
-        ids = {getattr(request, name) for request in self._requests for name in field_names}
-        return {"ids": list(ids - {None})}
 
     def _check_references(self, request: LoanEntryCreate) -> None:
         if request.item_id not in self._items:
@@ -110,25 +98,28 @@ class LoanBatch:
                     ErrorCode.ITEM_RETIRED, f"Item {item.id} is retired", record_id=request.id
                 )
             state = ItemState.RETIRED
-        values = {"state": state, "holder_id": request.attendee_id, "deleted_at": None}
-        change_item(self._write, item, values)
+        item.state = state
+        item.holder_id = request.attendee_id
+        item.deleted_at = None
+        item.updated_at = self._write.timestamp
+        item.revision = self._write.revision
 
-    def _restore_attendee(self, attendee: models.Attendee) -> None:
+    def _restore_attendee(self, attendee: Attendee) -> None:
         if attendee.deleted_at:
             attendee.deleted_at = None
             attendee.revision = self._write.revision
             self._restored_attendees.append(attendee)
 
     def _append_entry(self, request: LoanEntryCreate) -> None:
-        event = self._write.event
-        event.entry_count += 1
-        check_event_limit(event.entry_count, limits.MAX_ENTRIES_PER_EVENT, "entries", request.id)
+        write = self._write
+        write.entry_count += 1
+        check_event_limit(write.entry_count, limits.MAX_ENTRIES_PER_EVENT, "entries", request.id)
         entry = LoanEntry(
             **request.model_dump(),
-            event_id=event.id,
+            event_id=write.event_id,
             # The entries of one list share a revision, so recorded_at keeps their order.
-            recorded_at=self._write.timestamp + timedelta(microseconds=len(self._new_entries)),
-            revision=self._write.revision,
+            recorded_at=write.timestamp + timedelta(microseconds=len(self._new_entries)),
+            revision=write.revision,
         )
         self._entries[entry.id] = entry
         self._new_entries.append(entry)

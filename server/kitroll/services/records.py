@@ -20,7 +20,7 @@ def select_fields(model: type[models.Base], schema: type[Schema]) -> Select[*tup
     return select(*(columns[name] for name in schema.model_fields))
 
 
-def parse_row(schema: type[SchemaT], row: models.Base | dict[str, Any]) -> SchemaT:
+def parse_row(schema: type[SchemaT], row: models.Base | SchemaT | dict[str, Any]) -> SchemaT:
     return schema.model_validate(row, by_alias=False, by_name=True)
 
 

@@ -1,5 +1,7 @@
 """A session is a JWT that names a row. Deleting the row revokes the token."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
@@ -47,7 +49,7 @@ def create_session(session: Session, settings: Settings, user: models.User) -> A
 
 
 def decode_token(settings: Settings, token: str) -> Principal:
-    """Check the signature only. `verify_session` checks expiry and revocation."""
+    """Check the signature only, not expiry or revocation."""
     try:
         claims = jwt.decode(token, load_signing_key(settings), [ALGORITHM])
     except jwt.InvalidTokenError as error:
@@ -55,16 +57,26 @@ def decode_token(settings: Settings, token: str) -> Principal:
     return Principal(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
-def verify_session(database: SessionFactory, principal: Principal) -> None:
+@contextmanager
+def begin_verified_transaction(database: SessionFactory, principal: Principal) -> Iterator[Session]:
+    """Begin a transaction whose first statement checks that the principal's session is valid."""
     now = get_current_time()
     with database.begin() as session:
-        last_used_at = session.scalar(SELECT_LAST_USED_AT, {"id": principal.session_id})
+        last_used_at = session.connection().scalar(
+            SELECT_LAST_USED_AT, {"id": principal.session_id}
+        )
         if last_used_at is None or now - last_used_at > IDLE_TIMEOUT:
             raise RequestError(ErrorCode.UNAUTHORIZED, "Session is expired or revoked")
         if now - last_used_at > RENEWAL_INTERVAL:
             session.execute(
                 update(UserSession).filter_by(id=principal.session_id).values(last_used_at=now)
             )
+        yield session
+
+
+def verify_session(database: SessionFactory, principal: Principal) -> None:
+    with begin_verified_transaction(database, principal):
+        pass
 
 
 def revoke_session(session: Session, principal: Principal) -> None:
