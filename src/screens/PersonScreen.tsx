@@ -62,7 +62,7 @@ function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee
   );
   const editControls = (
     <ButtonRow>
-      {isDesktop && assignButton}{' '}
+      {isDesktop && assignButton}
       <Button
         variant="danger"
         size={isDesktop ? 'regular' : 'small'}

@@ -30,8 +30,9 @@ export function DeleteAttendeeSheet({
   const heldItems = view.itemsByHolderId.get(id) ?? [];
 
   async function checkInHeldItems(): Promise<void> {
-    // The sheet would otherwise cover the Paywall.
-    if (!(await checkInItems(heldItems))) onClose();
+    // If the sheet stayed open, its Delete button would appear under the user's finger.
+    onClose();
+    await checkInItems(heldItems);
   }
 
   async function deleteAttendee(): Promise<void> {

@@ -34,8 +34,9 @@ export function ItemRemovalSheet({
   const name = getItemDisplayName(view, item.id);
 
   async function checkInItem(): Promise<void> {
-    // The sheet would otherwise cover the Paywall.
-    if (!(await checkInItems([item]))) onClose();
+    // If the sheet stayed open, its Delete button would appear under the user's finger.
+    onClose();
+    await checkInItems([item]);
   }
 
   async function removeItem(): Promise<void> {

@@ -51,8 +51,8 @@ export function ItemSummary({
       <ConflictBanner view={view} itemId={item.id} />
       <ItemLabelCard view={view} item={item} />
       {mainButtons}
-      <ItemPhoto item={item} />
       <DetailList details={details} placeholder={t('item.notSet')} />
+      <ItemPhoto item={item} />
     </View>
   );
 }

@@ -9,6 +9,8 @@ const LEADING_LABEL = /^(to|cc|bcc|names|attendees|participants|guests|people):/
 const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.?d|esq|[alf]rps)\.?$/i;
 const ROOM = /^((room|rm|cabin|tent|lodge|suite|seat)\.? ?)?#?\d+[a-z]?$/i;
 const CONJUNCTION = /(?:^| )(?:and|&) /;
+/** Far past what can be stored. Without a bound, merging fields takes quadratic time. */
+const MAX_MERGED_LENGTH = 1000;
 
 function isPersonName(name: string): boolean {
   return name !== '' && !ROOM.test(name) && !NAME_SUFFIX.test(name);
@@ -39,6 +41,7 @@ function startsNextPerson(
   field: PastedEntry,
   areNamesSeparate: boolean,
 ): boolean {
+  if (person.name.length + person.contact.length > MAX_MERGED_LENGTH) return true;
   if (person.contact.includes('@') && field.contact.includes('@')) return true;
   return areNamesSeparate && person.name !== '' && isPersonName(field.name);
 }

@@ -3,9 +3,12 @@ import { countCodePoints, normalizeForSearch } from '@/utils/text';
 import type { AttendeeFields } from '../attendeeSchema';
 import { EVENT_LIMITS, TEXT_LIMITS } from '../limits';
 import { parsePastedNames } from './parsePastedNames';
+import { COMMAS, SEMICOLONS } from './splitFields';
 import type { PastedEntry } from './types';
 
 const MAX_TEXT_LENGTH = EVENT_LIMITS.attendees * (TEXT_LIMITS.name + TEXT_LIMITS.contact);
+const MAX_FIELD_COUNT = EVENT_LIMITS.attendees * 10;
+const FIELD_SEPARATOR = new RegExp(`[\\t\\n\\r${COMMAS}${SEMICOLONS}]`);
 
 export interface PreviewRow extends AttendeeFields {
   /** Stays the same while other lines are edited. */
@@ -28,6 +31,7 @@ export function buildPreviewRows(
   attendees: readonly { name: string }[],
 ): PreviewRow[] | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
+  if (text.split(FIELD_SEPARATOR).length > MAX_FIELD_COUNT) return null;
   const namesInEvent = new Set(attendees.map(({ name }) => normalizeForSearch(name)));
   const countsByName = new Map<string, number>();
 

@@ -143,6 +143,10 @@ describe('buildPreviewRows', () => {
   it('refuses text that is longer than a full event’s list', () => {
     expect(buildPreviewRows('a'.repeat(400_001), [])).toBeNull();
   });
+
+  it('refuses text with more fields than a full event’s list', () => {
+    expect(buildPreviewRows('a\t'.repeat(20_001), [])).toBeNull();
+  });
 });
 
 describe('isRowSelected', () => {

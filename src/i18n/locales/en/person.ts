@@ -35,7 +35,7 @@ export const person = {
     addItem: 'Add item',
     noGear: {
       title: 'No gear yet',
-      message: 'Add an item to this event, and it can be lent here.',
+      message: 'Add an item, then lend it from here.',
     },
     noneAvailable: {
       title: 'Nothing is available',
