@@ -61,9 +61,10 @@ export class Views {
     return this.memoizeInventory([cachedItems, events, ...views], (previous) => {
       const settledEventIds = new Set(events?.map((event) => event.id));
       views.forEach((view) => settledEventIds.delete(view.event.id));
-      const items = cachedItems
-        .filter((item) => settledEventIds.has(item.eventId))
-        .concat(views.flatMap((view) => view.items));
+      const items = [
+        ...views.flatMap((view) => view.items),
+        ...cachedItems.filter((item) => settledEventIds.has(item.eventId)),
+      ];
       return reuseIfEqual(previous, selectNewestPerLabel(items));
     });
   }
