@@ -24,7 +24,7 @@ export const errors = {
     not_found: 'This was deleted on another device.',
     not_last_entry: 'This can’t be undone, because the item has changed hands since.',
     payload_too_large: 'That is too large to send. Files can be up to 10 MB.',
-    rate_limited: 'Too many attempts. Wait a minute and try again.',
+    rate_limited: 'Too many attempts. Try again later.',
     service_unavailable: 'Kitroll is unavailable right now. Try again in a moment.',
     storage_full: 'This device is out of storage. Free some space and try again.',
     unauthorized: 'You have been signed out. Sign in again.',
