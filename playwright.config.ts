@@ -19,5 +19,12 @@ export default defineConfig({
   projects: [
     { name: 'app', testDir: 'e2e/app', use: { viewport: PHONE_VIEWPORT } },
     { name: 'documents', testDir: 'e2e/documents' },
+    { name: 'build', testDir: 'e2e/production', testMatch: 'build.setup.ts' },
+    {
+      name: 'production',
+      testDir: 'e2e/production',
+      dependencies: ['build'],
+      use: { viewport: PHONE_VIEWPORT },
+    },
   ],
 });

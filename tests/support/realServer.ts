@@ -22,8 +22,7 @@ execute_database_command(sys.argv[1], SQL("DROP DATABASE IF EXISTS {} WITH (FORC
 shutil.rmtree(PHOTO_ROOT / get_database_name(sys.argv[1]), ignore_errors=True)
 `;
 
-interface ApiProcessOptions {
-  databaseUrl: string;
+interface ServerOptions {
   /** A free port by default. */
   port?: number;
   /** Also starts the Celery worker and the SMTP sink, which a password reset needs. */
@@ -32,9 +31,7 @@ interface ApiProcessOptions {
 
 export interface RealServer {
   url: string;
-  port: number;
-  databaseUrl: string;
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  stop(): Promise<void>;
 }
 
 export async function findFreePort() {
@@ -45,13 +42,13 @@ export async function findFreePort() {
   return port;
 }
 
-function createDatabaseUrl() {
+export function createDatabaseUrl() {
   const url = new URL(process.env.DATABASE_URL || 'postgresql:///kitroll');
   url.pathname = `/kitroll_test_${randomBytes(4).toString('hex')}`;
   return url.href;
 }
 
-async function dropDatabase(databaseUrl: string) {
+export async function dropDatabase(databaseUrl: string) {
   await promisify(execFile)(PYTHON_PATH, ['-c', DROP_DATABASE_SCRIPT, databaseUrl], {
     cwd: SERVER_DIRECTORY,
   });
@@ -68,48 +65,34 @@ async function waitUntilHealthy(url: string, child: ChildProcess) {
   throw new Error(`The API at ${url} did not become healthy: exitCode=${child.exitCode}`);
 }
 
-/** Starts one process of the development API. Several can share a database, which `stop` keeps. */
-export async function startApiProcess(options: ApiProcessOptions): Promise<RealServer> {
-  const { databaseUrl, runsWorker = false } = options;
-  const port = options.port ?? (await findFreePort());
-  const modeArguments = runsWorker ? [] : ['--api-only'];
-  const child = spawn(
-    PYTHON_PATH,
-    ['-m', 'dev', ...modeArguments, '--host', HOST, '--port', String(port)],
-    {
-      cwd: SERVER_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: databaseUrl, AUTH_RATE_LIMIT_PER_MINUTE: '100000' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+/** Runs `command` in server/, waits until `apiUrl` is healthy, and returns a function that stops it. */
+export async function startProcess(apiUrl: string, [program, ...args]: string[], variables) {
+  const child = spawn(program, args, {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, AUTH_RATE_LIMIT_PER_MINUTE: '100000', ...variables },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   await once(child, 'spawn');
   const exit = once(child, 'exit');
-  const url = `http://${HOST}:${port}`;
-  await waitUntilHealthy(url, child);
-  return {
-    url,
-    port,
-    databaseUrl,
-    async stop(signal) {
-      child.kill(signal);
-      await exit;
-    },
+  await waitUntilHealthy(apiUrl, child);
+  return async function stopProcess() {
+    child.kill();
+    await exit;
   };
 }
 
 /** Starts the development API on a new database, which `stop` drops. */
-export async function startRealServer(
-  options: Omit<ApiProcessOptions, 'databaseUrl'> = {},
-): Promise<RealServer> {
+export async function startRealServer(options: ServerOptions = {}): Promise<RealServer> {
   const databaseUrl = createDatabaseUrl();
-  const server = await startApiProcess({ ...options, databaseUrl }).catch(async (error) => {
-    await Promise.allSettled([dropDatabase(databaseUrl)]);
-    throw error;
-  });
+  const port = options.port ?? (await findFreePort());
+  const url = `http://${HOST}:${port}`;
+  const command = [PYTHON_PATH, '-m', 'dev', `--host=${HOST}`, `--port=${port}`];
+  if (!options.runsWorker) command.push('--api-only');
+  const stopProcess = await startProcess(url, command, { DATABASE_URL: databaseUrl });
   return {
-    ...server,
-    async stop(signal) {
-      await server.stop(signal);
+    url,
+    async stop() {
+      await stopProcess();
       await dropDatabase(databaseUrl);
     },
   };
