@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
+import { HiddenWhileCovered } from '@/components/ui/HiddenWhileCovered';
 import { AssignItemsScreen } from '@/screens/AssignItemsScreen';
 import { AttendeeEditorScreen } from '@/screens/AttendeeEditorScreen';
 import { EventEditorScreen } from '@/screens/EventEditorScreen';
@@ -25,8 +27,15 @@ import { Stack } from './Stack';
 import { useScreenOptions } from './useScreenOptions';
 
 export function SignedInNavigator(): ReactElement {
+  const screenOptions = useScreenOptions();
+  // Without an animation, a detached screen gets `display: none`. Its virtualised list would then
+  // measure each row as 0 high, render all of them and lose its scroll position.
+  const isAnimated = Platform.OS !== 'web' && screenOptions.animation !== 'none';
   return (
-    <Stack.Navigator screenOptions={useScreenOptions()}>
+    <Stack.Navigator
+      screenOptions={{ ...screenOptions, detachPreviousScreen: isAnimated }}
+      screenLayout={({ children }) => <HiddenWhileCovered>{children}</HiddenWhileCovered>}
+    >
       <Stack.Screen name="Events" component={EventsScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} />
       <Stack.Screen name="Event" component={EventScreen} />

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { ActivityTab } from '@/components/activity/ActivityTab';
 import { GearTab } from '@/components/gear/GearTab';
 import { PeopleTab } from '@/components/peopleTab/PeopleTab';
+import { HiddenWhileCovered } from '@/components/ui/HiddenWhileCovered';
+import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
 import type { EventView } from '@/domain/eventView';
 import type { EventTabParamList } from '@/types/navigation';
 
 import { EventTabBar } from './EventTabBar';
-import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<EventTabParamList>();
 
@@ -39,9 +40,11 @@ export function EventTabs({ view, banner }: EventTabsProps): ReactElement {
       {TABS.map(({ name, Content }) => (
         <Tab.Screen key={name} name={name}>
           {() => (
-            <TabScene>
-              <Content view={view} />
-            </TabScene>
+            <HiddenWhileCovered>
+              <PausedWhileHidden>
+                <Content view={view} />
+              </PausedWhileHidden>
+            </HiddenWhileCovered>
           )}
         </Tab.Screen>
       ))}

@@ -1,0 +1,24 @@
+import { seedEvent } from '@tests/support/seed';
+
+import { expect, test } from '../support/fixtures';
+
+const ITEM_NAMES = Array.from({ length: 300 }, (_value, index) => `Lens ${index + 1}`);
+
+test.beforeEach(async ({ page, account }) => {
+  const { event } = await seedEvent(account.client, { items: ITEM_NAMES });
+  await page.goto(`/events/${event.id}/gear`);
+  await page.getByText('Lens 1', { exact: true }).hover();
+  await page.mouse.wheel(0, 3500);
+  await page.getByRole('button', { name: 'Lens 50 Available' }).click();
+  await page.getByRole('heading', { name: 'Lens 50' }).waitFor();
+});
+
+test('keeps the scroll position of a list while another screen covers it', async ({ page }) => {
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Lens 50 Available' })).toBeInViewport();
+});
+
+test('keeps a covered list virtualised', async ({ page }) => {
+  expect(await page.getByText(/^Lens \d+$/).count()).toBeLessThan(60);
+});

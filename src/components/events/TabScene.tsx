@@ -1,1 +1,0 @@
-export { PausedWhileHidden as TabScene } from '@/components/ui/PausedWhileHidden';
