@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EventBanners } from '@/components/events/EventBanners';
 import { EventForm } from '@/components/events/EventForm';
 import { EventLoader } from '@/components/events/EventLoader';
 import type { EventFields } from '@/domain/eventSchema';
@@ -35,7 +34,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
         <EventForm
           title={t('events.editor.editTitle')}
           initialFields={pickEventFields(view.event)}
-          banner={view.event.status === 'closed' ? <EventBanners view={view} /> : undefined}
+          view={view}
           saveEvent={(fields) => commands.updateEvent(eventId, fields)}
           onSaved={navigation.goBack}
         />

@@ -1,27 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { DateField } from '@/components/ui/DateField/DateField';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { type EventFields, eventSchema } from '@/domain/eventSchema';
+import type { EventView } from '@/domain/eventView';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useLayout } from '@/hooks/useLayout';
-import { SPACING } from '@/styles/tokens/layout';
 
-const DATE_FIELD_NAMES = ['startDate', 'endDate'] as const;
+import { EventDateFields } from './EventDateFields';
+import { EventFormScreen } from './EventFormScreen';
 
 interface EventFormProps {
   title: string;
   initialFields: EventFields;
-  banner?: ReactElement;
+  /** Undefined for a new event. */
+  view?: EventView;
   saveEvent: (fields: EventFields) => Promise<unknown>;
   onSaved: () => void;
 }
@@ -29,19 +28,17 @@ interface EventFormProps {
 export function EventForm({
   title,
   initialFields,
-  banner,
+  view,
   saveEvent,
   onSaved,
 }: EventFormProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(eventSchema),
     // Fields that the user has not edited follow changes made on another device.
     values: initialFields,
     resetOptions: { keepDirtyValues: true },
   });
-  const startDate = useWatch({ control, name: 'startDate' });
   const { runAction, isRunning, errorMessage } = useAsyncAction(() =>
     handleSubmit(async (fields) => {
       await saveEvent(fields);
@@ -57,8 +54,8 @@ export function EventForm({
     </>
   );
 
-  return (
-    <Screen title={title} exit="close" contentWidth="form" banner={banner} footer={footer}>
+  const children = (
+    <>
       <ScrollContent>
         <FormTextField
           control={control}
@@ -71,26 +68,7 @@ export function EventForm({
           enterKeyHint="done"
           onSubmitEditing={runAction}
         />
-        <View style={[styles.dates, isWide && styles.wideDates]}>
-          {DATE_FIELD_NAMES.map((name) => (
-            <View key={name} style={isWide && styles.wideDate}>
-              <Controller
-                control={control}
-                name={name}
-                rules={{ deps: ['endDate'] }}
-                render={({ field, fieldState }) => (
-                  <DateField
-                    label={t(`events.editor.${name}`)}
-                    value={field.value}
-                    minimumDate={name === 'endDate' ? startDate : null}
-                    error={fieldState.error?.message}
-                    onChange={field.onChange}
-                  />
-                )}
-              />
-            </View>
-          ))}
-        </View>
+        <EventDateFields control={control} />
         <FormTextField
           control={control}
           name="notes"
@@ -100,12 +78,13 @@ export function EventForm({
         />
       </ScrollContent>
       <DiscardGuard hasUnsavedEdits={Object.values(formState.dirtyFields).some(Boolean)} />
-    </Screen>
+    </>
+  );
+
+  const screenProps = { title, contentWidth: 'form', footer, children } as const;
+  return view ? (
+    <EventFormScreen view={view} {...screenProps} />
+  ) : (
+    <Screen exit="close" {...screenProps} />
   );
 }
-
-const styles = StyleSheet.create({
-  dates: { gap: SPACING.lg },
-  wideDates: { flexDirection: 'row' },
-  wideDate: { flex: 1 },
-});

@@ -59,6 +59,7 @@ export function Sidebar({ currentEventId }: { currentEventId: string | undefined
           icon="settings-outline"
           title={t('events.settings')}
           subtitle={user.email}
+          subtitleLineCount={1}
           onPress={() => navigation.navigate('Settings')}
         />
       </View>

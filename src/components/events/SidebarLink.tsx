@@ -11,6 +11,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';
 interface SidebarLinkProps {
   title: string;
   subtitle: string | null;
+  subtitleLineCount?: number;
   icon?: IconName;
   isCurrent?: boolean;
   onPress: () => void;
@@ -19,6 +20,7 @@ interface SidebarLinkProps {
 export function SidebarLink({
   title,
   subtitle,
+  subtitleLineCount = 2,
   icon,
   isCurrent = false,
   onPress,
@@ -37,7 +39,7 @@ export function SidebarLink({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="headerSubtitle" numberOfLines={2}>
+          <Text variant="detail" color="headerSubtitle" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

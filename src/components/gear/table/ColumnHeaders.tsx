@@ -6,10 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { GEAR_COLUMNS, type GearSort, toggleSort } from '@/domain/gearList';
-import { useStyles } from '@/hooks/useStyles';
 import { CONTROL_HEIGHT, SPACING } from '@/styles/tokens/layout';
 
-import { createTableStyles } from './tableStyles';
+import { tableStyles } from './tableStyles';
 
 const SORT_ICONS = { ascending: 'arrow-up', descending: 'arrow-down' } as const;
 
@@ -25,7 +24,6 @@ export const ColumnHeaders = memo(function ColumnHeaders({
   onSort,
 }: ColumnHeadersProps): ReactElement {
   const { t } = useTranslation();
-  const tableStyles = useStyles(createTableStyles);
   return (
     <>
       {GEAR_COLUMNS.map((column) => (

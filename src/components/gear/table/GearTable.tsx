@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,13 +7,9 @@ import { Card } from '@/components/ui/Card';
 import type { EventView } from '@/domain/eventView';
 import { type GearSort, sortItems } from '@/domain/gearList';
 import type { GearSearch } from '@/hooks/useGearSearch';
-import { useLoanActions } from '@/hooks/useLoanActions';
-import { useLoanGate } from '@/hooks/useLoanGate';
+import { useGearTableActions } from '@/hooks/useGearTableActions';
 import { useRefusedIds } from '@/hooks/useRefusedIds';
-import { useSelection } from '@/hooks/useSelection';
-import { useStyles } from '@/hooks/useStyles';
 import type { Item } from '@/types/models';
-import { isHandlingSecondTap } from '@/utils/doubleTap';
 
 import { getGearRowProps } from '../gearRowProps';
 import { NoMatchingGear } from '../NoMatchingGear';
@@ -21,22 +17,19 @@ import { ColumnHeaders } from './ColumnHeaders';
 import { GearTableRow } from './GearTableRow';
 import { SelectionBar } from './SelectionBar';
 import { TableCheckbox } from './TableCheckbox';
-import { createTableStyles, ROW_HEIGHT } from './tableStyles';
+import { ROW_HEIGHT, tableStyles } from './tableStyles';
 
 const INITIAL_ROW_COUNT = 12;
 
 /** The selection outlives the search, so that items can be collected over several queries. */
 export function GearTable({ view, search }: { view: EventView; search: GearSearch }): ReactElement {
   const { t } = useTranslation();
-  const tableStyles = useStyles(createTableStyles);
   const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const listRef = useRef<FlatList<Item>>(null);
   const refusedIds = useRefusedIds();
-  const requireEntitlement = useLoanGate();
-  const { checkInItems } = useLoanActions(view);
-  const { selectedIds, toggleId, selectIds } = useSelection();
+  const { selectedIds, selectIds, deselectItems, itemsToLend, ...actions } =
+    useGearTableActions(view);
   const [sort, setSort] = useState<GearSort>({ column: 'name', direction: 'ascending' });
-  const [itemsToLend, setItemsToLend] = useState<readonly Item[] | null>(null);
   const rows = useMemo(() => sortItems(view, search.matches, sort), [view, search.matches, sort]);
   const selectedItems = view.items.filter((item) => selectedIds.has(item.id));
   const isEveryRowSelected = rows.every((item) => selectedIds.has(item.id));
@@ -46,30 +39,13 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search.query, search.filter, sort]);
 
-  const openLendSheet = useCallback(
-    (items: readonly Item[]) => {
-      // The second click of a double click on Check in lands on Check out.
-      if (!isHandlingSecondTap() && requireEntitlement()) setItemsToLend(items);
-    },
-    [requireEntitlement],
-  );
-
-  function deselectItems(items: readonly Item[]): void {
-    const removedIds = new Set(items.map((item) => item.id));
-    selectIds([...selectedIds].filter((id) => !removedIds.has(id)));
-  }
-
   function toggleAllRows(): void {
     if (isEveryRowSelected) deselectItems(rows);
     else selectIds([...selectedIds, ...rows.map((item) => item.id)]);
   }
 
-  async function checkInSelection(items: readonly Item[]): Promise<void> {
-    if (await checkInItems(items)) deselectItems(items);
-  }
-
   const header = (
-    <View role="row" style={[tableStyles.row, tableStyles.headerRow]}>
+    <View role="row" style={tableStyles.row}>
       <View role="cell">
         <TableCheckbox
           label={t('common.selectAll')}
@@ -81,8 +57,8 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
         <SelectionBar
           event={view.event}
           selectedItems={selectedItems}
-          onLend={openLendSheet}
-          onCheckIn={checkInSelection}
+          onLend={actions.openLendSheet}
+          onCheckIn={actions.checkInAndDeselect}
           onClear={() => selectIds([])}
         />
       ) : (
@@ -110,9 +86,9 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
             height={rowHeight}
             isEditable={isEditable}
             isSelected={selectedIds.has(item.id)}
-            onToggle={toggleId}
-            onLend={openLendSheet}
-            onCheckIn={checkInItems}
+            onToggle={actions.toggleId}
+            onLend={actions.openLendSheet}
+            onCheckIn={actions.checkInItems}
           />
         )}
       />
@@ -127,7 +103,7 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
           view={view}
           items={itemsToLend}
           onLent={() => deselectItems(itemsToLend)}
-          onClose={() => setItemsToLend(null)}
+          onClose={actions.closeLendSheet}
         />
       )}
     </>

@@ -10,13 +10,15 @@ import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { ItemsHandler } from '@/hooks/useGearTableActions';
 import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/styles/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';
 
 import type { GearRowProps } from '../gearRowProps';
 import { TableCheckbox } from './TableCheckbox';
-import { createTableStyles } from './tableStyles';
-import type { ItemsHandler, LoanHandlers } from './types';
+import { tableStyles } from './tableStyles';
+import type { LoanHandlers } from './types';
 
 interface GearTableRowProps extends GearRowProps, LoanHandlers {
   height: number;
@@ -39,7 +41,7 @@ export const GearTableRow = memo(function GearTableRow({
 }: GearTableRowProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const tableStyles = useStyles(createTableStyles);
+  const styles = useStyles(createStyles);
 
   function renderAction(label: string, onPress: ItemsHandler): ReactElement {
     return (
@@ -56,7 +58,7 @@ export const GearTableRow = memo(function GearTableRow({
   return (
     <View
       role="row"
-      style={[tableStyles.row, isSelected && tableStyles.selectedRow, { minHeight: height }]}
+      style={[tableStyles.row, styles.row, isSelected && styles.selectedRow, { minHeight: height }]}
     >
       <View role="cell">
         <TableCheckbox
@@ -108,15 +110,18 @@ export const GearTableRow = memo(function GearTableRow({
   );
 });
 
-const styles = StyleSheet.create({
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: CONTROL_HEIGHT.small,
-    marginLeft: -SPACING.xs,
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.button,
-  },
-  titles: { flex: 1 },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: { borderTopWidth: 1, borderTopColor: colors.border },
+    selectedRow: { backgroundColor: colors.highlight },
+    link: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      minHeight: CONTROL_HEIGHT.small,
+      marginLeft: -SPACING.xs,
+      paddingHorizontal: SPACING.xs,
+      borderRadius: RADIUS.button,
+    },
+    titles: { flex: 1 },
+  });

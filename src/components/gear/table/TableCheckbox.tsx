@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Touchable } from '@/components/ui/Touchable';
-import { useStyles } from '@/hooks/useStyles';
 
-import { createTableStyles } from './tableStyles';
+import { tableStyles } from './tableStyles';
 
 interface TableCheckboxProps {
   label: string;
@@ -13,14 +12,13 @@ interface TableCheckboxProps {
 }
 
 export function TableCheckbox({ label, isChecked, onPress }: TableCheckboxProps): ReactElement {
-  const styles = useStyles(createTableStyles);
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={styles.checkbox}
+      style={tableStyles.checkbox}
     >
       <CheckMark isChecked={isChecked} />
     </Touchable>

@@ -1,6 +1,4 @@
-import type { Item } from '@/types/models';
-
-export type ItemsHandler = (items: readonly Item[]) => void;
+import type { ItemsHandler } from '@/hooks/useGearTableActions';
 
 export interface LoanHandlers {
   /** Opens the attendee picker for a checkout or a swap. */

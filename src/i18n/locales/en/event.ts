@@ -41,8 +41,8 @@ export const event = {
     nothingOnLoan: 'Nothing on loan',
     moreItems: 'and {{total, number}} more',
     empty: {
-      title: 'Add the people who are coming',
-      message: 'Add them one by one, paste a list of names, or import your bookings.',
+      title: 'Who’s coming?',
+      message: 'Add people one by one, paste a list, or import your bookings.',
     },
     emptyClosed: { title: 'No people', message: 'Nobody was added to this event.' },
     noMatch: {
