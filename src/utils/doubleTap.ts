@@ -1,22 +1,23 @@
 const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_RADIUS = 32;
 
-interface TapPosition {
-  pageX: number;
-  pageY: number;
+interface TapEvent {
+  /** When the finger was lifted, in milliseconds. On a busy device the handler runs much later. */
+  timeStamp: number;
+  nativeEvent: { pageX: number; pageY: number };
 }
 
-let previousTap = { pageX: 0, pageY: 0, timeMs: -Infinity };
+let previousTap = { pageX: 0, pageY: 0, timeStamp: -Infinity };
 let isSecondTap = false;
 
 /** Runs the `handler` of a tap. Keyboards and screen readers activate a control with no position. */
-export function dispatchTap({ pageX, pageY }: TapPosition, handler: () => void): void {
-  const timeMs = performance.now();
+export function dispatchTap({ timeStamp, nativeEvent }: TapEvent, handler: () => void): void {
+  const { pageX, pageY } = nativeEvent;
   isSecondTap =
     pageX > 0 &&
-    timeMs - previousTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
+    timeStamp - previousTap.timeStamp < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) < DOUBLE_TAP_RADIUS;
-  previousTap = { pageX, pageY, timeMs };
+  previousTap = { pageX, pageY, timeStamp };
   try {
     handler();
   } finally {

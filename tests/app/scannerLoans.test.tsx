@@ -204,7 +204,9 @@ it('lends, swaps and returns offline, and sends the entries after reconnecting',
 describe('a double tap', () => {
   async function tapAt(name, pageY) {
     const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button, { nativeEvent: { pageX: 200, pageY } }));
+    await act(async () =>
+      fireEvent.press(button, { timeStamp: 0, nativeEvent: { pageX: 200, pageY } }),
+    );
   }
 
   it('writes one entry when both taps land on the same button', async () => {
@@ -223,7 +225,6 @@ describe('a double tap', () => {
 
   it('does not undo when its second tap lands on the toast', async () => {
     const launched = await launchInScanner();
-    freezeMonotonicClock();
     await showLabels(launched.items.Tripod);
 
     await tapAt('Check in', 700);
@@ -235,7 +236,6 @@ describe('a double tap', () => {
 
   it('does not swap when its second tap lands on a person in the picker', async () => {
     const launched = await launchInScanner();
-    freezeMonotonicClock();
     await showLabels(launched.items.Tripod);
 
     await tapAt('Swap to…', 500);

@@ -32,7 +32,7 @@ export function Touchable({
     <Pressable
       role={role}
       {...getSpaceKeyProps(role)}
-      onPress={(event) => dispatchTap(event.nativeEvent, () => onPress?.(event))}
+      onPress={(event) => dispatchTap(event, () => onPress?.(event))}
       style={({ pressed, hovered }) => [
         style,
         (hovered || pressed) && styles[feedback],
