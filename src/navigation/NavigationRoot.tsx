@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DefaultTheme,
   type InitialState,
@@ -9,6 +8,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SheetHost } from '@/components/ui/Sheet/SheetPortal';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -41,7 +41,7 @@ export function NavigationRoot({ children, ...containerProps }: NavigationRootPr
       {...containerProps}
     >
       {/* Sheets render here, above every screen and with access to navigation. */}
-      <PortalProvider>{children}</PortalProvider>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

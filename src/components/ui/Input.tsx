@@ -19,7 +19,7 @@ import { InputFrame, type InputFrameProps } from './InputFrame';
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-/** A bottom sheet provides its own input component, through which it tracks the keyboard. */
+/** A bottom sheet provides its own input component; see `SheetTextInput`. */
 export const InputComponentContext = createContext<ComponentType<TextInputProps>>(TextInput);
 
 export interface InputProps extends InputFrameProps, Omit<NativeInputProps, 'style'> {

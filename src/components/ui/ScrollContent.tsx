@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useScreenLayout } from '@/contexts/ScreenLayoutContext';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/styles/tokens/layout';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
 
 interface ScrollContentProps {
   /** The vertical space between children. */
@@ -20,12 +22,14 @@ export function ScrollContent({
   hasFloatingButton = false,
   children,
 }: ScrollContentProps): ReactElement {
+  const scrollViewRef = useFocusedInputScroll<ScrollView>();
   const { gutter } = useLayout();
   const { maxWidth, bottomInset } = useScreenLayout();
   const paddingBottom = bottomInset + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.xl);
   return (
     <ScrollView
-      keyboardShouldPersistTaps="handled"
+      ref={scrollViewRef}
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={[
         styles.content,
         { gap, maxWidth, paddingHorizontal: gutter, paddingBottom },

@@ -1,12 +1,14 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useScreenLayout } from '@/contexts/ScreenLayoutContext';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/styles/tokens/layout';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
 
 // FlashList anchors on the first visible row by default, which hides rows added above it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -21,6 +23,7 @@ export function VirtualList<Row>({
   contentContainerStyle,
   ...listProps
 }: VirtualListProps<Row>): ReactElement {
+  const listRef = useFocusedInputScroll<FlashListRef<Row>>();
   const { gutter } = useLayout();
   const { maxWidth, bottomInset } = useScreenLayout();
   const padding = {
@@ -31,7 +34,8 @@ export function VirtualList<Row>({
   return (
     <View style={[styles.container, { maxWidth }]}>
       <FlashList
-        keyboardShouldPersistTaps="handled"
+        ref={listRef}
+        {...KEYBOARD_SCROLL_PROPS}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={[padding, contentContainerStyle]}
         {...listProps}

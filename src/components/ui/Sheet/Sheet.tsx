@@ -1,22 +1,31 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
-import { RADIUS } from '@/styles/tokens/layout';
+import { RADIUS, SPACING } from '@/styles/tokens/layout';
+import { dispatchTap, isHandlingSecondTap } from '@/utils/doubleTap';
 
 import { InputComponentContext } from '../Input';
 import { SHEET_MAX_WIDTH, SheetBody } from './SheetBody';
+import { SheetPortal } from './SheetPortal';
 import { SheetTextInput } from './SheetTextInput';
 import type { SheetProps } from './types';
 
@@ -29,11 +38,10 @@ export function Sheet<Row>(sheetProps: SheetProps<Row>): ReactElement | null {
   return useIsScreenVisible() ? <OpenSheet {...sheetProps} /> : null;
 }
 
-function OpenSheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement {
+function OpenSheet<Row>(sheetProps: SheetProps<Row>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const { onClose } = sheetProps;
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -41,60 +49,94 @@ function OpenSheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElemen
   });
 
   useEffect(() => {
-    // The sheet tracks the keyboard only for its own inputs, so it would open behind another's.
+    // This runs before the portal mounts the content, so an `autoFocus` input keeps its focus.
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
 
+  function handleBackdropTap(): void {
+    // The second tap of a double tap on the button that opened the sheet lands here.
+    if (!isHandlingSecondTap()) onClose();
+  }
+
   // BottomSheetModal is not used because it stays on screen when unmounted while it is opening.
   return (
-    <Portal>
-      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          accessible={false}
-          animationConfigs={ANIMATION_CONFIG}
-          backdropComponent={Backdrop}
-          enableBlurKeyboardOnGesture
-          enableContentPanningGesture={false}
-          enablePanDownToClose
-          keyboardBlurBehavior="restore"
-          topInset={insets.top}
-          onClose={onClose}
-          style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-        >
-          <BottomSheetView
-            style={{
-              maxHeight: height - insets.top - TOP_CLEARANCE - keyboardHeight,
-              paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
-            }}
-          >
-            <InputComponentContext value={SheetTextInput}>
-              <SheetBody {...bodyProps} />
-            </InputComponentContext>
-          </BottomSheetView>
-        </BottomSheet>
+    <SheetPortal>
+      {/* A native View ignores `aria-modal`. */}
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={(event) => dispatchTap(event, handleBackdropTap)}
+          style={styles.backdrop}
+        />
+        <SheetPanel {...sheetProps} />
       </View>
-    </Portal>
+    </SheetPortal>
   );
 }
 
-function Backdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
+function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const headingRef = useRef<View>(null);
+  // The library avoids only a keyboard that opens after the sheet, and one sheet can replace
+  // another while the user types. The content is padded instead, and the sheet sizes itself to it.
+  const paddingBottom = Math.max(useKeyboardHeight(), insets.bottom);
+
+  function moveScreenReaderFocus(index: number): void {
+    if (index < 0 || !headingRef.current || TextInput.State.currentlyFocusedInput()) return;
+    AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+  }
+
   return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessibilityLabel={t('common.close')}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-    />
+    <BottomSheet
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      animationConfigs={ANIMATION_CONFIG}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      enableContentPanningGesture={false}
+      enablePanDownToClose
+      topInset={insets.top}
+      onChange={moveScreenReaderFocus}
+      onClose={onClose}
+      style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
+    >
+      <BottomSheetView style={{ maxHeight: height - insets.top - TOP_CLEARANCE, paddingBottom }}>
+        <InputComponentContext value={SheetTextInput}>
+          <SheetBody {...bodyProps} headingRef={headingRef} />
+        </InputComponentContext>
+      </BottomSheetView>
+    </BottomSheet>
   );
+}
+
+// Screen readers announce the library's own background and handle as sliders that do nothing.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles(createStyles).background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles(createStyles).handle} />;
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: colors.backdrop },
     background: { borderRadius: RADIUS.sheet, backgroundColor: colors.card },
-    handle: { width: 36, backgroundColor: colors.inputBorder },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginVertical: SPACING.md,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.inputBorder,
+    },
   });

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useToastPlacement } from '@/contexts/ToastPlacementContext';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { SPACING } from '@/styles/tokens/layout';
 
 import { Text } from '../Text';
@@ -11,6 +12,7 @@ export const SHEET_MAX_WIDTH = 520;
 
 interface SheetBodyProps<Row> extends Omit<SheetProps<Row>, 'onClose'> {
   closeButton?: ReactNode;
+  headingRef?: Ref<View>;
 }
 
 /** The layout shared by the phone's bottom sheet and the web app's dialog. */
@@ -22,14 +24,16 @@ export function SheetBody<Row>({
   list,
   footer,
   closeButton,
+  headingRef,
 }: SheetBodyProps<Row>): ReactElement {
+  const listRef = useFocusedInputScroll<FlatList<Row>>();
   // A toast at the bottom would cover the footer, and a tap meant for the footer would press Undo.
   useToastPlacement('top', SPACING.lg);
 
   return (
     <View style={styles.body}>
       <View style={styles.header}>
-        <View style={styles.heading}>
+        <View ref={headingRef} accessible style={styles.heading}>
           {header ?? (
             <Text role="heading" variant="heading" numberOfLines={3}>
               {title}
@@ -41,6 +45,7 @@ export function SheetBody<Row>({
       {toolbar ? <View style={styles.section}>{toolbar}</View> : null}
       {children || list ? (
         <FlatList
+          ref={listRef}
           data={list?.rows}
           keyExtractor={list?.getKey}
           renderItem={({ item, index }) => list?.renderRow(item, index) ?? null}
@@ -48,6 +53,8 @@ export function SheetBody<Row>({
           ListHeaderComponentStyle={Boolean(list?.rows.length) && styles.childrenAboveRows}
           initialNumToRender={8}
           windowSize={3}
+          // On Android, a clipped input loses the focus.
+          removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.scroller}

@@ -1,6 +1,5 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 /**
  * Props cross the sheet's portal one render late, and a late `value` makes the native input drop
@@ -15,7 +14,7 @@ export function SheetTextInput({
   if (mirror.value !== value) setMirror({ value, text: value });
 
   return (
-    <BottomSheetTextInput
+    <TextInput
       {...inputProps}
       value={mirror.text}
       onChangeText={(text) => {

@@ -4,10 +4,10 @@ import { Toast } from '@tamagui/toast';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActiveToastPlacement } from '@/contexts/ToastPlacementContext';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { ToastMessage } from '@/platform/feedback';
 import { SPACING } from '@/styles/tokens/layout';
 
@@ -27,7 +27,7 @@ export function ToastHost(): ReactElement {
   const { edge, offset } = useActiveToastPlacement();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const keyboardHeight = useKeyboardHeight();
   const width = Math.min(MAX_TOAST_WIDTH, windowWidth - 2 * SPACING.lg);
   const sideOffset = (windowWidth - width) / 2;
   const edgeInset = edge === 'top' ? insets.top : Math.max(insets.bottom, keyboardHeight);

@@ -1,0 +1,52 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  type Dispatch,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
+
+/** Renders sheets above `children`, which screen readers skip while a sheet is open. */
+export function SheetHost({ children }: PropsWithChildren): ReactElement {
+  const [sheetCount, setSheetCount] = useState(0);
+  return (
+    <SetSheetCountContext value={setSheetCount}>
+      <PortalProvider>
+        {/* Not collapsable, so that a change of `aria-hidden` does not reparent the screens. */}
+        <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.screens}>
+          {children}
+        </View>
+      </PortalProvider>
+    </SetSheetCountContext>
+  );
+}
+
+export function SheetPortal({ children }: PropsWithChildren): ReactElement {
+  const sheetId = useId();
+  const setSheetCount = useContext(SetSheetCountContext);
+
+  useEffect(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
+
+  // The portal adds no key, so a sheet would inherit the closed position of the one it replaces.
+  return (
+    <Portal>
+      <Fragment key={sheetId}>{children}</Fragment>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});
