@@ -3,8 +3,10 @@ import { formatLabelPayload, LABEL_CODE_LENGTH, parseLabelPayload } from './labe
 const PAYLOAD_LENGTH = formatLabelPayload('').length + LABEL_CODE_LENGTH;
 const TERMINATOR_KEYS = new Set(['Enter', 'Tab']);
 const CHARACTER_KEY = /^\S$/;
-/** Long enough for a Bluetooth scanner's slowest setting. */
-const MAX_KEY_INTERVAL_MS = 500;
+/** A gear label's prefix identifies it, so its keystrokes may stall, as they do over Bluetooth. */
+const MAX_KEY_INTERVAL_MS = 5000;
+/** Any other barcode differs from stray keystrokes only by its speed. */
+const MAX_BURST_INTERVAL_MS = 500;
 const MIN_FOREIGN_PAYLOAD_LENGTH = 4;
 
 interface Keystroke {
@@ -25,18 +27,21 @@ export function parseTypedPayload(payload: string): string | null {
  */
 export function createTypedScanDetector(): (keystroke: Keystroke) => string | null {
   let buffer = '';
+  let burstStartIndex = 0;
   let previousTimeMs = 0;
 
   return ({ key, timeMs, isInTextField }) => {
     if (timeMs - previousTimeMs > MAX_KEY_INTERVAL_MS) buffer = '';
+    if (timeMs - previousTimeMs > MAX_BURST_INTERVAL_MS) burstStartIndex = buffer.length;
     previousTimeMs = timeMs;
     if (CHARACTER_KEY.test(key)) buffer += key;
     if (!TERMINATOR_KEYS.has(key)) return null;
 
-    const text = buffer;
+    const suffix = buffer.slice(-PAYLOAD_LENGTH);
+    const burst = buffer.slice(burstStartIndex);
     buffer = '';
-    const suffix = text.slice(-PAYLOAD_LENGTH);
+    burstStartIndex = 0;
     if (parseTypedPayload(suffix)) return suffix;
-    return !isInTextField && text.length >= MIN_FOREIGN_PAYLOAD_LENGTH ? text : null;
+    return !isInTextField && burst.length >= MIN_FOREIGN_PAYLOAD_LENGTH ? burst : null;
   };
 }

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { CameraButton } from '@/components/scanner/CameraButton';
 import { CameraSplitView } from '@/components/scanner/CameraSplitView';
+import { ToastOffset } from '@/components/scanner/ToastOffset';
 import { Viewfinder } from '@/components/scanner/Viewfinder';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import type { CameraAccess } from '@/hooks/useCameraAccess';
 import { useLayout } from '@/hooks/useLayout';
 import type { ScanSession } from '@/hooks/useScanSession';
+import { SPACING } from '@/styles/tokens/layout';
 
 interface GearCheckLayoutProps {
   camera: CameraAccess;
@@ -56,12 +58,14 @@ export function GearCheckLayout({
         />
       )}
       {children}
-      {canScan && isCameraHidden && (
+      {canScan && isCameraHidden ? (
         <FloatingButton
           icon="scan-outline"
           label={t('gearCheck.showCamera')}
           onPress={() => setIsCameraHidden(false)}
         />
+      ) : (
+        <ToastOffset offset={SPACING.md} />
       )}
     </>
   );

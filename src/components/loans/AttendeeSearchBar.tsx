@@ -22,7 +22,7 @@ export function AttendeeSearchBar({
   onAdd,
 }: AttendeeSearchBarProps): ReactElement {
   const { t } = useTranslation();
-  const { isDesktop } = useLayout();
+  const { isComputer } = useLayout();
   return (
     <View style={styles.bar}>
       <View style={styles.search}>
@@ -31,7 +31,7 @@ export function AttendeeSearchBar({
           placeholder={t('loans.picker.search')}
           // The query becomes the name of a new attendee.
           autoCapitalize="words"
-          autoFocus={isDesktop}
+          autoFocus={isComputer}
           blurOnSubmit={false}
           value={query}
           onChangeText={onQueryChange}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NamesakeWarning } from '@/components/ui/NamesakeWarning';
 import type { Borrower } from '@/domain/attendeeChoices';
 import { type AttendeeFields, attendeeSchema } from '@/domain/attendeeSchema';
 import type { EventView } from '@/domain/eventView';
-import { findNamesake } from '@/domain/namesakes';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCommands } from '@/hooks/useCommands';
 
@@ -41,7 +41,6 @@ export function NewAttendeeSheet({
     resolver: zodResolver(attendeeSchema),
     defaultValues: { name: initialName, contact: '' },
   });
-  const namesake = findNamesake(view.attendees, useWatch({ control, name: 'name' }));
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(async (fields: AttendeeFields) => {
     const [id] = await addAttendees(view.event.id, [fields]);
@@ -81,9 +80,11 @@ export function NewAttendeeSheet({
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('contact')}
       />
-      {namesake && !isRunning && (
-        <Banner tone="warning" message={t('loans.picker.duplicateName', { name: namesake.name })} />
-      )}
+      <NamesakeWarning
+        control={control}
+        otherRecords={view.attendees}
+        getMessage={(name) => t('loans.picker.duplicateName', { name })}
+      />
       <FormTextField
         control={control}
         name="contact"

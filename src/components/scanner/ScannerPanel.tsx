@@ -3,14 +3,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventBanners } from '@/components/events/EventBanners';
-import { useToastPlacement } from '@/contexts/ToastPlacementContext';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import { RADIUS, SPACING } from '@/styles/tokens/layout';
 
 import { getLoanedListProps } from './loanedList';
 import { ModeSummary } from './ModeSummary';
+import { ToastOffset } from './ToastOffset';
 import type { ScannerLayoutProps } from './types';
 
 /** The panel under a full-screen viewfinder. */
@@ -20,7 +19,6 @@ export function ScannerPanel({
 }: Pick<ScannerLayoutProps, 'view' | 'modeState'>): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isVisible = useIsScreenVisible();
   const [height, setHeight] = useState(0);
   const listProps = modeState.mode === 'standard' ? null : getLoanedListProps(view, modeState);
 
@@ -29,7 +27,7 @@ export function ScannerPanel({
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.panel, { paddingBottom: insets.bottom }]}
     >
-      {isVisible && <ToastOffset offset={Math.max(0, height - insets.bottom) + SPACING.md} />}
+      <ToastOffset offset={Math.max(0, height - insets.bottom) + SPACING.md} />
       <EventBanners view={view} />
       <View style={styles.summary}>
         <ModeSummary view={view} modeState={modeState} />
@@ -46,11 +44,6 @@ export function ScannerPanel({
       ) : null}
     </View>
   );
-}
-
-function ToastOffset({ offset }: { offset: number }): null {
-  useToastPlacement('bottom', offset);
-  return null;
 }
 
 const createStyles = ({ colors }: Theme) =>

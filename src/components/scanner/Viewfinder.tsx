@@ -24,7 +24,7 @@ interface ViewfinderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The camera preview and frame. A desktop has no torch or zoom, and has code entry beside it. */
+/** The camera preview and frame. A desktop has code entry beside it, and a webcam has no torch. */
 export function Viewfinder({
   camera,
   session,
@@ -34,7 +34,7 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isDesktop } = useLayout();
+  const { isDesktop, isComputer } = useLayout();
   const isVisible = useIsScreenVisible();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -62,7 +62,7 @@ export function Viewfinder({
           </View>
         )}
         <ScanFrame flash={session.flash} />
-        {!isDesktop && (
+        {!isComputer && (
           <View style={styles.buttons}>
             <CameraButton
               icon="flashlight-outline"

@@ -37,8 +37,12 @@ it('leaves keyboard navigation alone', () => {
   expect(detectPayloads(['Tab', ' ', ' ', ' ', ' ', 'Tab', 'Enter'])).toEqual([]);
 });
 
-it('ignores keys that are typed slowly', () => {
-  expect(detectPayloads([...PAYLOAD, 'Enter'], { intervalMs: 600 })).toEqual([]);
+it('detects a payload whose keystrokes stall', () => {
+  expect(detectPayloads([...PAYLOAD, 'Enter'], { intervalMs: 2000 })).toEqual([PAYLOAD]);
+});
+
+it('ignores other keys that are typed slowly', () => {
+  expect(detectPayloads([...'hello', 'Enter'], { intervalMs: 600 })).toEqual([]);
 });
 
 it('reads a payload typed with Caps Lock on', () => {
