@@ -18,7 +18,7 @@ from kitroll.schemas.items import ItemCreate, ItemUpdate
 from kitroll.schemas.loans import LoanEntryCreate
 from kitroll.services import attendees, events, item_creation, items, loans
 from kitroll.services.crypto import password_context
-from kitroll.services.password_auth import lock_password_user
+from kitroll.services.users import lock_password_user
 
 DEMO_EMAIL = "demo@kitroll.example"
 DEMO_PASSWORD = "kitroll-demo"

@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from kitroll.api import create_api
 from kitroll.body_limit import BodyLimitMiddleware
+from kitroll.cache_control import NoStoreMiddleware
 from kitroll.context import AppContext
 from kitroll.database import create_database_engine, create_session_factory
 from kitroll.error_handlers import register_error_handlers
@@ -45,6 +46,7 @@ def create_app(settings: Settings, apple_client: AppleClient, celery_app: Celery
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=GZIP_MINIMUM_BYTES, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,

@@ -5,13 +5,16 @@ from sqlalchemy.orm import Session, sessionmaker
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
+# Without these, a frozen or unreachable API process keeps its row locks for hours, and the
+# requests that wait for them fill every other process's pool.
+LOCK_TIMEOUT_SECONDS = 10
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 60
 CONNECT_PARAMETERS: dict[str, Any] = {
     "connect_timeout": 5,
     # Detects a silently dropped connection within 30 seconds.
     "keepalives_idle": 15,
     "keepalives_interval": 5,
     "keepalives_count": 3,
-    "options": "-c timezone=UTC",
 }
 # The database is unreachable or overloaded, so the same request can succeed later.
 UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
@@ -20,6 +23,10 @@ SessionFactory = sessionmaker[Session]
 
 
 def create_database_engine(database_url: str) -> Engine:
+    options = (
+        f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_SECONDS}s"
+        f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
+    )
     return create_engine(
         database_url,
         pool_size=POOL_SIZE,
@@ -27,7 +34,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters hold password hashes and contact notes, and exceptions are logged.
         hide_parameters=True,
-        connect_args=CONNECT_PARAMETERS,
+        connect_args=CONNECT_PARAMETERS | {"options": options},
     )
 
 

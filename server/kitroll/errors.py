@@ -69,3 +69,11 @@ class RequestError(Exception):
         self.message = message
         self.record_id = record_id
         self.fields = fields
+
+
+class NotFoundError(RequestError):
+    """The request's `field_name` names a record that is absent or belongs to another owner."""
+
+    def __init__(self, field_name: str, value: UUID, record_id: UUID | None = None) -> None:
+        message = f"{field_name} {value} was not found"
+        super().__init__(ErrorCode.NOT_FOUND, message, record_id=record_id)

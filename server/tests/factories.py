@@ -1,11 +1,15 @@
 """Creates records through the API."""
 
-from fastapi.testclient import TestClient
+from io import BytesIO
 
-from dev.request_bodies import build_attendee, build_entry, build_event, build_item
+from fastapi.testclient import TestClient
+from PIL import Image
+
+from dev.request_bodies import build_attendee, build_entry, build_event, build_item, generate_id
 
 EMAIL = "alex@example.com"
 PASSWORD = "correct horse"
+NEW_PASSWORD = "battery staple"
 
 
 def sign_up(client, email=EMAIL, password=PASSWORD):
@@ -14,6 +18,15 @@ def sign_up(client, email=EMAIL, password=PASSWORD):
 
 def log_in(client, email=EMAIL, password=PASSWORD):
     return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def request_reset(client, email=EMAIL):
+    return client.post("/auth/reset", json={"email": email})
+
+
+def confirm_reset(client, code, email=EMAIL):
+    body = {"email": email, "code": code, "password": NEW_PASSWORD}
+    return client.post("/auth/reset/confirm", json=body)
 
 
 def get_auth_headers(auth_response):
@@ -52,6 +65,22 @@ def create_attendee(client, event, **fields):
 def check_out(client, event, item, attendee):
     response = post_entries(client, event, build_entry(item, None, attendee))
     return response.raise_for_status().json()["loans"][0]
+
+
+def encode_image(size=(40, 20), image_format="JPEG", mode="RGB", **options):
+    output = BytesIO()
+    Image.new(mode, size).save(output, image_format, **options)
+    return output.getvalue()
+
+
+def put_photo(client, photo_id, content):
+    return client.put(f"/photos/{photo_id}", files={"file": content})
+
+
+def create_photo(client, content=None):
+    photo_id = generate_id()
+    put_photo(client, photo_id, content or encode_image()).raise_for_status()
+    return photo_id
 
 
 def close_event(client, event):

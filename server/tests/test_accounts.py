@@ -2,14 +2,14 @@ import pytest
 
 from kitroll import models
 from tests.factories import (
-    EMAIL,
     check_out,
     create_event,
+    create_photo,
     get_event_path,
     log_in,
+    request_reset,
 )
 from tests.support.helpers import dump_tables
-from tests.support.operations import upload_photo
 
 ANNUAL = {"active": True, "plan": "annual", "expiresAt": "2028-01-01T00:00:00Z"}
 INACTIVE = {"active": False, "plan": None, "expiresAt": None}
@@ -49,9 +49,9 @@ def test_an_entitlement_with_an_earlier_or_no_expiry_is_ignored(client, expires_
 def test_deletion_leaves_no_row_or_file(client, engine, settings, event, item, dana):
     check_out(client, event, item, dana)
     client.delete(get_event_path(create_event(client)))
-    client.post("/auth/reset", json={"email": EMAIL})
+    request_reset(client)
     log_in(client, password="incorrect")
-    upload_photo(client)
+    create_photo(client)
 
     client.delete("/account").raise_for_status()
 

@@ -8,11 +8,7 @@ from dev import apple
 from dev.network import LOOPBACK
 from kitroll.app import create_app
 from kitroll.services.apple_client import AppleClient, AppleUnavailableError
-from tests.factories import (
-    EMAIL,
-    create_client,
-    log_in,
-)
+from tests.factories import EMAIL, create_client, log_in
 from tests.support.helpers import dump_tables, get_error
 
 NONCE = "nonce-of-this-sign-in"

@@ -1,6 +1,4 @@
-from dev.request_bodies import (
-    build_attendee,
-)
+from dev.request_bodies import build_attendee
 from tests.factories import (
     check_out,
     close_event,

@@ -1,24 +1,20 @@
 import jwt
 import pytest
 
-from dev.request_bodies import (
-    build_attendee,
-    build_entry,
-    build_event,
-    build_item,
-)
+from dev.request_bodies import build_attendee, build_entry, build_event, build_item, generate_id
 from tests.factories import (
     check_out,
     create_attendee,
     create_event,
     create_item,
+    create_photo,
     log_in,
     post_attendees,
     post_entries,
     post_items,
 )
 from tests.support.helpers import advance_clock, get_error
-from tests.support.operations import OPERATIONS, build_request, upload_photo
+from tests.support.operations import OPERATIONS, build_request
 
 PUBLIC_OPERATIONS = {
     "signUp",
@@ -33,20 +29,34 @@ RECORD_OPERATIONS = ["updateItem", "deleteItem", "updateAttendee", "deleteAttend
 OPERATIONS_WITH_PATH_IDS = [name for name in OPERATIONS if "{" in OPERATIONS[name]["path"]]
 
 
-@pytest.fixture
-def valid_request(operation_id, client, item, dana):
-    return build_request(operation_id, item, dana, upload_photo(client))
+def collect_private_errors(client):
+    """Call each private operation, and return its error by operation id."""
+    records = build_item(eventId=generate_id()), build_attendee(), generate_id()
+    return {
+        operation_id: get_error(client.request(**build_request(operation_id, *records)))
+        for operation_id in PRIVATE_OPERATIONS
+    }
 
 
-@pytest.mark.parametrize("operation_id", PRIVATE_OPERATIONS)
-def test_refuses_a_missing_expired_or_revoked_token(client, anonymous_client, valid_request):
-    responses = [anonymous_client.request(**valid_request)]
+def test_every_private_operation_refuses_a_missing_token(anonymous_client):
+    errors = collect_private_errors(anonymous_client)
+
+    assert errors == dict.fromkeys(PRIVATE_OPERATIONS, (401, "unauthorized"))
+
+
+def test_every_private_operation_refuses_an_expired_token(client):
     with advance_clock(days=91):
-        responses.append(client.request(**valid_request))
-    client.post("/auth/logout").raise_for_status()
-    responses.append(client.request(**valid_request))
+        errors = collect_private_errors(client)
 
-    assert [get_error(response) for response in responses] == [(401, "unauthorized")] * 3
+    assert errors == dict.fromkeys(PRIVATE_OPERATIONS, (401, "unauthorized"))
+
+
+def test_every_private_operation_refuses_a_revoked_token(client):
+    client.post("/auth/logout").raise_for_status()
+
+    errors = collect_private_errors(client)
+
+    assert errors == dict.fromkeys(PRIVATE_OPERATIONS, (401, "unauthorized"))
 
 
 def test_refuses_a_token_signed_with_another_key(client):
@@ -59,9 +69,11 @@ def test_refuses_a_token_signed_with_another_key(client):
 
 
 @pytest.mark.parametrize("operation_id", OPERATIONS_WITH_PATH_IDS)
-def test_a_path_is_found_only_by_its_owner(client, other_client, valid_request):
-    assert get_error(other_client.request(**valid_request)) == (404, "not_found")
-    assert client.request(**valid_request).is_success
+def test_a_path_is_found_only_by_its_owner(client, other_client, item, dana, operation_id):
+    request = build_request(operation_id, item, dana, create_photo(client))
+
+    assert get_error(other_client.request(**request)) == (404, "not_found")
+    assert client.request(**request).is_success
 
 
 @pytest.mark.parametrize("operation_id", RECORD_OPERATIONS)
@@ -101,7 +113,7 @@ def test_refuses_a_foreign_id_in_a_loan_entry(client, other_client, event, item,
 
 
 def test_an_item_cannot_name_a_foreign_photo(client, other_client, event):
-    assert create_item(client, event, photoId=upload_photo(other_client))["photoId"] is None
+    assert create_item(client, event, photoId=create_photo(other_client))["photoId"] is None
 
 
 @pytest.mark.usefixtures("item")

@@ -1,9 +1,5 @@
 from kitroll.services import changes
-from tests.factories import (
-    create_item,
-    get_changes,
-    get_item_path,
-)
+from tests.factories import create_item, get_changes, get_item_path
 
 
 def test_returns_only_records_newer_than_the_revision(client, event, item, dana):

@@ -1,9 +1,6 @@
 import pytest
 
-from tests.factories import (
-    EMAIL,
-    log_in,
-)
+from tests.factories import log_in, request_reset
 from tests.support.helpers import advance_clock, dump_tables
 
 EXPIRING_TABLES = ("user_sessions", "reset_codes", "attempt_counters")
@@ -11,7 +8,7 @@ EXPIRING_TABLES = ("user_sessions", "reset_codes", "attempt_counters")
 
 @pytest.fixture(autouse=True)
 def _create_expiring_rows(client, mail_sink):
-    client.post("/auth/reset", json={"email": EMAIL})
+    request_reset(client)
     log_in(client, password="incorrect")
 
 

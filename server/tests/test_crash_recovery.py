@@ -1,6 +1,5 @@
 """Devices lend through two API processes while one process is killed and the database crashes."""
 
-import json
 import random
 import threading
 from concurrent.futures import ThreadPoolExecutor
@@ -9,13 +8,10 @@ from types import SimpleNamespace
 
 import httpx2
 import pytest
-from websockets.sync.client import connect
 
 from dev.api_process import run_api_process, wait_until
 from dev.database import migrate_database
-from dev.request_bodies import (
-    build_entry,
-)
+from dev.request_bodies import build_entry
 from tests.factories import (
     create_attendee,
     create_event,
@@ -26,6 +22,7 @@ from tests.factories import (
     post_entries,
     sign_up,
 )
+from tests.support.helpers import open_live_socket
 from tests.support.postgres_cluster import run_postgres_cluster
 
 DEVICE_COUNT = 6
@@ -133,10 +130,7 @@ def test_the_only_failure_status_is_503(recovery):
 
 
 def test_live_updates_resume_without_a_restart(recovery):
-    with connect(recovery.api.live_url) as socket:
-        socket.send(json.dumps({"token": log_in(recovery.client).json()["token"]}))
-        socket.recv(timeout=30)
-
+    with open_live_socket(recovery.api, log_in(recovery.client)) as receive_message:
         event = create_event(recovery.client)
 
-        assert json.loads(socket.recv(timeout=30)) == {"eventId": event["id"], "revision": 1}
+        assert receive_message() == {"eventId": event["id"], "revision": 1}

@@ -8,10 +8,7 @@ from sqlalchemy.exc import IntegrityError
 from dev.database import create_alembic_config, create_temporary_database
 from kitroll import models
 from kitroll.database import create_database_engine
-from tests.factories import (
-    create_attendee,
-    create_event,
-)
+from tests.factories import create_attendee, create_event
 
 # Alembic's comparison misses these definitions.
 SELECT_DEFINITIONS = text("""

@@ -11,10 +11,7 @@ from dev.database import SERVER_DIRECTORY
 from dev.demo_events import get_local_time
 from dev.network import LOOPBACK, find_free_port
 from dev.seed import DEMO_EMAIL, DEMO_PASSWORD, seed_demo_account
-from tests.factories import (
-    create_client,
-    log_in,
-)
+from tests.factories import create_client, log_in
 from tests.support.helpers import dump_tables
 
 

@@ -1,11 +1,6 @@
 import pytest
 
-from dev.request_bodies import (
-    build_attendee,
-    build_entry,
-    build_event,
-    build_item,
-)
+from dev.request_bodies import build_attendee, build_entry, build_event, build_item
 from tests.factories import (
     check_out,
     close_event,

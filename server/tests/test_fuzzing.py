@@ -8,7 +8,8 @@ import pytest
 from hypothesis import strategies as st
 
 from kitroll.schemas.errors import ApiError
-from tests.support.operations import OPERATIONS, build_request, upload_photo
+from tests.factories import create_photo
+from tests.support.operations import OPERATIONS, build_request
 
 BOUNDARY_VALUES = [
     None,
@@ -102,7 +103,7 @@ def test_a_boundary_value_in_any_field_causes_no_server_error(client, item, dana
 
 @pytest.mark.parametrize("operation_id", OPERATIONS)
 def test_generated_input_causes_no_server_error(client, item, dana, operation_id):
-    photo_id = upload_photo(client)
+    photo_id = create_photo(client)
 
     @hypothesis.given(st.data())
     def send_mutated_request(data):

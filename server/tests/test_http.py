@@ -1,13 +1,9 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.request_bodies import (
-    build_item,
-)
+from dev.request_bodies import build_item
 from kitroll.services import events
-from tests.factories import (
-    post_items,
-)
+from tests.factories import post_items
 from tests.support.helpers import get_error
 
 
@@ -35,6 +31,10 @@ def test_cors_refuses_any_other_origin(anonymous_client):
     response = send_preflight(anonymous_client, "https://other.example")
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_forbids_caching_of_records(client):
+    assert client.get("/events").headers["Cache-Control"] == "no-store"
 
 
 def test_compresses_a_large_response(client, event):

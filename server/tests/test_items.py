@@ -1,7 +1,4 @@
-from dev.request_bodies import (
-    build_item,
-    generate_id,
-)
+from dev.request_bodies import build_item, generate_id
 from tests.factories import (
     check_out,
     close_event,

@@ -2,16 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from dev.request_bodies import (
-    build_item,
-)
-from tests.factories import (
-    create_event,
-    create_item,
-    get_changes,
-    get_item_path,
-    post_items,
-)
+from dev.request_bodies import build_item
+from tests.factories import create_event, create_item, get_changes, get_item_path, post_items
 from tests.support.helpers import get_error
 
 

@@ -3,11 +3,7 @@ import json
 import pytest
 from sqlalchemy import update
 
-from dev.request_bodies import (
-    build_attendee,
-    build_entry,
-    build_item,
-)
+from dev.request_bodies import build_attendee, build_entry, build_item
 from kitroll import limits, models
 from tests.factories import (
     check_out,

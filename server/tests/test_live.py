@@ -4,18 +4,15 @@ import pytest
 from fastapi import WebSocketDisconnect
 from sqlalchemy import text
 
-from tests.factories import (
-    create_client,
-    create_event,
-    create_item,
-    get_event_path,
-    log_in,
-)
+from kitroll.services.notifications import CHANNEL
+from tests.factories import create_client, create_event, create_item, get_event_path, log_in
 
 TERMINATE_LISTENER = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
     WHERE datname = current_database() AND query LIKE 'LISTEN%'
 """)
+# As a process of a newer release might send during an update.
+SEND_UNKNOWN_PAYLOAD = text(f"NOTIFY {CHANNEL}, 'unknown'")
 
 
 def get_token(client):
@@ -108,14 +105,29 @@ def test_stays_open_when_another_device_logs_out(app, client, subscribe):
     assert socket.receive_json()["eventId"] == event["id"]
 
 
-def test_a_listener_gap_closes_sockets_and_a_new_socket_works(client, engine, subscribe):
+@pytest.fixture(params=[TERMINATE_LISTENER, SEND_UNKNOWN_PAYLOAD], ids=["disconnect", "payload"])
+def interrupt_listener(request, engine):
+    def execute_statement():
+        with engine.begin() as connection:
+            connection.execute(request.param)
+
+    return execute_statement
+
+
+def test_a_listener_gap_closes_the_socket(client, subscribe, interrupt_listener):
     socket = subscribe(client)
 
-    with engine.connect() as connection:
-        connection.execute(TERMINATE_LISTENER)
-    close_code = receive_close_code(socket)
-    new_socket = subscribe(client)
+    interrupt_listener()
+
+    assert receive_close_code(socket) == 1012
+
+
+def test_a_new_socket_works_after_a_listener_gap(client, subscribe, interrupt_listener):
+    closed_socket = subscribe(client)
+    interrupt_listener()
+    receive_close_code(closed_socket)
+
+    socket = subscribe(client)
     event = create_event(client)
 
-    assert close_code == 1012
-    assert new_socket.receive_json()["eventId"] == event["id"]
+    assert socket.receive_json()["eventId"] == event["id"]

@@ -2,10 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from dev.request_bodies import (
-    build_entry,
-    generate_id,
-)
+from dev.request_bodies import build_entry, generate_id
 from tests.factories import (
     check_out,
     close_event,

@@ -3,12 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.factories import (
-    EMAIL,
-    create_client,
-    log_in,
-    sign_up,
-)
+from tests.factories import EMAIL, create_client, log_in, sign_up
 from tests.support.helpers import advance_clock, get_error
 
 

@@ -1,22 +1,7 @@
 import pytest
 
-from tests.factories import (
-    EMAIL,
-    create_client,
-    log_in,
-)
+from tests.factories import EMAIL, NEW_PASSWORD, confirm_reset, create_client, log_in, request_reset
 from tests.support.helpers import advance_clock, get_error, parse_reset_code
-
-NEW_PASSWORD = "battery staple"
-
-
-def request_reset(client, email=EMAIL):
-    return client.post("/auth/reset", json={"email": email})
-
-
-def confirm_reset(client, code, email=EMAIL):
-    body = {"email": email, "code": code, "password": NEW_PASSWORD}
-    return client.post("/auth/reset/confirm", json=body)
 
 
 def get_other_code(code):

@@ -1,19 +1,13 @@
-import json
 import os
 import subprocess
 import sys
 
 import pytest
-from websockets.sync.client import connect
 
 from dev.api_process import run_api_process
 from dev.database import SERVER_DIRECTORY
-from tests.factories import (
-    EMAIL,
-    create_event,
-    log_in,
-)
-from tests.support.helpers import get_error
+from tests.factories import EMAIL, create_event, log_in
+from tests.support.helpers import get_error, open_live_socket
 
 
 @pytest.fixture(scope="module")
@@ -57,10 +51,7 @@ def test_rate_limits_the_address_that_a_trusted_proxy_forwards(api):
 
 
 def test_a_socket_receives_the_writes_of_another_process(api, client):
-    with connect(api.live_url) as socket:
-        socket.send(json.dumps({"token": log_in(client).json()["token"]}))
-        socket.recv(timeout=30)
-
+    with open_live_socket(api, log_in(client)) as receive_message:
         event = create_event(client)
 
-        assert json.loads(socket.recv(timeout=30)) == {"eventId": event["id"], "revision": 1}
+        assert receive_message() == {"eventId": event["id"], "revision": 1}

@@ -9,10 +9,7 @@ from sqlalchemy import text
 from dev.api_process import wait_until
 from dev.worker import run_worker_process
 from kitroll.services.task_queue import TaskName
-from tests.factories import (
-    EMAIL,
-    log_in,
-)
+from tests.factories import EMAIL, NEW_PASSWORD, confirm_reset, log_in, request_reset
 from tests.support.helpers import parse_reset_code
 
 
@@ -34,27 +31,26 @@ def get_queued_arguments(engine, celery_app):
 
 
 def test_a_reset_works_through_the_worker_and_smtp(client, settings, apple_url, mail_sink):
-    client.post("/auth/reset", json={"email": EMAIL})
+    request_reset(client)
 
     with run_worker_process(settings, apple_url):
         [mail] = wait_until(lambda: mail_sink.list_messages(EMAIL))
-    body = {"email": EMAIL, "code": parse_reset_code(mail), "password": "battery staple"}
-    client.post("/auth/reset/confirm", json=body)
+    confirm_reset(client, parse_reset_code(mail))
 
-    assert log_in(client, password="battery staple").status_code == 200
+    assert log_in(client, password=NEW_PASSWORD).status_code == 200
 
 
 def test_the_broker_receives_only_the_user_id(client, engine, celery_app):
-    client.post("/auth/reset", json={"email": EMAIL})
+    request_reset(client)
 
     assert get_queued_arguments(engine, celery_app) == [[client.get("/account").json()["id"]]]
 
 
 def test_cleanup_removes_only_delivered_messages(client, engine, celery_app):
-    client.post("/auth/reset", json={"email": EMAIL})
+    request_reset(client)
     with engine.begin() as connection:
         connection.execute(text("UPDATE kombu_message SET visible = false"))
-    client.post("/auth/reset", json={"email": EMAIL})
+    request_reset(client)
 
     celery_app.tasks[TaskName.DELETE_EXPIRED_DATA]()
 

@@ -8,7 +8,7 @@ from kitroll.errors import ErrorCode, RequestError
 from kitroll.schemas.imports import AttendeeImportPreview, ColumnMapping, ItemImportPreview
 from kitroll.services.imports import preview
 from kitroll.services.imports.preview import ImportRequest
-from kitroll.services.uploads import read_upload
+from kitroll.services.uploads import decode_upload, read_upload
 
 router = APIRouter(
     prefix="/imports", tags=["imports"], dependencies=[Depends(authenticate_request)]
@@ -47,12 +47,12 @@ ImportForm = Annotated[ImportRequest, Depends(read_import_request)]
 
 
 @router.post("/attendees")
-def preview_attendee_import(form: ImportForm) -> AttendeeImportPreview:
+async def preview_attendee_import(form: ImportForm) -> AttendeeImportPreview:
     """Read attendees from a CSV or XLSX file. Nothing is stored."""
-    return preview.preview_attendees(form)
+    return await decode_upload(preview.preview_attendees, form)
 
 
 @router.post("/items")
-def preview_item_import(form: ImportForm) -> ItemImportPreview:
+async def preview_item_import(form: ImportForm) -> ItemImportPreview:
     """Read items from a CSV or XLSX file. Nothing is stored."""
-    return preview.preview_items(form)
+    return await decode_upload(preview.preview_items, form)

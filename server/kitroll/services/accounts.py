@@ -3,11 +3,10 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from kitroll.database import SessionFactory
-from kitroll.errors import ErrorCode, RequestError
-from kitroll.models import User
 from kitroll.schemas.accounts import Account, Entitlement
 from kitroll.services import photos, rate_limits, sessions
 from kitroll.services.task_queue import TaskQueue
+from kitroll.services.users import get_user, lock_user
 from kitroll.settings import Settings
 
 
@@ -28,7 +27,7 @@ def get_account(session: Session, user_id: UUID) -> Account:
 
 def update_entitlement(session: Session, user_id: UUID, entitlement: Entitlement) -> Account:
     """The later expiry stands, so a phone with another store account cannot end a subscription."""
-    user = get_user(session, user_id, for_update=True)
+    user = lock_user(session, user_id)
     stored_expiry, new_expiry = user.entitlement_expires_at, entitlement.expires_at
     if stored_expiry is None or (new_expiry and new_expiry >= stored_expiry):
         user.entitlement_active = entitlement.active
@@ -41,7 +40,7 @@ def delete_account(
     database: SessionFactory, settings: Settings, task_queue: TaskQueue, user_id: UUID
 ) -> None:
     with database.begin() as session:
-        user = get_user(session, user_id, for_update=True)
+        user = lock_user(session, user_id)
         sessions.revoke_user_sessions(session, user_id)
         if user.password_hash and user.email:
             rate_limits.get_failed_login_counter(settings, user.email).clear(session)
@@ -53,10 +52,3 @@ def delete_account(
                 user.apple_client_id, user.encrypted_apple_refresh_token
             )
     photos.delete_owner_files(settings.photo_directory, user_id)
-
-
-def get_user(session: Session, user_id: UUID, *, for_update: bool = False) -> User:
-    user = session.get(User, user_id, with_for_update=for_update)
-    if user is None:
-        raise RequestError(ErrorCode.UNAUTHORIZED, f"Account {user_id} was deleted")
-    return user

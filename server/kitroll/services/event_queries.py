@@ -6,8 +6,9 @@ from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from kitroll import models
+from kitroll.errors import NotFoundError
 from kitroll.schemas.events import Event
-from kitroll.services.records import build_not_found_error, parse_rows
+from kitroll.services.records import parse_rows
 
 
 def count_records(
@@ -33,5 +34,5 @@ def get_event(session: Session, owner_id: UUID, event_id: UUID) -> Event:
     result = session.execute(SELECT_EVENT, {"owner_id": owner_id, "event_id": event_id})
     events = parse_rows(Event, result)
     if not events:
-        raise build_not_found_error("eventId", event_id)
+        raise NotFoundError("eventId", event_id)
     return events[0]

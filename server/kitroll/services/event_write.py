@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from kitroll import models
 from kitroll.clock import get_current_time
 from kitroll.enums import EventStatus
-from kitroll.errors import ErrorCode, RequestError
+from kitroll.errors import ErrorCode, NotFoundError, RequestError
 from kitroll.schemas.attendees import Attendee
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.events import Event
@@ -16,7 +16,7 @@ from kitroll.schemas.live import EventChanged
 from kitroll.schemas.loans import LoanEntry
 from kitroll.services.event_queries import EVENT_COLUMNS, IS_OWNED_EVENT, get_event
 from kitroll.services.notifications import NOTIFY
-from kitroll.services.records import build_not_found_error, parse_row, parse_rows
+from kitroll.services.records import parse_row, parse_rows
 
 # Built once, because constructing a statement costs more than running it.
 LOCK_EVENT = (
@@ -39,7 +39,7 @@ class EventWrite:
         parameters = {"owner_id": owner_id, "event_id": event_id}
         row = session.connection().execute(LOCK_EVENT, parameters).one_or_none()
         if row is None:
-            raise build_not_found_error("eventId", event_id)
+            raise NotFoundError("eventId", event_id)
         status, stored_revision, entry_count = row
         self.session = session
         self.owner_id = owner_id

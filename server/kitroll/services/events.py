@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from kitroll import models
 from kitroll.clock import get_current_time
 from kitroll.enums import EventStatus
-from kitroll.errors import ErrorCode, RequestError
+from kitroll.errors import ErrorCode, NotFoundError, RequestError
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.events import Event, EventCreate, EventUpdate
 from kitroll.schemas.live import EventChanged
@@ -16,6 +16,7 @@ from kitroll.services import records
 from kitroll.services.event_queries import EVENT_COLUMNS, IS_OWNED_EVENT
 from kitroll.services.event_write import EventWrite
 from kitroll.services.notifications import publish_notification
+from kitroll.services.users import lock_user
 
 
 def list_events(session: Session, owner_id: UUID) -> list[Event]:
@@ -29,6 +30,9 @@ def list_events(session: Session, owner_id: UUID) -> list[Event]:
 
 def create_event(session: Session, owner_id: UUID, request: EventCreate) -> Changes:
     check_date_order(request.id, request.start_date, request.end_date)
+    lock_user(session, owner_id)
+    if session.get(models.DeletedEvent, (owner_id, request.id)):
+        raise NotFoundError("id", request.id, request.id)
     now = get_current_time()
     inserted_id = session.scalar(
         insert(models.Event)
@@ -36,8 +40,6 @@ def create_event(session: Session, owner_id: UUID, request: EventCreate) -> Chan
         .on_conflict_do_nothing()
         .returning(models.Event.id)
     )
-    if session.get(models.DeletedEvent, (owner_id, request.id)):
-        raise records.build_not_found_error("id", request.id, request.id)
     write = EventWrite(session, owner_id, request.id)
     if inserted_id:
         write.begin_change(request.id)
@@ -57,9 +59,10 @@ def update_event(session: Session, owner_id: UUID, event_id: UUID, request: Even
 
 
 def delete_event(session: Session, owner_id: UUID, event_id: UUID) -> None:
+    lock_user(session, owner_id)
     statement = delete(models.Event).where(IS_OWNED_EVENT).returning(models.Event.id)
     if not session.connection().scalar(statement, {"owner_id": owner_id, "event_id": event_id}):
-        raise records.build_not_found_error("eventId", event_id)
+        raise NotFoundError("eventId", event_id)
     session.add(models.DeletedEvent(owner_id=owner_id, id=event_id))
     publish_notification(session, EventChanged(owner_id=owner_id, event_id=event_id, revision=None))
 

@@ -12,6 +12,7 @@ from kitroll.services import records
 from kitroll.services.event_queries import get_event
 from kitroll.services.event_write import EventWrite, check_event_limit
 from kitroll.services.items import change_item, lock_owned_photos
+from kitroll.services.users import lock_user
 
 
 class LabelRegistry:
@@ -50,7 +51,7 @@ def create_items(
     session: Session, owner_id: UUID, event_id: UUID, requests: list[ItemCreate]
 ) -> Changes:
     # Label codes are unique across the owner's events, which the event's lock does not cover.
-    session.get(models.User, owner_id, with_for_update={"key_share": True})
+    lock_user(session, owner_id)
     write = EventWrite(session, owner_id, event_id)
     item_ids = [request.id for request in requests]
     items = records.find_stored_rows(session, models.Item, event_id, item_ids)
@@ -70,6 +71,7 @@ def create_items(
 
 
 def is_resend(request: ItemCreate, stored_item: models.Item | None) -> bool:
+    """Tell a repeated request from one that adds a new item or restores a deleted one."""
     if stored_item is None:
         return False
     return stored_item.deleted_at is None or request.creation_id in stored_item.creation_ids

@@ -9,7 +9,7 @@ from enum import IntEnum
 from uuid import UUID
 
 import psycopg
-from pydantic import TypeAdapter
+from pydantic import TypeAdapter, ValidationError
 
 from kitroll.database import CONNECT_PARAMETERS, get_libpq_url
 from kitroll.schemas.live import EventChanged, Notification
@@ -34,6 +34,8 @@ class Subscription:
 
 
 class NotificationListener:
+    """Holds the process's LISTEN connection, and reconnects after a failure."""
+
     def __init__(self, database_url: str) -> None:
         self._connection_url = get_libpq_url(database_url)
         self._subscriptions_by_owner: dict[UUID, set[Subscription]] = {}
@@ -55,7 +57,7 @@ class NotificationListener:
         while True:
             try:
                 await self._receive_notifications()
-            except psycopg.Error as error:
+            except (psycopg.Error, ValidationError) as error:
                 if self.connected.is_set():
                     logger.warning("Notification listener disconnected: %s", error)
             self.connected.clear()

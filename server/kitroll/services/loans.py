@@ -7,14 +7,14 @@ from sqlalchemy.orm import Session
 
 from kitroll import limits, models
 from kitroll.enums import ItemState, LoanAction
-from kitroll.errors import ErrorCode, RequestError
+from kitroll.errors import ErrorCode, NotFoundError, RequestError
 from kitroll.schemas.attendees import Attendee
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.loans import LoanEntry, LoanEntryCreate
 from kitroll.services import loan_queries
 from kitroll.services.event_queries import get_event
 from kitroll.services.event_write import EventWrite, check_event_limit
-from kitroll.services.records import build_not_found_error, parse_rows, select_fields
+from kitroll.services.records import parse_rows, select_fields
 
 
 def select_entries(event_id: UUID) -> Select[*tuple[Any, ...]]:
@@ -55,7 +55,7 @@ class LoanBatch:
     def add_entry(self, request: LoanEntryCreate) -> None:
         if stored_entry := self._entries.get(request.id):
             if stored_entry.event_id != self._write.event_id:
-                raise build_not_found_error("id", request.id, request.id)
+                raise NotFoundError("id", request.id, request.id)
             return
         self._write.begin_change(request.id)
         self._check_references(request)
@@ -78,15 +78,15 @@ class LoanBatch:
 
     def _check_references(self, request: LoanEntryCreate) -> None:
         if request.item_id not in self._items:
-            raise build_not_found_error("itemId", request.item_id, request.id)
+            raise NotFoundError("itemId", request.item_id, request.id)
         if request.attendee_id and request.attendee_id not in self._attendees:
-            raise build_not_found_error("attendeeId", request.attendee_id, request.id)
+            raise NotFoundError("attendeeId", request.attendee_id, request.id)
         if request.from_attendee_id and request.from_attendee_id not in self._attendees:
-            raise build_not_found_error("fromAttendeeId", request.from_attendee_id, request.id)
+            raise NotFoundError("fromAttendeeId", request.from_attendee_id, request.id)
         if request.reverts_id:
             reverted_entry = self._entries.get(request.reverts_id)
             if reverted_entry is None or reverted_entry.item_id != request.item_id:
-                raise build_not_found_error("revertsId", request.reverts_id, request.id)
+                raise NotFoundError("revertsId", request.reverts_id, request.id)
 
     def _update_item(self, request: LoanEntryCreate) -> None:
         """The last entry to arrive sets the holder, whatever holder its device saw."""

@@ -1,8 +1,6 @@
 """Email sign-up and login. Hashing is slow, so it runs outside any transaction."""
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
 
 from kitroll.clock import get_current_time
 from kitroll.database import SessionFactory
@@ -13,6 +11,7 @@ from kitroll.schemas.auth import AuthSession, LoginRequest, SignupRequest
 from kitroll.services.crypto import password_context
 from kitroll.services.rate_limits import get_failed_login_counter
 from kitroll.services.sessions import create_session
+from kitroll.services.users import lock_password_user
 from kitroll.settings import Settings
 
 MAX_FAILED_LOGINS = 5
@@ -58,8 +57,3 @@ def verify_password(database: SessionFactory, request: LoginRequest) -> str | No
         user = lock_password_user(session, request.email)
     password_hash = user.password_hash if user else None
     return password_hash if password_context.verify(request.password, password_hash) else None
-
-
-def lock_password_user(session: Session, email: str) -> User | None:
-    statement = select(User).where(User.email == email, User.password_hash.is_not(None))
-    return session.scalar(statement.with_for_update(key_share=True))

@@ -11,8 +11,8 @@ from kitroll.models import ResetCode, User
 from kitroll.schemas.auth import RESET_CODE_LENGTH, AuthSession, ResetConfirmRequest, ResetRequest
 from kitroll.services import mail, rate_limits, sessions
 from kitroll.services.crypto import compute_digest, password_context
-from kitroll.services.password_auth import lock_password_user
 from kitroll.services.task_queue import TaskQueue
+from kitroll.services.users import lock_password_user
 from kitroll.settings import Settings
 
 CODE_LIFETIME_MINUTES = 15

@@ -7,7 +7,7 @@ from sqlalchemy import Result, Select, inspect, select
 from sqlalchemy.orm import Session
 
 from kitroll import models
-from kitroll.errors import ErrorCode, RequestError
+from kitroll.errors import NotFoundError
 from kitroll.schemas.base import Schema
 
 SchemaT = TypeVar("SchemaT", bound=Schema)
@@ -29,14 +29,6 @@ def parse_rows(schema: type[SchemaT], result: Result[*tuple[Any, ...]]) -> list[
     return [parse_row(schema, dict(zip(field_names, row, strict=True))) for row in result.all()]
 
 
-def build_not_found_error(
-    field_name: str, value: UUID, record_id: UUID | None = None
-) -> RequestError:
-    return RequestError(
-        ErrorCode.NOT_FOUND, f"{field_name} {value} was not found", record_id=record_id
-    )
-
-
 def find_stored_rows(
     session: Session, model: type[RowT], event_id: UUID, record_ids: list[UUID]
 ) -> dict[UUID, RowT]:
@@ -44,7 +36,7 @@ def find_stored_rows(
     rows = session.scalars(select(model).where(model.id.in_(record_ids))).all()
     for row in rows:
         if row.event_id != event_id:
-            raise build_not_found_error("id", row.id, row.id)
+            raise NotFoundError("id", row.id, row.id)
     return {row.id: row for row in rows}
 
 
@@ -58,7 +50,7 @@ def get_row(
 ) -> RowT:
     row = session.get(model, record_id)
     if row is None or row.event_id != event_id or (row.deleted_at and not include_deleted):
-        raise build_not_found_error("id", record_id, record_id)
+        raise NotFoundError("id", record_id, record_id)
     return row
 
 

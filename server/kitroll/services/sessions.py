@@ -59,9 +59,9 @@ def decode_token(settings: Settings, token: str) -> Principal:
 
 @contextmanager
 def begin_verified_transaction(database: SessionFactory, principal: Principal) -> Iterator[Session]:
-    """Begin a transaction whose first statement checks that the principal's session is valid."""
+    """Check that the principal's session is valid, then yield a transaction and commit it."""
     now = get_current_time()
-    with database.begin() as session:
+    with database() as session:
         last_used_at = session.connection().scalar(
             SELECT_LAST_USED_AT, {"id": principal.session_id}
         )
@@ -71,7 +71,10 @@ def begin_verified_transaction(database: SessionFactory, principal: Principal) -
             session.execute(
                 update(UserSession).filter_by(id=principal.session_id).values(last_used_at=now)
             )
+            # Holding this row's lock while waiting for the user's would deadlock with a reset.
+            session.commit()
         yield session
+        session.commit()
 
 
 def verify_session(database: SessionFactory, principal: Principal) -> None:

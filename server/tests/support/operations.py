@@ -1,30 +1,14 @@
 """Every operation of the OpenAPI document, each with a valid request."""
 
-import io
-
-from PIL import Image
-
 from dev.request_bodies import build_attendee, build_entry, build_event, build_item, generate_id
 from kitroll.api import create_api
-from tests.factories import EMAIL, PASSWORD
+from tests.factories import EMAIL, PASSWORD, encode_image
 
 OPERATIONS = {
     operation["operationId"]: operation | {"method": method, "path": path}
     for path, operations_by_method in create_api().openapi()["paths"].items()
     for method, operation in operations_by_method.items()
 }
-
-
-def encode_jpeg():
-    output = io.BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "JPEG")
-    return output.getvalue()
-
-
-def upload_photo(client):
-    photo_id = generate_id()
-    client.put(f"/photos/{photo_id}", files={"file": encode_jpeg()}).raise_for_status()
-    return photo_id
 
 
 def build_json_bodies(item, attendee, photo_id):
@@ -61,6 +45,6 @@ def build_request(operation_id, item, attendee, photo_id):
     if "application/json" in content_types:
         request["json"] = build_json_bodies(item, attendee, photo_id)[operation_id]
     if "multipart/form-data" in content_types:
-        content = encode_jpeg() if operation_id == "uploadPhoto" else b"Name\nDana\n"
+        content = encode_image() if operation_id == "uploadPhoto" else b"Name\nDana\n"
         request["files"] = {"file": content}
     return request
