@@ -1,14 +1,17 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { format } from 'node:util';
+import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
+import { SWRConfig } from 'swr';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  KeyboardEvents: jest.requireActual('./keyboard').keyboardEventsMock,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -28,6 +31,26 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
 
+// Jest's preset reports version 1000, for which the stack uses the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+// SWR does not clear these two timers on unmount, and Jest would wait for them before it exits.
+Object.assign(SWRConfig.defaultValue, { dedupingInterval: 0, loadingTimeout: 0 });
+
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => jest.clearAllMocks());
+const consoleErrors = [];
+console.error = (...values) => consoleErrors.push(format(...values));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  // The app runs on real timers, so transitions and sync update it between a test's steps too.
+  // The testing library still sets this flag for the duration of each `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(() => {
+  const messages = consoleErrors.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console.error:\n${messages.join('\n\n')}`);
+});
