@@ -2,6 +2,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
+import { setDate } from 'date-fns/setDate';
 
 import { parseCalendarDate } from '@/utils/calendarDates';
 
@@ -55,6 +56,19 @@ export function formatDateTime(instant: Instant): string {
   return `${getFormatter(formatName).format(new Date(instant))}, ${formatTime(instant)}`;
 }
 
+/**
+ * Formats the 28th, a number that no month has, and replaces it with the two days, because Hermes
+ * on iOS mislabels the result of `formatToParts`. Returns null for a locale with other digits.
+ */
+function formatRangeWithinMonth(
+  formatter: Intl.DateTimeFormat,
+  start: Date,
+  end: Date,
+): string | null {
+  const parts = formatter.format(setDate(start, 28)).split(/\b28\b/);
+  return parts.length === 2 ? parts.join(`${start.getDate()}–${end.getDate()}`) : null;
+}
+
 /** "12–15 March" for two `YYYY-MM-DD` dates; an empty string when both are null. */
 export function formatDateRange(startDate: string | null, endDate: string | null): string {
   if (startDate === null || endDate === null || startDate === endDate) {
@@ -66,12 +80,14 @@ export function formatDateRange(startDate: string | null, endDate: string | null
   const start = parseCalendarDate(startDate);
   const end = parseCalendarDate(endDate);
   const isCurrentYear = isThisYear(start) && isThisYear(end);
-  if (!isSameMonth(start, end)) {
-    const formatter = getFormatter(isCurrentYear ? 'shortDate' : 'shortDateWithYear');
-    return `${formatter.format(start)} – ${formatter.format(end)}`;
-  }
-  return getFormatter(isCurrentYear ? 'longDate' : 'longDateWithYear')
-    .formatToParts(end)
-    .map((part) => (part.type === 'day' ? `${start.getDate()}–${end.getDate()}` : part.value))
-    .join('');
+  const monthRange =
+    isSameMonth(start, end) &&
+    formatRangeWithinMonth(
+      getFormatter(isCurrentYear ? 'longDate' : 'longDateWithYear'),
+      start,
+      end,
+    );
+  if (monthRange) return monthRange;
+  const formatter = getFormatter(isCurrentYear ? 'shortDate' : 'shortDateWithYear');
+  return `${formatter.format(start)} – ${formatter.format(end)}`;
 }

@@ -18,6 +18,31 @@ it('names both months of a range that spans two', () => {
   expect(formatDateRange('2020-03-30', '2020-04-02')).toMatch(/Mar.* – .*Apr/);
 });
 
+describe('a range within one month', () => {
+  const { DateTimeFormat } = Intl;
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['en-GB', '3–5 March 2028'],
+    ['es-ES', '3–5 de marzo de 2028'],
+    ['ja-JP', '2028年3月3–5日'],
+    ['ar-EG', '٣ مارس ٢٠٢٨ – ٥ مارس ٢٠٢٨'],
+  ])('needs no formatToParts in %s', (locale, expectedText) => {
+    jest.spyOn(Date, 'now').mockReturnValue(0);
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((_locale, options) => ({
+      format: new DateTimeFormat(locale, options).format,
+    }));
+    jest.resetModules();
+
+    const text = jest
+      .requireActual('@/i18n/formatDate')
+      .formatDateRange('2028-03-03', '2028-03-05');
+
+    expect(text).toBe(expectedText);
+  });
+});
+
 it('shows a single day once', () => {
   expect(formatDateRange('2020-02-06', '2020-02-06')).toBe(formatDateRange('2020-02-06', null));
 });
