@@ -73,8 +73,11 @@ export function createEntitlementStore({
   }
 
   async function load(prefersFresh: boolean): Promise<void> {
-    const json = await storage.getItem(cacheKey).catch(() => null);
-    const cached: CachedEntitlement | null = json === null ? null : JSON.parse(json);
+    // The splash screen waits for a value, so an unreadable cache counts as an empty one.
+    const cached: CachedEntitlement | null = await storage
+      .getItem(cacheKey)
+      .then((json) => (json === null ? null : JSON.parse(json)))
+      .catch(() => null);
     const publishFallback = (): void => publish(current ?? cached ?? NO_ENTITLEMENT);
     if (cached && !prefersFresh) publishFallback();
     const timeoutId = setTimeout(publishFallback, FIRST_CHECK_TIMEOUT_MS);

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { BREAKPOINTS, SPACING } from '@/styles/tokens/layout';
 
@@ -6,6 +6,8 @@ interface Layout {
   /** A tablet or a desktop. */
   isWide: boolean;
   isDesktop: boolean;
+  /** A desktop with a keyboard and a webcam, unlike a large tablet, which has the same layout. */
+  isComputer: boolean;
   /** A desktop with room for a side panel. */
   isLargeDesktop: boolean;
   /** The horizontal padding of a screen's content. */
@@ -18,6 +20,7 @@ export function useLayout(): Layout {
   return {
     isWide: width >= BREAKPOINTS.tablet,
     isDesktop,
+    isComputer: isDesktop && Platform.OS === 'web',
     isLargeDesktop: width >= BREAKPOINTS.largeDesktop,
     gutter: isDesktop ? SPACING.xxl : SPACING.lg,
   };

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { HiddenWhileCovered } from '@/components/ui/HiddenWhileCovered';
+import { BackGestureContext } from '@/contexts/BackGestureContext';
 import { AssignItemsScreen } from '@/screens/AssignItemsScreen';
 import { AttendeeEditorScreen } from '@/screens/AttendeeEditorScreen';
 import { EventEditorScreen } from '@/screens/EventEditorScreen';
@@ -28,34 +29,42 @@ import { useScreenOptions } from './useScreenOptions';
 
 export function SignedInNavigator(): ReactElement {
   const screenOptions = useScreenOptions();
+  const [isSwipingBack, setIsSwipingBack] = useState(false);
   // Without an animation, a detached screen gets `display: none`. Its virtualised list would then
   // measure each row as 0 high, render all of them and lose its scroll position.
   const isAnimated = Platform.OS !== 'web' && screenOptions.animation !== 'none';
   return (
-    <Stack.Navigator
-      screenOptions={{ ...screenOptions, detachPreviousScreen: isAnimated }}
-      screenLayout={({ children }) => <HiddenWhileCovered>{children}</HiddenWhileCovered>}
-    >
-      <Stack.Screen name="Events" component={EventsScreen} />
-      <Stack.Screen name="EventEditor" component={EventEditorScreen} />
-      <Stack.Screen name="Event" component={EventScreen} />
-      <Stack.Screen name="Item" component={ItemScreen} />
-      <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
-      <Stack.Screen name="MyGear" component={MyGearScreen} />
-      <Stack.Screen name="Person" component={PersonScreen} />
-      <Stack.Screen name="AttendeeEditor" component={AttendeeEditorScreen} />
-      <Stack.Screen name="PasteNames" component={PasteNamesScreen} />
-      <Stack.Screen name="AssignItems" component={AssignItemsScreen} />
-      <Stack.Screen name="Import" component={ImportScreen} />
-      <Stack.Screen name="Scanner" component={ScannerScreen} />
-      <Stack.Screen name="GearCheck" component={GearCheckScreen} />
-      <Stack.Screen name="LabelSheet" component={LabelSheetScreen} />
-      <Stack.Screen name="Report" component={ReportScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-      <Stack.Screen name="Terms" component={TermsScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-    </Stack.Navigator>
+    <BackGestureContext value={isSwipingBack}>
+      <Stack.Navigator
+        screenOptions={{ ...screenOptions, detachPreviousScreen: isAnimated }}
+        screenLayout={({ children }) => <HiddenWhileCovered>{children}</HiddenWhileCovered>}
+        screenListeners={{
+          gestureStart: () => setIsSwipingBack(true),
+          gestureEnd: () => setIsSwipingBack(false),
+          gestureCancel: () => setIsSwipingBack(false),
+        }}
+      >
+        <Stack.Screen name="Events" component={EventsScreen} />
+        <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+        <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="Item" component={ItemScreen} />
+        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Stack.Screen name="MyGear" component={MyGearScreen} />
+        <Stack.Screen name="Person" component={PersonScreen} />
+        <Stack.Screen name="AttendeeEditor" component={AttendeeEditorScreen} />
+        <Stack.Screen name="PasteNames" component={PasteNamesScreen} />
+        <Stack.Screen name="AssignItems" component={AssignItemsScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+        <Stack.Screen name="GearCheck" component={GearCheckScreen} />
+        <Stack.Screen name="LabelSheet" component={LabelSheetScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </BackGestureContext>
   );
 }

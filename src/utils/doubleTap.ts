@@ -4,15 +4,16 @@ const DOUBLE_TAP_RADIUS = 32;
 interface TapEvent {
   /** When the finger was lifted, in milliseconds. On a busy device the handler runs much later. */
   timeStamp: number;
-  nativeEvent: { pageX: number; pageY: number };
+  /** On a phone that time is `timestamp`, and `timeStamp` can be the time of dispatch. */
+  nativeEvent: { pageX: number; pageY: number; timestamp?: number };
 }
 
 let previousTap = { pageX: 0, pageY: 0, timeStamp: -Infinity };
 let isSecondTap = false;
 
 /** Runs the `handler` of a tap. Keyboards and screen readers activate a control with no position. */
-export function dispatchTap({ timeStamp, nativeEvent }: TapEvent, handler: () => void): void {
-  const { pageX, pageY } = nativeEvent;
+export function dispatchTap(event: TapEvent, handler: () => void): void {
+  const { pageX, pageY, timestamp: timeStamp = event.timeStamp } = event.nativeEvent;
   isSecondTap =
     pageX > 0 &&
     timeStamp - previousTap.timeStamp < DOUBLE_TAP_INTERVAL_MS &&

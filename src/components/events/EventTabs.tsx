@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-import { ActivityTab } from '@/components/activity/ActivityTab';
-import { GearTab } from '@/components/gear/GearTab';
+import { ActivityTab } from '@/components/activityTab/ActivityTab';
+import { GearTab } from '@/components/gearTab/GearTab';
 import { PeopleTab } from '@/components/peopleTab/PeopleTab';
 import { HiddenWhileCovered } from '@/components/ui/HiddenWhileCovered';
 import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
@@ -28,7 +29,8 @@ interface EventTabsProps {
 export function EventTabs({ view, banner }: EventTabsProps): ReactElement {
   return (
     <Tab.Navigator
-      backBehavior="history"
+      // A browser's Back steps through the tabs, whereas Android's leaves the event.
+      backBehavior={Platform.OS === 'web' ? 'history' : 'none'}
       screenOptions={{ headerShown: false, tabBarPosition: 'top', title: view.event.name }}
       tabBar={(tabBarProps) => (
         <>

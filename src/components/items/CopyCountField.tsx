@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { buildCopyNames, MAX_COPY_COUNT, parseCopyCount } from '@/domain/itemCopies';
-import type { ItemFormValues } from '@/domain/itemSchema';
+import type { ItemFormValues } from '@/domain/schemas/itemSchema';
 import type { Item } from '@/types/models';
 
 interface CopyCountFieldProps {
@@ -52,6 +52,7 @@ export function CopyCountField({ control, existingItems }: CopyCountFieldProps):
       error={fieldState.error?.message}
       accessory={stepButtons}
       inputMode="numeric"
+      enterKeyHint="done"
       selectTextOnFocus
       value={value}
       onChangeText={onChange}

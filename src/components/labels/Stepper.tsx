@@ -49,6 +49,12 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  value: { flexGrow: 1, flexShrink: 1, minWidth: SPACING.xxl, fontVariant: ['tabular-nums'] },
+  // In Yoga, a child with `flexGrow` would stretch a stepper over the title beside it.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  value: { flexShrink: 1, minWidth: SPACING.xxl, fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,6 @@
-import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
 
+import { BackGestureContext } from '@/contexts/BackGestureContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 const Pausable = memo(
@@ -11,5 +12,7 @@ const Pausable = memo(
 
 /** Skips updates of a hidden screen or tab, so that a handover re-renders only what is in view. */
 export function PausedWhileHidden({ children }: PropsWithChildren): ReactElement {
-  return <Pausable isPaused={!useIsScreenVisible()}>{children}</Pausable>;
+  const isVisible = useIsScreenVisible();
+  const isSwipingBack = useContext(BackGestureContext);
+  return <Pausable isPaused={!isVisible && !isSwipingBack}>{children}</Pausable>;
 }

@@ -10,7 +10,14 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
-import { CONTENT_WIDTH, type ContentWidth, SPACING } from '@/styles/tokens/layout';
+import {
+  CONTENT_WIDTH,
+  type ContentWidth,
+  DESKTOP_ACTION_WIDTH,
+  RADIUS,
+  SHADOWS,
+  SPACING,
+} from '@/styles/tokens/layout';
 
 import { DesktopHeader } from './Header/DesktopHeader';
 import { PhoneHeader } from './Header/PhoneHeader';
@@ -46,6 +53,8 @@ export function Screen({
   const bottomInset = footer ? 0 : insets.bottom;
   const layout = useMemo(() => ({ maxWidth, bottomInset }), [maxWidth, bottomInset]);
 
+  // On a desktop, an editor is a card that ends with its actions instead of filling the window.
+  const isFormCard = isDesktop && contentWidth === 'form' && exit === 'close' && Boolean(footer);
   usePageTitle(headerProps.title);
 
   const leadingAction: HeaderAction | undefined =
@@ -64,6 +73,7 @@ export function Screen({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
+      {isDesktop && <View style={[styles.statusBar, { height: insets.top }]} />}
       {isDesktop ? (
         <View style={[styles.column, { maxWidth }]}>
           <DesktopHeader leadingAction={leadingAction} {...headerProps} />
@@ -75,18 +85,20 @@ export function Screen({
           {banner}
         </View>
       )}
-      <View style={styles.body}>
-        <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
-      </View>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
-          <View style={[styles.column, { maxWidth, paddingHorizontal: gutter }]}>
-            <View style={[styles.footerActions, isDesktop && styles.desktopFooterActions]}>
-              {footer}
+      <View style={isFormCard ? styles.formCard : styles.body}>
+        <View style={isFormCard ? styles.formFields : styles.body}>
+          <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
+        </View>
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+            <View style={[styles.column, { maxWidth, paddingHorizontal: gutter }]}>
+              <View style={[styles.footerActions, isDesktop && styles.desktopFooterActions]}>
+                {footer}
+              </View>
             </View>
           </View>
-        </View>
-      ) : null}
+        ) : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -94,8 +106,24 @@ export function Screen({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.page },
+    // A large tablet has the desktop layout, under a status bar with light text.
+    statusBar: { backgroundColor: colors.header },
     column: { width: '100%', alignSelf: 'center' },
     body: { flex: 1 },
+    formCard: {
+      flexShrink: 1,
+      alignSelf: 'center',
+      width: CONTENT_WIDTH.form - 2 * SPACING.xxl,
+      marginTop: SPACING.lg,
+      marginBottom: SPACING.xl,
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.card,
+      boxShadow: SHADOWS.card,
+    },
+    formFields: { flexShrink: 1, paddingTop: SPACING.sm },
     footer: {
       paddingTop: SPACING.md,
       borderTopWidth: 1,
@@ -103,5 +131,9 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.card,
     },
     footerActions: { gap: SPACING.sm },
-    desktopFooterActions: { alignSelf: 'flex-end', minWidth: 240, maxWidth: '100%' },
+    desktopFooterActions: {
+      alignSelf: 'flex-end',
+      minWidth: DESKTOP_ACTION_WIDTH,
+      maxWidth: '100%',
+    },
   });

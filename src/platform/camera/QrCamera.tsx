@@ -36,8 +36,9 @@ export function QrCamera({ isTorchOn, isZoomed, onPayload, onError }: QrCameraPr
       enableTorch={isTorchOn}
       zoom={isZoomed ? CLOSE_UP_ZOOM : 0}
       barcodeScannerSettings={BARCODE_SETTINGS}
-      // Always set, because unsetting it turns the iOS torch off.
-      onBarcodeScanned={({ data }) => onPayloadRef.current(data)}
+      // Always set, because unsetting it turns the iOS torch off. On Android, `data` is the
+      // decoder's display text, which can differ from the payload in `raw`.
+      onBarcodeScanned={({ raw, data }) => onPayloadRef.current(raw ?? data)}
       onMountError={() => onError()}
       style={StyleSheet.absoluteFill}
     />

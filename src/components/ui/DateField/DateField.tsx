@@ -32,7 +32,9 @@ export function DateField({
 
   function openPicker(): void {
     Keyboard.dismiss();
-    const initialDate = value ? parseCalendarDate(value) : (earliestDate ?? new Date());
+    const currentDate = value ? parseCalendarDate(value) : (earliestDate ?? new Date());
+    // The iOS calendar shows an earlier date as `minimumDate`, without reporting a change.
+    const initialDate = earliestDate && currentDate < earliestDate ? earliestDate : currentDate;
     if (Platform.OS !== 'android') return setDraftDate(initialDate);
     DateTimePickerAndroid.open({
       mode: 'date',

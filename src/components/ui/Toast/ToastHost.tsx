@@ -15,6 +15,19 @@ import { ToastCard } from './ToastCard';
 
 const MAX_TOAST_WIDTH = 420;
 
+const PHONE_VIEWPORT_PROPS = Platform.select({
+  native: {
+    // By default it is 1 point high, and TalkBack cannot reach a view outside its parent.
+    minHeight: 240,
+    // `showToast` announces the text, and the default label names a keyboard shortcut.
+    'aria-live': 'off',
+    'aria-label': '',
+  } as const,
+});
+
+// An accessible item would hide its action button from VoiceOver.
+const PHONE_ITEM_PROPS = Platform.select({ native: { accessible: false, tabIndex: -1 } });
+
 // Tamagui supplies only the toasts' behaviour; their look comes from Kitroll's tokens.
 const tamaguiConfig = createTamagui({
   animations: createAnimations({ quick: { type: 'timing', duration: 180 } }),
@@ -42,10 +55,11 @@ export function ToastHost(): ReactElement {
           portalToRoot={Platform.OS === 'web'}
           width={width}
           {...{ [edge]: edgeInset }}
+          {...PHONE_VIEWPORT_PROPS}
         >
           <Toast.List
             renderItem={({ toast, index, handleClose }) => (
-              <Toast.Item toast={toast} index={index}>
+              <Toast.Item toast={toast} index={index} {...PHONE_ITEM_PROPS}>
                 <ToastCard message={toast.data?.message as ToastMessage} onClose={handleClose} />
               </Toast.Item>
             )}
