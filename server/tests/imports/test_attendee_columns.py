@@ -17,6 +17,15 @@ EXPORTS = {
         "What's your full name?,Where should we send the joining notes?\n"
         "3/1/2027 9:15:00,Bo Chen,0161 496 0000,Ana Lima,ana@example.com"
     ),
+    "microsoft_forms": (
+        "ID,Start time,Email,Name,Your name,Email address\n"
+        "1,2027-03-01 09:15:00,anonymous,,Ana Lima,ana@example.com"
+    ),
+    "calendly": (
+        "User Name,Invitee Name,Invitee Email,Event Type Name,Canceled\n"
+        "Bo Chen,Ana Lima,ana@example.com,Night Sky,false"
+    ),
+    "mail_recipients": "Ana Lima <ana@example.com>",
     "luma": (
         "api_id,name,first_name,last_name,email,phone_number,approval_status,ticket_name\n"
         "gst-a1,Ana Lima,Ana,Lima,ana@example.com,,approved,Standard"
@@ -50,6 +59,10 @@ def test_joins_email_and_phone():
         ("Order status", "Refunded"),
         ("approval_status", "declined"),
         ("Order cancelled", "1"),
+        ("Approval Status", "denied"),
+        ("RSVP", "Waiting List"),
+        ("RSVP", "No"),
+        ("Attending?", "no"),
     ],
 )
 def test_skips_a_person_who_is_not_attending(header, status):
@@ -73,6 +86,11 @@ def test_reports_a_row_that_cannot_be_imported(row, expected_reason):
     preview = import_attendees(f"Name,Email\nAna,ana@example.com\n{row}")
 
     assert get_skip_reasons(preview) == {3: expected_reason}
+
+
+@pytest.mark.parametrize(("header", "status"), [("Cancelled", "No"), ("Attending?", "Yes")])
+def test_keeps_a_person_who_is_attending(header, status):
+    assert get_names(import_attendees(f"Name,{header}\nAna,{status}")) == ["Ana"]
 
 
 def test_keeps_namesakes_with_different_contacts():

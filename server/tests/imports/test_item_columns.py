@@ -56,6 +56,9 @@ def test_reads_kitrolls_own_gear_export():
         ("Spare", "SPEEDLITES", "flash"),
         ("Travel tripod", "Support", "tripod"),
         ("24-70mm f/2.8L", "", "lens"),
+        ("Sigma 35mm 1.4 Art", "", "lens"),
+        ("Z 14-24mm f/2.8 with hood", "", "lens"),
+        ("Gitzo tripod + case", "", "tripod"),
         ("Lens cap", "", "other"),
         ("Camera rain sleeve", "Other", "other"),
     ],
@@ -96,3 +99,21 @@ def test_keeps_identical_items_without_a_serial():
 
 def test_skips_a_repeated_name_and_serial():
     assert get_skip_reasons(import_items("Item,Serial\nZ8,301\nZ8,301")) == {3: "duplicate"}
+
+
+@pytest.mark.parametrize(
+    ("row", "expected_reason"),
+    [("LENSES,", "heading"), ("Lighting:,", "heading"), ("Total sum insured,900", "total")],
+)
+def test_reports_a_row_that_is_not_an_item(row, expected_reason):
+    assert get_skip_reasons(import_items(f"Item,Value\nZ8,900\n{row}")) == {3: expected_reason}
+
+
+@pytest.mark.parametrize("name", ["Batteries", "TRIPOD", "Total eclipse filter"])
+def test_keeps_an_item_that_resembles_a_heading_or_total(name):
+    assert get_names(import_items(f"Item,Value\n{name},")) == [name]
+
+
+@pytest.mark.parametrize(("status", "is_retired"), [("Lost/Stolen", True), ("Not sold", False)])
+def test_reads_the_retired_state_from_the_status(status, is_retired):
+    assert import_items(f"Item,Status\nZ8,{status}").details[0].is_retired is is_retired

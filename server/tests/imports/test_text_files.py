@@ -20,7 +20,7 @@ def test_uses_a_declared_delimiter():
     assert get_values(preview) == EXPECTED_VALUES
 
 
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "cp1252"])
 def test_detects_the_encoding(encoding):
     assert get_values(import_attendees(CLEAN_FILE.encode(encoding))) == EXPECTED_VALUES
 
@@ -28,6 +28,12 @@ def test_detects_the_encoding(encoding):
 @pytest.mark.parametrize("name", ["李娜", "Ольга", "نور", "Mia 📷 ✅", "№ 5, 3 ℃, 6 µm, 2 ㎡", "Ö"])
 def test_reads_a_short_utf8_file_in_any_script(name):
     assert get_names(import_attendees(name)) == [name]
+
+
+def test_detects_the_encoding_from_the_end_of_a_large_file():
+    content = "Name,Remarks\n" + f"Ana,{'x' * 1_000}\n" * 300 + "René,"
+
+    assert get_names(import_attendees(content.encode("cp1252"))) == ["Ana", "René"]
 
 
 @pytest.mark.parametrize("line_ending", ["\r\n", "\r", "\n\n", ",\n", "\n , \n"])
@@ -70,6 +76,11 @@ def test_keeps_the_commas_of_a_one_column_list(prefix):
     preview = import_attendees(prefix + 'Lima, Ana\n"Chen, Bo"\nCy Ford, Jr.\nDee')
 
     assert get_names(preview) == ["Lima, Ana", "Chen, Bo", "Cy Ford, Jr.", "Dee"]
+
+
+@pytest.mark.parametrize("marker", ["1. ", "12) ", "- ", "• "])
+def test_removes_the_markers_of_a_one_column_list(marker):
+    assert get_names(import_attendees(f"{marker}Ana Lima")) == ["Ana Lima"]
 
 
 def test_keeps_a_first_name_that_stands_above_an_empty_row():
@@ -116,6 +127,7 @@ def test_names_the_row_of_an_unclosed_quote():
         (b"%PDF-1.7", "unsupported_format"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "unsupported_format"),
         (b"PK\x03\x04 truncated", "unsupported_format"),
+        ("Ana Lima".encode("utf-16")[:-1], "unsupported_format"),
         (bytes(range(256)), "unsupported_format"),
     ],
 )

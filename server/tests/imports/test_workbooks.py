@@ -88,3 +88,12 @@ def test_refuses_an_archive_that_expands_past_a_limit(fragment, repeat_count, ex
 
     with pytest.raises(RequestError, match=expected_limit):
         import_items(xlsx)
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16"])
+def test_refuses_a_workbook_that_declares_an_xml_entity(encoding):
+    xml = '<!DOCTYPE x [<!ENTITY name "Ana">]><x>&name;</x>'
+    xlsx = add_member(PLANNING_XLSX, "xl/extra.xml", xml.encode(encoding))
+
+    with pytest.raises(RequestError, match="declares an XML entity"):
+        import_items(xlsx)

@@ -10,9 +10,12 @@ from kitroll.services.imports.table import Column, Table, get_indexes
 from kitroll.services.imports.values import is_contact, is_email, is_name
 
 NOT_ATTENDING_STATUS = re.compile(
-    r"cancel|(?<!partially.)refunded|void|declined|not.(attending|going)|wait.?list|^invited$",
+    r"cancel|(?<!partially.)refunded|void|declined|denied|not.(attending|going)"
+    r"|wait(ing)?.?list|^invited$",
     re.IGNORECASE,
 )
+ATTENDANCE_QUESTION = re.compile(r"rsvp|attending", re.IGNORECASE)
+NAME_WITH_ADDRESS = re.compile(r"(?P<name>.+?) ?<(?P<address>[^<>\s]+@[^<>\s]+)>")
 PHONE_QUESTION = re.compile(r"phone|mobile|reach|contact", re.IGNORECASE)
 THIRD_PARTY_QUESTION = re.compile(r"emergency|next of kin|organi[sz]er", re.IGNORECASE)
 
@@ -59,7 +62,11 @@ def is_contact_column(column: Column) -> bool:
 
 
 def guess_contact(table: Table) -> list[int]:
-    named_indexes = get_indexes(*map(table.find_by_role, ("contact", "email", "phone")))
+    # Microsoft Forms fills its own Email column with this word unless respondents sign in.
+    placeholders = [column for column in table.columns if set(column.values) == {"anonymous"}]
+    named_indexes = get_indexes(
+        *(table.find_by_role(role, placeholders) for role in ("contact", "email", "phone"))
+    )
     return named_indexes or get_indexes(*filter(is_contact_column, table.unknown_columns))[:2]
 
 
@@ -75,9 +82,12 @@ def parse_record(record: Record) -> AttendeeRow:
     name = record.read_text(ImportField.NAME)
     if not name:
         raise SkippedRowError(SkipReason.MISSING_NAME)
-    if record.has_status(NOT_ATTENDING_STATUS):
+    if record.has_status(NOT_ATTENDING_STATUS) or record.has_negative_answer(ATTENDANCE_QUESTION):
         raise SkippedRowError(SkipReason.NOT_ATTENDING)
-    return AttendeeRow(name=name, contact=record.read_text(ImportField.CONTACT))
+    contact = record.read_text(ImportField.CONTACT)
+    if recipient := NAME_WITH_ADDRESS.fullmatch(name):
+        return AttendeeRow(name=recipient["name"], contact=contact or recipient["address"])
+    return AttendeeRow(name=name, contact=contact)
 
 
 def get_identity(attendee: AttendeeRow) -> Hashable:

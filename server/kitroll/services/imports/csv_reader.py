@@ -1,22 +1,22 @@
 """Reads delimited text, or a plain list with one name on each line."""
 
 import csv
-import math
 import re
 from collections import Counter
 from collections.abc import Iterator
+from contextlib import suppress
 from io import StringIO
 from itertools import islice
 
-from charset_normalizer import from_bytes
+import chardet
 
+from kitroll.limits import MAX_FILE_BYTES
 from kitroll.services.imports.errors import FileLimitError, UnreadableFileError
 from kitroll.services.imports.headers import Vocabulary, has_contact
 from kitroll.services.imports.rows import MAX_COLUMN_COUNT, Row, check_cell_count, collect_rows
 from kitroll.services.imports.values import is_category
 
-# In order of preference: a list of names is too short for the library to rank encodings itself.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+ENCODINGS = ("utf-8", "utf-8-sig", "utf-16", "utf-16-le", "cp1252")
 DELIMITERS = ("\t", ";", ",", "|")
 # The unit separator, which no typed text holds, makes the parser keep each line in one cell.
 NO_DELIMITER = "\x1f"
@@ -24,15 +24,17 @@ SAMPLE_LENGTH = 64_000
 SAMPLE_ROW_COUNT = 200
 
 DELIMITER_DECLARATION = re.compile(r'"?sep=(?P<delimiter>[^"\r\n])[^\r\n]*', re.IGNORECASE)
+LIST_MARKER = re.compile(r"^(\d{1,4}[.)]|[-*•]) +")
 COMMA_WITHOUT_SPACE = re.compile(r",[^\s,]")
 
 
 def decode_text(content: bytes) -> str:
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
-    if not matches:
-        message = "file is neither an XLSX workbook nor text in UTF-8, UTF-16 or Windows-1252"
-        raise UnreadableFileError("unsupported_format", message)
-    return str(min(matches, key=lambda match: ENCODINGS.index(match.encoding)))
+    detection = chardet.detect(content, max_bytes=MAX_FILE_BYTES, include_encodings=ENCODINGS)
+    if detection["encoding"]:
+        with suppress(UnicodeDecodeError):
+            return content.decode(detection["encoding"])
+    message = "file is neither an XLSX workbook nor text in UTF-8, UTF-16 or Windows-1252"
+    raise UnreadableFileError("unsupported_format", message)
 
 
 def split_rows(text: str, delimiter: str) -> Iterator[list[str]]:
@@ -72,6 +74,10 @@ def detect_delimiter(sample: str, vocabulary: Vocabulary) -> str:
     return delimiter if has_several_columns(sample, delimiter, vocabulary) else NO_DELIMITER
 
 
+def trim_list_line(line: str) -> str:
+    return LIST_MARKER.sub("", line).rstrip(", ")
+
+
 def parse_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     row_count = 0
     cells: list[str] = []
@@ -79,7 +85,7 @@ def parse_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     # strict mode would also refuse harmless text such as `"Bud" Smith`.
     for cells in split_rows(text + "\n\n\n", delimiter):
         row_count += 1
-        yield [cell.rstrip(", ") for cell in cells] if delimiter == NO_DELIMITER else cells
+        yield list(map(trim_list_line, cells)) if delimiter == NO_DELIMITER else cells
     if cells:
         message = f"row {row_count} opens a quote that is never closed"
         raise UnreadableFileError("unclosed_quote", message, row_count)

@@ -11,7 +11,10 @@ from kitroll.services.imports.records import Record, SkippedRowError
 from kitroll.services.imports.table import Table, get_indexes
 from kitroll.services.imports.values import find_category, is_category, is_name, is_serial
 
-RETIRED_STATUS = re.compile(r"\b(retired|archived|sold|lost|stolen|broken)\b", re.IGNORECASE)
+RETIRED_STATUS = re.compile(
+    r"(?<!not )\b(retired|archived|sold|lost|stolen|broken)\b", re.IGNORECASE
+)
+INCLUDED_ACCESSORIES = re.compile(r" (with|w/|incl\.?|including|\+) .*", re.IGNORECASE)
 QUANTITY = re.compile(r"x? ?(\d{1,4})([.,]00?)? ?(x|pcs?\.?)?", re.IGNORECASE)
 
 
@@ -80,12 +83,30 @@ def read_label_code(record: Record) -> str | None:
     return normalize_label_code(text) or None
 
 
+def read_category(record: Record, name: str) -> ItemCategory:
+    return (
+        find_category(record.read_text(ImportField.CATEGORY))
+        or find_category(INCLUDED_ACCESSORIES.sub("", name))
+        or ItemCategory.OTHER
+    )
+
+
+def is_section_heading(record: Record) -> bool:
+    """Recognize `Lighting:`, or `LENSES` in a table, when it is the only value of its row."""
+    text, *other_values = record.row.values
+    is_in_table = record.header is not None and len(record.header.values) > 1
+    is_category_title = is_in_table and text.isupper() and text.endswith("S") and is_category(text)
+    return not other_values and (text.endswith(":") or is_category_title)
+
+
 class ParsedItem(NamedTuple):
     row: ItemRow
     details: ItemRowDetails
 
 
 def parse_record(record: Record) -> ParsedItem:
+    if is_section_heading(record):
+        raise SkippedRowError(SkipReason.HEADING)
     make_model = record.read_text(ImportField.MAKE_MODEL)
     # An asset's name is optional in Snipe-IT, which shows its model instead.
     name = record.read_text(ImportField.NAME) or make_model
@@ -96,10 +117,9 @@ def parse_record(record: Record) -> ParsedItem:
     last_copy_name = f"{name} #{quantity}" if quantity > 1 else name
     if len(last_copy_name) > limits.MAX_NAME_LENGTH:
         raise SkippedRowError(SkipReason.TOO_LONG, ImportField.NAME)
-    category = find_category(record.read_text(ImportField.CATEGORY)) or find_category(name)
     row = ItemRow(
         name=name,
-        category=category or ItemCategory.OTHER,
+        category=read_category(record, name),
         make_model=make_model,
         serial=record.read_text(ImportField.SERIAL),
     )

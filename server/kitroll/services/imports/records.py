@@ -16,11 +16,14 @@ MAX_LENGTHS = {
 }
 
 TOTAL_LABEL = re.compile(
-    r"((grand |sub-?)?totals?( value| items| attendees)?|summe|gesamt)[:\d ]*", re.IGNORECASE
+    r"((grand |sub-?)?totals?( value| items| attendees| sum| insured| replacement| cost)*"
+    r"|summe|gesamt)[:\d ]*",
+    re.IGNORECASE,
 )
 ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 FORMULA_ERROR = re.compile(r"#(N/A|NAME\?|(REF|VALUE|DIV/0|NUM|NULL|SPILL|ERROR)!)")
 TRUE_VALUES = {"1", "true", "yes", "y", "x"}
+FALSE_VALUES = {"0", "false", "no", "n"}
 
 
 class SkippedRowError(Exception):
@@ -87,3 +90,11 @@ class Record:
             if pattern.search(status):
                 return True
         return False
+
+    def has_negative_answer(self, question: re.Pattern[str]) -> bool:
+        """Find `No` in a status column whose header starts with `question`."""
+        return self.header is not None and any(
+            question.match(self.header.get_cell(index))
+            and self.row.get_cell(index).casefold() in FALSE_VALUES
+            for index in self.mapping[ImportField.STATUS]
+        )

@@ -41,9 +41,10 @@ class Table:
     def unknown_columns(self) -> list[Column]:
         return [column for column in self.columns if column.match is None]
 
-    def find_by_role(self, role: str) -> Column | None:
+    def find_by_role(self, role: str, excluded: Iterable[Column] = ()) -> Column | None:
         """Return the best-named column of the role, preferring one that has values."""
-        matches = (column for column in self.columns if column.match and column.match.role == role)
+        candidates = (column for column in self.columns if column not in excluded)
+        matches = (column for column in candidates if column.match and column.match.role == role)
         return min(matches, key=lambda column: (not column.values, column.match), default=None)
 
     def find_by_content(

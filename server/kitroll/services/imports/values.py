@@ -18,7 +18,7 @@ CATEGORY_KEYWORDS = {
         "|charger|cleaning|cloth|cover|diffuser|filter|grip|hood|mic|microphone|plate|pouch|remote"
         "|strap|trigger"
     ),
-    ItemCategory.LENS: r"lens|lense|objektive?|objectif|objetivo|\d+ ?mm f/?\d[\w.]*",
+    ItemCategory.LENS: r"lens|lense|objektive?|objectif|objetivo|\d+ ?mm (f/?|\d\.)\d[\w.]*",
     ItemCategory.FLASH: "flash|flashes|flashgun|speedlight|speedlite|strobe|blitz|blitze",
     ItemCategory.TRIPOD: "tripod|monopod|stative?|trépied|trípode",
     ItemCategory.BODY: (

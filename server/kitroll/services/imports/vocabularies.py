@@ -31,10 +31,10 @@ ATTENDEE_VOCABULARY = Vocabulary(
             "contact number, contact no, whatsapp, whatsapp number, handy, mobil, telefon,"
             "telefonnummer, teléfono, telefoon"
         ),
-        "status": "status, approval status, rsvp, rsvp status, registration status",
+        "status": "status, approval status, rsvp, rsvp status, registration status, attending",
         "cancelled": "cancelled, canceled, refunded, voided",
     },
-    subject_qualifiers="attendee participant guest student",
+    subject_qualifiers="attendee participant guest student invitee registrant",
     secondary_qualifiers=(
         "buyer purchaser customer client billing order booking contact member primary preferred"
         " home work"

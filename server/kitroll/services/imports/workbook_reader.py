@@ -30,7 +30,15 @@ WORKSHEET_ELEMENT = re.compile(rb"[<:]sheet\s")
 ZERO_PADDED_FORMAT = re.compile(r'[0\\" -]+')
 
 
-def check_archive_size(archive: ZipFile) -> None:
+def reject_xml_entities(content: bytes) -> None:
+    """An entity expands past every size limit. defusedxml refuses it too, but slows parsing."""
+    # Removing NULs makes the search cover UTF-16.
+    if b"<!ENTITY" in content.replace(b"\0", b""):
+        raise UnreadableFileError("unsupported_format", "workbook declares an XML entity")
+
+
+def check_archive(archive: ZipFile) -> None:
+    """Refuse a workbook that openpyxl could not read in bounded time and memory."""
     if sum(member.file_size for member in archive.infolist()) > MAX_EXPANDED_BYTES:
         raise FileLimitError("too_much_content", f"{MAX_EXPANDED_BYTES // MEGABYTE} MB expanded")
     element_count = resident_element_count = worksheet_count = 0
@@ -38,6 +46,7 @@ def check_archive_size(archive: ZipFile) -> None:
         with archive.open(member) as member_file:
             # The size argument bounds decompression, even if the declared size is wrong.
             content = member_file.read(member.file_size)
+        reject_xml_entities(content)
         member_element_count = content.count(b"<") - content.count(b"</")
         element_count += member_element_count
         worksheet_count += len(WORKSHEET_ELEMENT.findall(content))
@@ -91,7 +100,7 @@ def read_worksheet(worksheet: Worksheet) -> list[Row]:
 
 def parse_workbook(content: bytes, name: str | None, vocabulary: Vocabulary) -> FileContent:
     with ZipFile(BytesIO(content)) as archive:
-        check_archive_size(archive)
+        check_archive(archive)
     workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     with closing(workbook):
         worksheets = {
