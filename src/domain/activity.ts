@@ -3,7 +3,7 @@ import { i18n } from '@/i18n/i18n';
 import type { LoanEntry } from '@/types/models';
 import { joinDetails } from '@/utils/text';
 
-import { getAttendeeDisplayName } from './attendeeChoices';
+import { getAttendeeDisplayName } from './displayNames';
 import type { EventView } from './eventView';
 import { findPeriodEndedBy, getDurationMs } from './loanHistory';
 

@@ -3,7 +3,7 @@ import { groupBy, reuseIfEqual } from '@/utils/collections';
 import { compareCodeUnits, insertSorted } from '@/utils/sortedList';
 import { compareNames } from '@/utils/text';
 
-import type { EntryIndex } from './entryIndex';
+import type { EntryIndex } from './projection/entryIndex';
 
 /** A late sync overwrote a newer handover: the item's latest entry disagrees with its holder. */
 export interface HolderConflict {
@@ -78,14 +78,14 @@ function hasSameItemNames({ itemsById }: EventState, previous: EventState): bool
   return itemsById.size === previous.itemsById.size && [...itemsById.values()].every(isUnchanged);
 }
 
-/** A deleted item counts as a namesake only while the history still mentions it. */
+/** A deleted item counts as a duplicate only while it has entries. */
 function buildDisplayNames({ itemsById, entriesByItemId }: EventState): Map<string, string> {
   const items = [...itemsById.values()];
   const visibleItems = items.filter((item) => !item.deletedAt || entriesByItemId.has(item.id));
   const displayNames = new Map(items.map((item) => [item.id, item.name]));
-  for (const namesakes of groupBy(visibleItems, (item) => item.name.toLowerCase()).values()) {
-    if (namesakes.length === 1) continue;
-    for (const item of namesakes) displayNames.set(item.id, `${item.name} (${item.labelCode})`);
+  for (const duplicates of groupBy(visibleItems, (item) => item.name.toLowerCase()).values()) {
+    if (duplicates.length === 1) continue;
+    for (const item of duplicates) displayNames.set(item.id, `${item.name} (${item.labelCode})`);
   }
   return displayNames;
 }
@@ -140,14 +140,4 @@ export function deriveEventView(
     pendingIds,
     conflictsByItemId: findConflicts(items, entriesByItemId),
   };
-}
-
-/** Returns an empty string for a null or unknown `attendeeId`. */
-export function getAttendeeName(view: EventView, attendeeId: string | null): string {
-  return attendeeId === null ? '' : (view.attendeesById.get(attendeeId)?.name ?? '');
-}
-
-/** Returns an empty string for an unknown `itemId`. */
-export function getItemDisplayName(view: EventView, itemId: string): string {
-  return view.itemDisplayNames.get(itemId) ?? '';
 }

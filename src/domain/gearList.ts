@@ -1,7 +1,8 @@
 import type { Item, ItemState } from '@/types/models';
 import { compareNames } from '@/utils/text';
 
-import { type EventView, getAttendeeName } from './eventView';
+import { getAttendeeName } from './displayNames';
+import type { EventView } from './eventView';
 
 export const GEAR_FILTERS = ['all', 'on_loan', 'available', 'retired'] as const;
 export type GearFilter = (typeof GEAR_FILTERS)[number];

@@ -3,15 +3,15 @@ import type { AttendeeImportPreview, Item, ItemImportPreview } from '@/types/mod
 import { groupBy } from '@/utils/collections';
 import { normalizeForSearch } from '@/utils/text';
 
-import type { NewAttendee } from './attendeeRules';
 import type { EventView } from './eventView';
 import { buildCopies, buildCopyNames } from './itemCopies';
 import { matchItemsByIdentity, matchItemsByName } from './itemMatching';
-import type { NewItem } from './itemRules';
+import type { NewAttendee } from './rules/attendeeRules';
+import type { NewItem } from './rules/itemRules';
 
 /** A row of an imported file. `additions` is empty when the event already has what it describes. */
 export type PlannedRow = { rowNumber: number } & (
-  | { kind: 'attendee'; attendee: NewAttendee; additions: NewAttendee[]; hasNamesake: boolean }
+  | { kind: 'attendee'; attendee: NewAttendee; additions: NewAttendee[]; hasDuplicateName: boolean }
   | { kind: 'item'; item: NewItem; additions: NewItem[]; isRetired: boolean }
 );
 
@@ -28,14 +28,14 @@ function isSameContact(left: string, right: string): boolean {
 function planAttendees({ rows, rowNumbers }: AttendeeImportPreview, view: EventView): PlannedRow[] {
   const attendeesByName = groupBy(view.attendees, ({ name }) => normalizeForSearch(name));
   return rows.map((attendee, index) => {
-    const namesakes = attendeesByName.get(normalizeForSearch(attendee.name)) ?? [];
-    const isPresent = namesakes.some(({ contact }) => isSameContact(contact, attendee.contact));
+    const duplicates = attendeesByName.get(normalizeForSearch(attendee.name)) ?? [];
+    const isPresent = duplicates.some(({ contact }) => isSameContact(contact, attendee.contact));
     return {
       kind: 'attendee',
       rowNumber: rowNumbers[index]!,
       attendee,
       additions: isPresent ? [] : [attendee],
-      hasNamesake: !isPresent && namesakes.length > 0,
+      hasDuplicateName: !isPresent && duplicates.length > 0,
     };
   });
 }

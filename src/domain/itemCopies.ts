@@ -1,6 +1,6 @@
 import { normalizeForSearch } from '@/utils/text';
 
-import type { NewItem } from './itemRules';
+import type { NewItem } from './rules/itemRules';
 
 export const MAX_COPY_COUNT = 99;
 

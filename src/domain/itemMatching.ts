@@ -2,7 +2,7 @@ import type { Item } from '@/types/models';
 import { groupBy } from '@/utils/collections';
 import { normalizeForSearch } from '@/utils/text';
 
-import type { NewItem } from './itemRules';
+import type { NewItem } from './rules/itemRules';
 
 /** The stored item that each imported one describes. No stored item is matched twice. */
 export type ItemMatches = Map<NewItem, Item>;

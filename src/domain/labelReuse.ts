@@ -1,9 +1,11 @@
+import { i18n } from '@/i18n/i18n';
 import type { Event, Item } from '@/types/models';
 import { indexById } from '@/utils/collections';
 import { compareNames } from '@/utils/text';
 
-import { type EventView, getAttendeeName } from './eventView';
-import type { NewItem } from './itemRules';
+import { getAttendeeName } from './displayNames';
+import type { EventView } from './eventView';
+import type { NewItem } from './rules/itemRules';
 
 /** A reason why the gear with some label code may not be usable. */
 export interface ReuseWarning {
@@ -68,4 +70,8 @@ export function findReuseWarnings(
     });
   }
   return warnings;
+}
+
+export function describeReuseWarning({ state, eventName, holderName }: ReuseWarning): string {
+  return i18n.t(`myGear.warning.${holderName ? 'onLoanTo' : state}`, { eventName, holderName });
 }

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef } from 'react';
 
-import { describeItems } from '@/domain/describeItems';
-import { type EventView, getAttendeeName, getItemDisplayName } from '@/domain/eventView';
-import type { Handover } from '@/domain/loanRules';
+import { describeHolders, describeItems, getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
+import type { Handover } from '@/domain/rules/loanRules';
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/platform/feedback';
 import type { Item } from '@/types/models';
@@ -28,13 +28,6 @@ export interface DamageReport {
 
 function toHandover(item: Item, toAttendeeId: string | null, note?: string): Handover {
   return { itemId: item.id, fromAttendeeId: item.holderId, toAttendeeId, note };
-}
-
-export function describeHolders(view: EventView, items: readonly Item[]): string {
-  const [firstId = null, ...otherIds] = new Set(items.map((item) => item.holderId));
-  return otherIds.length === 0
-    ? getAttendeeName(view, firstId)
-    : i18n.t('common.personCount', { count: otherIds.length + 1 });
 }
 
 /**

@@ -5,7 +5,7 @@ import { useSyncClient } from '@/contexts/SyncContext';
 import type { EventView } from '@/domain/eventView';
 import { findReuseWarnings, type ReuseWarning } from '@/domain/labelReuse';
 import type { Event } from '@/types/models';
-import { createMemo } from '@/utils/memo';
+import { createMemo } from '@/utils/createMemo';
 
 import { useEvents } from './useEvents';
 import { useInventory } from './useInventory';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { type FeedbackTone, showToast, type ToastMessage } from '@/platform/feedback';
 import type { Item } from '@/types/models';
 

@@ -2,15 +2,15 @@ import { useEffect, useState } from 'react';
 
 import type { EventView } from '@/domain/eventView';
 import { parseLabelPayload } from '@/domain/labelCodes';
-import { createRepeatScanFilter } from '@/domain/repeatScanFilter';
+import { createRepeatScanFilter } from '@/domain/scanning/repeatScanFilter';
 import {
   resolveScan,
   type ScanOutcome,
   type ScanPrompt,
   type ScanSettings,
   startsHandover,
-} from '@/domain/scanResolution';
-import { parseTypedPayload } from '@/domain/typedScanDetector';
+} from '@/domain/scanning/scanResolution';
+import { parseTypedPayload } from '@/domain/scanning/typedScanDetector';
 
 import { useInventory } from './useInventory';
 import { useIsScreenVisible } from './useIsScreenVisible';

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { type Borrower, getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import type { Borrower } from '@/domain/attendeeChoices';
+import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
-import type { ScannerMode } from '@/domain/scanResolution';
+import type { ScannerMode } from '@/domain/scanning/scanResolution';
 
 import { useLoanGate } from './useLoanGate';
 

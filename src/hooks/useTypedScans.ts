@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { createRepeatScanFilter } from '@/domain/repeatScanFilter';
+import { createRepeatScanFilter } from '@/domain/scanning/repeatScanFilter';
 import { subscribeToTypedScans } from '@/platform/keyboardScanner/keyboardScanner';
 import type { TypedScan } from '@/platform/keyboardScanner/types';
 

@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Sidebar } from '@/components/events/Sidebar';
+import { Sidebar } from '@/components/sidebar/Sidebar';
 import { useLayout } from '@/hooks/useLayout';
 
 import { getEventId } from './linking';

@@ -8,7 +8,7 @@ import { ItemSelectionList } from '@/components/items/ItemSelectionList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLoanActions } from '@/hooks/useLoanActions';

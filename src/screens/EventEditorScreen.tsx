@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EventForm } from '@/components/events/EventForm';
 import { EventLoader } from '@/components/events/EventLoader';
-import type { EventFields } from '@/domain/eventSchema';
+import type { EventFields } from '@/domain/schemas/eventSchema';
 import { useCommands } from '@/hooks/useCommands';
 import type { ScreenProps } from '@/types/navigation';
 

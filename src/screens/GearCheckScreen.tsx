@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClosedEventScreen } from '@/components/events/ClosedEventScreen';
 import { EventLoader } from '@/components/events/EventLoader';
 import { GearCheck } from '@/components/gearCheck/GearCheck';
-import { ClosedEventNotice } from '@/components/scanner/ClosedEventNotice';
 import type { ScreenProps } from '@/types/navigation';
 
 export function GearCheckScreen({ route }: ScreenProps<'GearCheck'>): ReactElement {
@@ -13,7 +13,7 @@ export function GearCheckScreen({ route }: ScreenProps<'GearCheck'>): ReactEleme
     <EventLoader eventId={route.params.eventId} title={title}>
       {(view) =>
         view.event.status === 'closed' ? (
-          <ClosedEventNotice view={view} title={title} />
+          <ClosedEventScreen view={view} title={title} />
         ) : (
           <GearCheck key={view.event.id} view={view} />
         )

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EventFormScreen } from '@/components/events/EventFormScreen';
 import { EventLoader } from '@/components/events/EventLoader';
-import { MyGearFallback } from '@/components/items/MyGearFallback';
-import { MyGearList } from '@/components/items/MyGearList';
+import { MyGearFallback } from '@/components/myGear/MyGearFallback';
+import { MyGearList } from '@/components/myGear/MyGearList';
 import { Button } from '@/components/ui/Button';
 import type { EventView } from '@/domain/eventView';
 import { buildReusedItem } from '@/domain/labelReuse';

@@ -5,7 +5,7 @@ import { AuthLayout } from '@/components/auth/AuthLayout';
 import { ResetConfirmForm } from '@/components/auth/ResetConfirmForm';
 import { ResetRequestForm } from '@/components/auth/ResetRequestForm';
 import { Button } from '@/components/ui/Button';
-import { RESET_CODE_LENGTH } from '@/domain/credentialSchemas';
+import { RESET_CODE_LENGTH } from '@/domain/schemas/credentialSchemas';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>): ReactElement {

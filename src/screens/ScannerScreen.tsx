@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClosedEventScreen } from '@/components/events/ClosedEventScreen';
 import { EventLoader } from '@/components/events/EventLoader';
-import { ClosedEventNotice } from '@/components/scanner/ClosedEventNotice';
 import { Scanner } from '@/components/scanner/Scanner';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -13,7 +13,7 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
     <EventLoader eventId={route.params.eventId} title={title}>
       {(view) =>
         view.event.status === 'closed' ? (
-          <ClosedEventNotice view={view} title={title} />
+          <ClosedEventScreen view={view} title={title} />
         ) : (
           <Scanner view={view} />
         )

@@ -11,7 +11,7 @@ import { RemoveUserDataButton } from '@/components/auth/RemoveUserDataButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/contexts/SessionContext';
-import { signInSchema } from '@/domain/credentialSchemas';
+import { signInSchema } from '@/domain/schemas/credentialSchemas';
 import { useSignIn } from '@/hooks/useSignIn';
 import { logIn } from '@/services/authService';
 import type { ScreenProps } from '@/types/navigation';

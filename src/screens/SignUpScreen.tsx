@@ -12,7 +12,7 @@ import { LegalLinks } from '@/components/legal/LegalLinks';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { signUpSchema } from '@/domain/credentialSchemas';
+import { signUpSchema } from '@/domain/schemas/credentialSchemas';
 import { useSignIn } from '@/hooks/useSignIn';
 import { signUp } from '@/services/authService';
 import type { ScreenProps } from '@/types/navigation';

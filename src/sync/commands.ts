@@ -1,27 +1,27 @@
+import { DomainError } from '@/domain/domainError';
+import type { EventView } from '@/domain/eventView';
+import { normalizeFields } from '@/domain/fields';
+import { generateId, type GetRandomBytes } from '@/domain/ids';
 import {
   type NewAttendee,
   planAttendeeCreation,
   planAttendeeDeletion,
   planAttendeeUpdate,
-} from '@/domain/attendeeRules';
-import { DomainError } from '@/domain/domainError';
-import { planEventUpdate } from '@/domain/eventRules';
-import type { EventView } from '@/domain/eventView';
-import { normalizeFields } from '@/domain/fields';
-import { generateId, type GetRandomBytes } from '@/domain/ids';
+} from '@/domain/rules/attendeeRules';
+import { planEventUpdate } from '@/domain/rules/eventRules';
 import {
   type NewItem,
   planItemCreation,
   planItemDeletion,
   planItemUpdate,
-} from '@/domain/itemRules';
+} from '@/domain/rules/itemRules';
 import {
   type Handover,
   type LoanContext,
   planConflictResolution,
   planHandovers,
   planUndo,
-} from '@/domain/loanRules';
+} from '@/domain/rules/loanRules';
 import { isListOperation, type Operation } from '@/domain/writes';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { AttendeeUpdate, EventCreate, EventUpdate, ItemUpdate } from '@/types/models';

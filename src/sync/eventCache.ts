@@ -1,4 +1,4 @@
-import { mergeChanges } from '@/domain/eventRecords';
+import { mergeChanges } from '@/domain/projection/eventRecords';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { Changes, Event } from '@/types/models';
 import { reuseIfEqual } from '@/utils/collections';

@@ -1,4 +1,4 @@
-import { mergeByRevision } from '@/domain/eventRecords';
+import { mergeByRevision } from '@/domain/projection/eventRecords';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { Event } from '@/types/models';
 import { indexById, reuseIfEqual } from '@/utils/collections';

@@ -1,4 +1,4 @@
-import { type EventRecords, mergeChanges } from '@/domain/eventRecords';
+import { type EventRecords, mergeChanges } from '@/domain/projection/eventRecords';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { Attendee, Changes, Event, Item, LoanEntry } from '@/types/models';
 import { indexById } from '@/utils/collections';

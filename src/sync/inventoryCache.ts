@@ -1,5 +1,5 @@
-import { mergeByRevision } from '@/domain/eventRecords';
 import { selectNewestPerLabel } from '@/domain/inventory';
+import { mergeByRevision } from '@/domain/projection/eventRecords';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { Item } from '@/types/models';
 import { groupBy, indexById, isShallowEqual, reuseIfEqual } from '@/utils/collections';

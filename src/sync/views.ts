@@ -1,11 +1,11 @@
-import { applyEventWrites } from '@/domain/applyWrites';
-import { type EventProjection, projectEvent } from '@/domain/eventProjection';
 import type { EventSummary, EventView } from '@/domain/eventView';
 import { selectNewestPerLabel } from '@/domain/inventory';
+import { applyEventWrites } from '@/domain/projection/applyWrites';
+import { type EventProjection, projectEvent } from '@/domain/projection/eventProjection';
 import type { QueuedWrite } from '@/domain/writes';
 import type { Item } from '@/types/models';
 import { groupBy, indexById, reuseIfEqual } from '@/utils/collections';
-import { createMemo } from '@/utils/memo';
+import { createMemo } from '@/utils/createMemo';
 
 import type { LocalStore } from './localStore';
 

@@ -1,7 +1,7 @@
-import { projectEvent } from '@/domain/eventProjection';
-import { mergeChanges } from '@/domain/eventRecords';
 import type { EventView } from '@/domain/eventView';
 import { LABEL_ALPHABET } from '@/domain/labelCodes';
+import { projectEvent } from '@/domain/projection/eventProjection';
+import { mergeChanges } from '@/domain/projection/eventRecords';
 import type { Operation, QueuedWrite } from '@/domain/writes';
 import type { Attendee, Event, Item, LoanEntry } from '@/types/models';
 

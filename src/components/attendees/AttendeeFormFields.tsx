@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DuplicateNameWarning } from '@/components/ui/DuplicateNameWarning';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { NamesakeWarning } from '@/components/ui/NamesakeWarning';
-import type { AttendeeFields } from '@/domain/attendeeSchema';
+import type { AttendeeFields } from '@/domain/schemas/attendeeSchema';
 import type { Attendee } from '@/types/models';
 
 interface AttendeeFormFieldsProps {
@@ -34,10 +34,10 @@ export function AttendeeFormFields({
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('contact')}
       />
-      <NamesakeWarning
+      <DuplicateNameWarning
         control={control}
         otherRecords={otherAttendees}
-        getMessage={(name) => t('people.editor.namesake', { name })}
+        getMessage={(name) => t('people.editor.duplicateName', { name })}
       />
       <FormTextField
         control={control}

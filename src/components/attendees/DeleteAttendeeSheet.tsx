@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import { getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { useCommands } from '@/hooks/useCommands';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { showToast } from '@/platform/feedback';

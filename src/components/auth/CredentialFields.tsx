@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import type { TextFieldProps } from '@/components/ui/TextField';
-import { MIN_PASSWORD_LENGTH } from '@/domain/credentialSchemas';
+import { MIN_PASSWORD_LENGTH } from '@/domain/schemas/credentialSchemas';
 
 interface CredentialFieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
   control: Control<Values>;

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useSession } from '@/contexts/SessionContext';
-import { resetConfirmSchema } from '@/domain/credentialSchemas';
+import { resetConfirmSchema } from '@/domain/schemas/credentialSchemas';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSignIn } from '@/hooks/useSignIn';
 import { showToast } from '@/platform/feedback';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/contexts/SessionContext';
-import { resetRequestSchema } from '@/domain/credentialSchemas';
+import { resetRequestSchema } from '@/domain/schemas/credentialSchemas';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { requestPasswordReset } from '@/services/authService';
 

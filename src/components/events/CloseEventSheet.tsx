@@ -8,8 +8,8 @@ import { Banner } from '@/components/ui/Banner';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { useCommands } from '@/hooks/useCommands';
 import type { Item } from '@/types/models';
 

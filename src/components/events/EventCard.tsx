@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncChips } from '@/components/sync/SyncChips';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -12,8 +13,6 @@ import type { EventSummary } from '@/domain/eventView';
 import { formatDateRange } from '@/i18n/formatDate';
 import { SPACING } from '@/styles/tokens/layout';
 import { joinDetails } from '@/utils/text';
-
-import { SyncMarks } from './SyncMarks';
 
 interface EventCardProps {
   event: EventSummary;
@@ -52,7 +51,7 @@ export const EventCard = memo(function EventCard({
             </Text>
           ) : null}
           <ChipRow>
-            <SyncMarks isPending={event.isPending} isRefused={isRefused} />
+            <SyncChips isPending={event.isPending} isRefused={isRefused} />
           </ChipRow>
         </View>
         <Chip label={t(`events.status.${event.status}`)} tone={isActive ? 'success' : 'neutral'} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField/DateField';
-import type { EventFields } from '@/domain/eventSchema';
+import type { EventFields } from '@/domain/schemas/eventSchema';
 import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/styles/tokens/layout';
 

@@ -9,8 +9,8 @@ import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { type EventFields, eventSchema } from '@/domain/eventSchema';
 import type { EventView } from '@/domain/eventView';
+import { type EventFields, eventSchema } from '@/domain/schemas/eventSchema';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { EventDateFields } from './EventDateFields';

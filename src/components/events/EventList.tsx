@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { CardGrid, CardGridCell } from '@/components/ui/CardGrid';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -13,7 +14,6 @@ import { useRefusedIds } from '@/hooks/useRefusedIds';
 import { useSyncControls } from '@/hooks/useSyncControls';
 import { SPACING } from '@/styles/tokens/layout';
 
-import { CardGrid, CardGridCell } from './CardGrid';
 import { EventCard } from './EventCard';
 
 interface EventListProps {

@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getRowPosition, type RowPosition } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import {
+  formatModelAndCode,
+  getAttendeeDisplayName,
+  getItemDisplayName,
+} from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import {
   GEAR_CHECK_GROUPS,
   type GearCheckGroup,
@@ -50,7 +54,7 @@ function describeLocation(view: EventView, item: Item, group: GearCheckGroup): s
   if (group === 'loaned') {
     return i18n.t('gearCheck.holder', { name: getAttendeeDisplayName(view, item.holderId) });
   }
-  if (group !== 'unseen') return joinDetails(item.makeModel, item.labelCode);
+  if (group !== 'unseen') return formatModelAndCode(item);
 
   const period = findLastPeriod(view.entriesByItemId.get(item.id));
   if (!period) return i18n.t('gearCheck.neverLent');

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeReuseWarning } from '@/components/items/describeReuseWarning';
 import { ItemStatusChip } from '@/components/items/ItemStatusChip';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { Avatar } from '@/components/ui/Avatar';
@@ -11,7 +10,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { ListRow, type RowPosition } from '@/components/ui/ListRow';
 import type { RowContentProps } from '@/components/ui/RowContent';
 import type { PlannedRow } from '@/domain/importPlan';
-import type { ReuseWarning } from '@/domain/labelReuse';
+import { describeReuseWarning, type ReuseWarning } from '@/domain/labelReuse';
 import { i18n } from '@/i18n/i18n';
 import { joinDetails } from '@/utils/text';
 
@@ -41,7 +40,9 @@ function AdditionChips({
 }: Pick<PlannedListRowProps, 'row' | 'reuseWarnings'>): ReactElement | null {
   const { t } = useTranslation();
   if (row.kind === 'attendee') {
-    return row.hasNamesake ? <Chip tone="warning" label={t('imports.chips.namesake')} /> : null;
+    return row.hasDuplicateName ? (
+      <Chip tone="warning" label={t('imports.chips.duplicateName')} />
+    ) : null;
   }
   const labelCode = row.additions[0]?.labelCode;
   const warning = labelCode === undefined ? undefined : reuseWarnings.get(labelCode);

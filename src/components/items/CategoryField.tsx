@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { ITEM_CATEGORIES } from '@/domain/itemSchema';
+import { ITEM_CATEGORIES } from '@/domain/schemas/itemSchema';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';

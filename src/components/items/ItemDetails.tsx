@@ -5,7 +5,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitList } from '@/components/ui/SplitList';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { getHoldingPeriods } from '@/domain/loanHistory';
 import { useLayout } from '@/hooks/useLayout';

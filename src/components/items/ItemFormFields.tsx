@@ -3,10 +3,10 @@ import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ItemPhotoField } from '@/components/photos/ItemPhotoField';
+import { DuplicateNameWarning } from '@/components/ui/DuplicateNameWarning';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { NamesakeWarning } from '@/components/ui/NamesakeWarning';
-import type { ItemFormValues } from '@/domain/itemSchema';
+import type { ItemFormValues } from '@/domain/schemas/itemSchema';
 import type { Item } from '@/types/models';
 
 import { CategoryField } from './CategoryField';
@@ -47,10 +47,10 @@ export function ItemFormFields({
         {...SINGLE_LINE_PROPS}
       />
       {!hasCopies && (
-        <NamesakeWarning
+        <DuplicateNameWarning
           control={control}
           otherRecords={otherItems}
-          getMessage={(name) => t('item.editor.namesake', { name })}
+          getMessage={(name) => t('item.editor.duplicateName', { name })}
         />
       )}
       <Controller

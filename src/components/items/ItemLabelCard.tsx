@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { useRefusedIds } from '@/hooks/useRefusedIds';
 import { SPACING } from '@/styles/tokens/layout';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { useCommands } from '@/hooks/useCommands';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { showToast } from '@/platform/feedback';

@@ -8,11 +8,11 @@ import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { formatModelAndCode } from '@/domain/displayNames';
 import { useSearch } from '@/hooks/useSearch';
 import type { Selection } from '@/hooks/useSelection';
 import { SPACING } from '@/styles/tokens/layout';
 import type { Item } from '@/types/models';
-import { joinDetails } from '@/utils/text';
 
 import { ItemThumbnail } from './ItemThumbnail';
 
@@ -85,7 +85,7 @@ export function ItemSelectionList({
           role="checkbox"
           aria-checked={selectedIds.has(item.id)}
           title={item.name}
-          subtitle={joinDetails(item.makeModel, item.labelCode)}
+          subtitle={formatModelAndCode(item)}
           leading={<ItemThumbnail item={item} />}
           trailing={<CheckMark isChecked={selectedIds.has(item.id)} />}
           isHighlighted={selectedIds.has(item.id)}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import { getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCommands } from '@/hooks/useCommands';
 import { showToast } from '@/platform/feedback';

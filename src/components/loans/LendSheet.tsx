@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Borrower } from '@/domain/attendeeChoices';
-import { describeItems } from '@/domain/describeItems';
+import { describeItems } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { useHandoverSheet } from '@/hooks/useHandoverSheet';
 import type { Item } from '@/types/models';

@@ -5,14 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { ItemStatusChip } from '@/components/items/ItemStatusChip';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { Text } from '@/components/ui/Text';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import {
+  formatModelAndCode,
+  getAttendeeDisplayName,
+  getItemDisplayName,
+} from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { findCurrentPeriod, getDurationMs } from '@/domain/loanHistory';
 import { useNow } from '@/hooks/useNow';
 import { formatDuration } from '@/i18n/formatDuration';
 import { SPACING } from '@/styles/tokens/layout';
 import type { Item } from '@/types/models';
-import { joinDetails } from '@/utils/text';
 
 /** A sheet's heading for one item. The status chip wraps under the name when they do not fit. */
 export function LoanItemHeader({ view, item }: { view: EventView; item: Item }): ReactElement {
@@ -21,7 +24,7 @@ export function LoanItemHeader({ view, item }: { view: EventView; item: Item }):
   const period = findCurrentPeriod(item, view.entriesByItemId.get(item.id));
   const detail = period
     ? t('loans.outFor', { duration: formatDuration(getDurationMs(period, nowMs)) })
-    : joinDetails(item.makeModel, item.labelCode);
+    : formatModelAndCode(item);
 
   return (
     <View style={styles.row}>

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { DuplicateNameWarning } from '@/components/ui/DuplicateNameWarning';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { NamesakeWarning } from '@/components/ui/NamesakeWarning';
 import type { Borrower } from '@/domain/attendeeChoices';
-import { type AttendeeFields, attendeeSchema } from '@/domain/attendeeSchema';
 import type { EventView } from '@/domain/eventView';
+import { type AttendeeFields, attendeeSchema } from '@/domain/schemas/attendeeSchema';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCommands } from '@/hooks/useCommands';
 
@@ -80,7 +80,7 @@ export function NewAttendeeSheet({
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('contact')}
       />
-      <NamesakeWarning
+      <DuplicateNameWarning
         control={control}
         otherRecords={view.attendees}
         getMessage={(name) => t('loans.picker.duplicateName', { name })}

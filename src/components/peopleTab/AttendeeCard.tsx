@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SyncMarks } from '@/components/events/SyncMarks';
+import { SyncChips } from '@/components/sync/SyncChips';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -21,7 +21,7 @@ export const AttendeeCard = memo(function AttendeeCard({
   displayName,
   itemNames,
   showsContact = false,
-  ...marks
+  ...syncFlags
 }: AttendeeRowProps & { showsContact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -55,7 +55,7 @@ export const AttendeeCard = memo(function AttendeeCard({
           </Text>
         ))}
         <ChipRow>
-          <SyncMarks {...marks} />
+          <SyncChips {...syncFlags} />
         </ChipRow>
       </View>
     </Card>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SyncMarks } from '@/components/events/SyncMarks';
+import { SyncChips } from '@/components/sync/SyncChips';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -16,7 +16,7 @@ export const AttendeeRow = memo(function AttendeeRow({
   itemNames,
   isFirst,
   isLast,
-  ...marks
+  ...syncFlags
 }: AttendeeRowProps & RowPosition): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -32,7 +32,7 @@ export const AttendeeRow = memo(function AttendeeRow({
       onPress={() => navigate('Person', { eventId: attendee.eventId, attendeeId: attendee.id })}
     >
       <ChipRow>
-        <SyncMarks {...marks} />
+        <SyncChips {...syncFlags} />
       </ChipRow>
     </ListRow>
   );

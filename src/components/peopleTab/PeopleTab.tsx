@@ -2,7 +2,7 @@ import { memo, type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardGrid, CardGridCell } from '@/components/events/CardGrid';
+import { CardGrid, CardGridCell } from '@/components/ui/CardGrid';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getRowPosition } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';

@@ -1,11 +1,11 @@
-import type { SyncMarksProps } from '@/components/events/SyncMarks';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import type { SyncFlags } from '@/components/sync/SyncChips';
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import type { Attendee } from '@/types/models';
 import { isShallowEqual, reuseIfEqual } from '@/utils/collections';
 
 /** What a row or a card shows of an attendee. */
-export interface AttendeeRowProps extends SyncMarksProps {
+export interface AttendeeRowProps extends SyncFlags {
   attendee: Attendee;
   displayName: string;
   itemNames: string[];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow, type RowPosition } from '@/components/ui/ListRow';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
+import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import type { AttendeeReport } from '@/domain/report';
 import { joinDetails } from '@/utils/text';

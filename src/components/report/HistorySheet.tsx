@@ -5,8 +5,7 @@ import { LoanNotes } from '@/components/items/LoanNotes';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { getItemDisplayName } from '@/domain/eventView';
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
 import type { EventReport, ReportPeriod } from '@/domain/report';
 import { formatDuration } from '@/i18n/formatDuration';
 

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { type Borrower, getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import type { Borrower } from '@/domain/attendeeChoices';
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { useHandoverSheet } from '@/hooks/useHandoverSheet';
 import type { Item } from '@/types/models';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SCANNER_MODES } from '@/domain/scanResolution';
+import { SCANNER_MODES } from '@/domain/scanning/scanResolution';
 import type { ScannerModeState } from '@/hooks/useScannerMode';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';

@@ -2,14 +2,13 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeReuseWarning } from '@/components/items/describeReuseWarning';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import type { EventView } from '@/domain/eventView';
-import { buildReusedItem } from '@/domain/labelReuse';
+import { buildReusedItem, describeReuseWarning } from '@/domain/labelReuse';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCommands } from '@/hooks/useCommands';
 import { useEvents } from '@/hooks/useEvents';

@@ -3,12 +3,15 @@ import { memo, type ReactElement } from 'react';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { PendingChip } from '@/components/sync/PendingChip';
 import { getRowPosition, ListRow, type RowPosition } from '@/components/ui/ListRow';
-import { getAttendeeDisplayName } from '@/domain/attendeeChoices';
-import { type EventView, getItemDisplayName } from '@/domain/eventView';
+import {
+  formatModelAndCode,
+  getAttendeeDisplayName,
+  getItemDisplayName,
+} from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { listLoanedItems } from '@/domain/loanedItems';
 import type { ScannerModeState } from '@/hooks/useScannerMode';
 import type { Item } from '@/types/models';
-import { joinDetails } from '@/utils/text';
 
 interface LoanedItemRowProps extends RowPosition {
   item: Item;
@@ -51,11 +54,7 @@ export function getLoanedListProps(
       <LoanedItemRow
         item={item}
         title={borrower ? item.name : getItemDisplayName(view, item.id)}
-        subtitle={
-          borrower
-            ? joinDetails(item.makeModel, item.labelCode)
-            : getAttendeeDisplayName(view, item.holderId)
-        }
+        subtitle={borrower ? formatModelAndCode(item) : getAttendeeDisplayName(view, item.holderId)}
         isPending={view.pendingIds.has(item.id)}
         {...getRowPosition(index, items.length)}
       />

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { describeItems } from '@/domain/describeItems';
+import { describeItems } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 
 import { ConflictSheet } from './ConflictSheet';
@@ -27,7 +27,8 @@ export function ConflictBanner({ view, itemId }: ConflictBannerProps): ReactElem
   return (
     <>
       <Banner
-        tone="warning"
+        tone="danger"
+        icon="help-circle"
         message={t('syncStatus.conflict.banner', { subject: describeItems(view, itemIds) })}
         action={view.event.status === 'active' ? action : undefined}
       />

@@ -7,12 +7,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
-import {
-  type EventView,
-  getAttendeeName,
-  getItemDisplayName,
-  type HolderConflict,
-} from '@/domain/eventView';
+import { getAttendeeName, getItemDisplayName } from '@/domain/displayNames';
+import type { EventView, HolderConflict } from '@/domain/eventView';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { formatDateTime } from '@/i18n/formatDate';
 

@@ -1,4 +1,5 @@
-import { type EventView, getAttendeeName } from '@/domain/eventView';
+import { getAttendeeName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import { i18n } from '@/i18n/i18n';
 import type { Item } from '@/types/models';
 

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { type EventView, getAttendeeName } from '@/domain/eventView';
+import { getAttendeeName } from '@/domain/displayNames';
+import type { EventView } from '@/domain/eventView';
 import {
   compareStartTimes,
   getDurationMs,

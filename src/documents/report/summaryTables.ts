@@ -1,4 +1,4 @@
-import { getAttendeeName } from '@/domain/eventView';
+import { getAttendeeName } from '@/domain/displayNames';
 import type { EventReport } from '@/domain/report';
 import { formatDuration } from '@/i18n/formatDuration';
 import type { Item } from '@/types/models';

@@ -1,6 +1,6 @@
 import { joinDetails } from '@/utils/text';
 
-import type { AttendeeFields } from '../attendeeSchema';
+import type { AttendeeFields } from '../schemas/attendeeSchema';
 
 // The repetitions are bounded so that matching stays linear in the length of the text.
 const EMAIL = /[^\s<>()[\]",;:@]{1,64}@[^\s<>()[\]",;:@]{1,255}/;

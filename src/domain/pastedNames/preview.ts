@@ -1,7 +1,7 @@
 import { countCodePoints, normalizeForSearch } from '@/utils/text';
 
-import type { AttendeeFields } from '../attendeeSchema';
 import { EVENT_LIMITS, TEXT_LIMITS } from '../limits';
+import type { AttendeeFields } from '../schemas/attendeeSchema';
 import { parsePastedNames } from './parsePastedNames';
 import { COMMAS, SEMICOLONS } from './splitFields';
 import type { PastedEntry } from './types';

@@ -1,4 +1,4 @@
-import type { AttendeeFields } from '../attendeeSchema';
+import type { AttendeeFields } from '../schemas/attendeeSchema';
 
 export interface PastedEntry extends AttendeeFields {
   /** The line reads as a title or as column headings. */

@@ -1,4 +1,4 @@
-import { createTypedScanDetector } from '@/domain/typedScanDetector';
+import { createTypedScanDetector } from '@/domain/scanning/typedScanDetector';
 
 import type { SubscribeToTypedScans } from './types';
 

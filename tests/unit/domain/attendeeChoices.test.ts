@@ -1,4 +1,5 @@
-import { getAttendeeDisplayName, listAttendeeChoices } from '@/domain/attendeeChoices';
+import { listAttendeeChoices } from '@/domain/attendeeChoices';
+import { getAttendeeDisplayName } from '@/domain/displayNames';
 import { buildAttendee, buildEventView, buildLoanEntry } from '@tests/support/factories';
 
 describe('listAttendeeChoices', () => {

@@ -1,5 +1,5 @@
-import { projectEvent } from '@/domain/eventProjection';
-import { mergeChanges } from '@/domain/eventRecords';
+import { projectEvent } from '@/domain/projection/eventProjection';
+import { mergeChanges } from '@/domain/projection/eventRecords';
 import {
   buildAttendee,
   buildEvent,

@@ -1,4 +1,4 @@
-import { eventSchema } from '@/domain/eventSchema';
+import { eventSchema } from '@/domain/schemas/eventSchema';
 
 function getInvalidFieldNames(fields) {
   const validFields = { name: 'Tour', startDate: null, endDate: null, notes: '' };

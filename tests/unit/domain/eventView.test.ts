@@ -1,4 +1,4 @@
-import { getAttendeeName, getItemDisplayName } from '@/domain/eventView';
+import { getAttendeeName, getItemDisplayName } from '@/domain/displayNames';
 import { buildAttendee, buildEventView, buildItem, buildLoanEntry } from '@tests/support/factories';
 
 const DELETED_AT = '2026-04-11T08:00:00Z';

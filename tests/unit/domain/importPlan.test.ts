@@ -31,7 +31,7 @@ describe('an attendee import', () => {
 
     const row = planAttendee(namesake, { name: 'Sam', contact: 'other.sam@example.com' });
 
-    expect(row).toMatchObject({ additions: [namesake], hasNamesake: true });
+    expect(row).toMatchObject({ additions: [namesake], hasDuplicateName: true });
   });
 });
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { planConflictResolution, planHandovers, planUndo } from '@/domain/loanRules';
+import { planConflictResolution, planHandovers, planUndo } from '@/domain/rules/loanRules';
 import { expectDomainError } from '@tests/support/domainErrors';
 import {
   buildAttendee,

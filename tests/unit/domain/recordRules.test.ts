@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
-import { planAttendeeCreation, planAttendeeDeletion } from '@/domain/attendeeRules';
-import { planEventUpdate } from '@/domain/eventRules';
-import { planItemCreation, planItemDeletion, planItemUpdate } from '@/domain/itemRules';
 import { EVENT_LIMITS } from '@/domain/limits';
+import { planAttendeeCreation, planAttendeeDeletion } from '@/domain/rules/attendeeRules';
+import { planEventUpdate } from '@/domain/rules/eventRules';
+import { planItemCreation, planItemDeletion, planItemUpdate } from '@/domain/rules/itemRules';
 import { expectDomainError } from '@tests/support/domainErrors';
 import {
   buildAttendee,

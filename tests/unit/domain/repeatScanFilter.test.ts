@@ -1,4 +1,4 @@
-import { createRepeatScanFilter } from '@/domain/repeatScanFilter';
+import { createRepeatScanFilter } from '@/domain/scanning/repeatScanFilter';
 
 let nowMs;
 let filter;

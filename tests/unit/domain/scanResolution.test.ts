@@ -1,4 +1,4 @@
-import { resolveScan, startsHandover } from '@/domain/scanResolution';
+import { resolveScan, startsHandover } from '@/domain/scanning/scanResolution';
 import {
   buildAttendee,
   buildEvent,

@@ -1,4 +1,4 @@
-import { createTypedScanDetector, parseTypedPayload } from '@/domain/typedScanDetector';
+import { createTypedScanDetector, parseTypedPayload } from '@/domain/scanning/typedScanDetector';
 
 const PAYLOAD = 'GEAR:7KQ2M9XD';
 

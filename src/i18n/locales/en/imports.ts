@@ -77,7 +77,7 @@ export const imports = {
   },
   chips: {
     present: 'Already in this event',
-    namesake: 'Same name as someone here',
+    duplicateName: 'Same name as someone here',
     keepsLabel: 'Keeps its label',
     copies: '{{copyCount, number}} numbered copies',
   },

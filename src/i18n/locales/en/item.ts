@@ -52,7 +52,8 @@ export const item = {
     newTitle: 'New item',
     namePlaceholder: 'For example, 50mm f/1.8',
     notesPlaceholder: 'Hood, caps, marks to know about',
-    namesake: 'You already have an item called “{{name}}”. Their label codes will tell them apart.',
+    duplicateName:
+      'You already have an item called “{{name}}”. Their label codes will tell them apart.',
     scannedLabel: 'This item gets the label you scanned: {{labelCode}}',
     added_one: '{{firstName}} added',
     added_other: '{{firstName}} to {{lastName}} added',

@@ -4,7 +4,7 @@ export const people = {
     name: 'Name',
     contact: 'Contact',
     contactHint: 'An email, phone or room number, for tracking down missing gear',
-    namesake:
+    duplicateName:
       'Someone called “{{name}}” is already here. Add a surname or initial to tell them apart.',
     pasteDetail: 'Add the whole group from a list',
     added: '{{name}} added',
