@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
+import { DESKTOP_ACTION_WIDTH } from '@/styles/tokens/layout';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -42,5 +43,5 @@ export function SaveButtons({
 }
 
 const styles = StyleSheet.create({
-  desktopSave: { minWidth: 140 },
+  desktopSave: { minWidth: DESKTOP_ACTION_WIDTH },
 });

@@ -6,6 +6,9 @@ export const RADIUS = { input: 8, button: 10, card: 12, sheet: 20, pill: 999 } a
 export const CONTROL_HEIGHT = { small: 44, regular: 48, large: 56 } as const;
 export type ControlSize = keyof typeof CONTROL_HEIGHT;
 
+/** The minimum width of a screen's main button on a desktop, where it does not fill the footer. */
+export const DESKTOP_ACTION_WIDTH = 140;
+
 export const BREAKPOINTS = { tablet: 768, desktop: 1024, largeDesktop: 1260 } as const;
 
 /** Maximum widths of a screen's content, gutters included. */
