@@ -31,6 +31,8 @@ def create_database_engine(database_url: str) -> Engine:
         database_url,
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # The most recently used connection already has the busy statements prepared.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters hold password hashes and contact notes, and exceptions are logged.
         hide_parameters=True,

@@ -81,7 +81,8 @@ class ServiceRunner:
         return await run_in_threadpool(run_transaction)
 
 
-async def create_runner(context: Context, credentials: Credentials) -> ServiceRunner:
+async def create_runner(connection: HTTPConnection, credentials: Credentials) -> ServiceRunner:
+    context = await get_context(connection)
     return ServiceRunner(context.database, decode_credentials(context, credentials))
 
 

@@ -1,5 +1,6 @@
 """The production entry point of the API: `uvicorn kitroll.main:app`."""
 
+import gc
 import logging
 
 from kitroll.app import create_app
@@ -12,3 +13,6 @@ logging.basicConfig(format="%(levelname)s %(name)s: %(message)s")
 settings = load_settings()
 apple_client = AppleClient(settings)
 app = create_app(settings, apple_client, create_celery_app(settings, apple_client))
+
+# Full garbage collections pause every request. This excludes the objects of start-up from them.
+gc.freeze()

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -23,6 +24,8 @@ from kitroll.services.notifications import publish_notification
 from kitroll.settings import Settings
 
 ALGORITHM = "HS256"
+KEY_PURPOSE = "session"
+TOKEN_CACHE_SIZE = 4_096
 IDLE_TIMEOUT = timedelta(days=90)
 # last_used_at is only this precise, so that most requests do not write it.
 RENEWAL_INTERVAL = timedelta(hours=1)
@@ -36,22 +39,25 @@ class Principal:
     session_id: UUID
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(derive_key(settings, "session"), ALGORITHM)
-
-
 def create_session(session: Session, settings: Settings, user: models.User) -> AuthSession:
     session_id = uuid4()
     session.add(UserSession(id=session_id, user_id=user.id, last_used_at=get_current_time()))
     claims = {"sub": str(user.id), "sid": str(session_id)}
-    token = jwt.encode(claims, load_signing_key(settings), ALGORITHM)
+    signing_key = jwt.Key.load(derive_key(settings, KEY_PURPOSE), ALGORITHM)
+    token = jwt.encode(claims, signing_key, ALGORITHM)
     return AuthSession(token=token, user=User.model_validate(user))
 
 
 def decode_token(settings: Settings, token: str) -> Principal:
     """Check the signature only, not expiry or revocation."""
+    return verify_signature(token, derive_key(settings, KEY_PURPOSE))
+
+
+# Tokens have no expiry claim, so the result never changes. Failures are not cached.
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
+def verify_signature(token: str, key: bytes) -> Principal:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), [ALGORITHM])
+        claims = jwt.decode(token, jwt.Key.load(key, ALGORITHM), [ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise RequestError(ErrorCode.UNAUTHORIZED, "Session token is invalid") from error
     return Principal(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
