@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useErrorDescriber } from './useErrorDescriber';
 
-interface AsyncAction<Args extends unknown[]> {
+export interface AsyncAction<Args extends unknown[]> {
   /** Never rejects. A call made while the action is running is ignored. */
   runAction: (...args: Args) => Promise<void>;
   isRunning: boolean;

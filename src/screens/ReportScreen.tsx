@@ -2,9 +2,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventLoader } from '@/components/events/EventLoader';
-import { ExportPdfButton } from '@/components/report/ExportPdfButton';
 import { ReportColumns } from '@/components/report/ReportColumns';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +14,7 @@ import { buildReport } from '@/domain/report';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
+import { useReportPdfExport } from '@/hooks/useReportPdfExport';
 import { formatCompactDuration, formatDuration } from '@/i18n/formatDuration';
 import type { ScreenProps } from '@/types/navigation';
 import { joinDetails } from '@/utils/text';
@@ -33,6 +34,7 @@ function Report({ view }: { view: EventView }): ReactElement {
   const nowMs = useNow();
   const report = useMemo(() => buildReport(view, nowMs), [view, nowMs]);
   const { exportGear, exportLoanHistory } = useCsvExport(view);
+  const pdfExport = useReportPdfExport(view);
   const [isCsvMenuOpen, setIsCsvMenuOpen] = useState(false);
   const subtitle = joinDetails(
     view.event.name,
@@ -41,7 +43,7 @@ function Report({ view }: { view: EventView }): ReactElement {
 
   if (report.itemReports.length === 0) {
     return (
-      <Screen title={t('report.title')} subtitle={subtitle}>
+      <Screen title={t('report.title')} subtitle={subtitle} contentWidth="wide">
         <ScrollContent>
           <EmptyState
             isFirstUse
@@ -66,7 +68,7 @@ function Report({ view }: { view: EventView }): ReactElement {
       contentWidth="wide"
       actions={[
         {
-          icon: 'download-outline',
+          icon: 'grid-outline',
           label: t('report.exportCsv'),
           onPress: () => setIsCsvMenuOpen(true),
         },
@@ -84,8 +86,25 @@ function Report({ view }: { view: EventView }): ReactElement {
           value: report.loanCount > 0 ? formatTotal(report.totalDurationMs) : '–',
         },
       ]}
-      banner={<SyncBanner />}
-      footer={<ExportPdfButton view={view} />}
+      banner={
+        <>
+          <SyncBanner />
+          {pdfExport.errorMessage ? (
+            <Banner
+              isFullWidth
+              tone="danger"
+              title={t('report.failure')}
+              message={pdfExport.errorMessage}
+            />
+          ) : null}
+        </>
+      }
+      mainAction={{
+        icon: 'share-outline',
+        label: t(pdfExport.isRunning ? 'report.exportingPdf' : 'report.exportPdf'),
+        isLoading: pdfExport.isRunning,
+        onPress: pdfExport.runAction,
+      }}
     >
       <ReportColumns report={report} />
       {isCsvMenuOpen && (
@@ -93,11 +112,11 @@ function Report({ view }: { view: EventView }): ReactElement {
           title={t('report.exportCsv')}
           actions={[
             {
-              icon: 'swap-horizontal',
+              icon: 'time-outline',
               label: t('csv.exportLoanHistory'),
               onPress: exportLoanHistory,
             },
-            { icon: 'camera-outline', label: t('csv.exportGear'), onPress: exportGear },
+            { icon: 'grid-outline', label: t('csv.exportGear'), onPress: exportGear },
           ]}
           onClose={() => setIsCsvMenuOpen(false)}
         />

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueuedWriteList } from '@/components/sync/QueuedWriteList';
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen } from '@/components/ui/Screen';
 import { describeWrite } from '@/domain/describeWrite';
@@ -16,18 +15,16 @@ export function SyncStatusScreen(): ReactElement {
   const { runAction, isRunning } = useAsyncAction(syncNow);
   const [writeToDiscard, setWriteToDiscard] = useState<QueuedWrite | null>(null);
 
-  const footer = (
-    <Button
-      variant="tonal"
-      icon="sync"
-      label={t('syncStatus.syncNow')}
-      isLoading={isRunning}
-      onPress={runAction}
-    />
-  );
+  const syncAction = {
+    variant: 'tonal',
+    icon: 'sync',
+    label: t('syncStatus.syncNow'),
+    isLoading: isRunning,
+    onPress: runAction,
+  } as const;
 
   return (
-    <Screen title={t('syncStatus.title')} contentWidth="form" footer={footer}>
+    <Screen title={t('syncStatus.title')} contentWidth="form" mainAction={syncAction}>
       <QueuedWriteList onDiscard={setWriteToDiscard} />
       {writeToDiscard && (
         <ConfirmSheet

@@ -89,7 +89,7 @@ export const ActivityRow = memo(function ActivityRow({
           onPress={() => onUndo([entry.id])}
           style={styles.undo}
         >
-          <Text variant="caption" color="textSecondary" style={styles.undoLabel}>
+          <Text variant="captionStrong" color="goldText">
             {t('common.undo')}
           </Text>
         </Touchable>
@@ -101,7 +101,6 @@ export const ActivityRow = memo(function ActivityRow({
 const styles = StyleSheet.create({
   detailsColumn: { flex: 1.3 },
   timeAboveUndo: { alignSelf: 'flex-start', marginTop: 2 },
-  undoLabel: { textDecorationLine: 'underline' },
   undo: {
     position: 'absolute',
     right: 1,

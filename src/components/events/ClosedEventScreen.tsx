@@ -27,6 +27,7 @@ export function ClosedEventScreen({
       <ScrollContent>
         <EmptyState
           icon="lock-closed-outline"
+          tone="neutral"
           title={t('scanner.closed.title')}
           message={t('scanner.closed.message')}
         />

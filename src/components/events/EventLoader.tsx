@@ -20,7 +20,7 @@ export function EventLoader({ eventId, title, children }: EventLoaderProps): Rea
   return (
     <PausedWhileHidden>
       {content ?? (
-        <Screen title={title}>
+        <Screen title={title} contentWidth="wide">
           <ResourceFallback resource={resource} />
         </Screen>
       )}

@@ -25,12 +25,14 @@ export function GearList({ view, search }: { view: EventView; search: GearSearch
     <View style={styles.header}>
       <ConflictBanner view={view} />
       <GearButtons eventId={view.event.id} isEditable={view.event.status === 'active'} />
-      <SearchField
-        placeholder={t('gear.search')}
-        value={search.query}
-        onChangeText={search.setQuery}
-      />
-      <GearFilterChips value={search.filter} onChange={search.setFilter} />
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('gear.search')}
+          value={search.query}
+          onChangeText={search.setQuery}
+        />
+        <GearFilterChips value={search.filter} onChange={search.setFilter} />
+      </View>
     </View>
   );
 
@@ -52,5 +54,7 @@ export function GearList({ view, search }: { view: EventView; search: GearSearch
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  // The chips' touch targets add to this gap.
+  search: { gap: SPACING.sm },
 });

@@ -96,7 +96,7 @@ export const PeopleTab = memo(function PeopleTab({ view }: { view: EventView }):
 });
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   search: { flexGrow: 1, flexBasis: 180 },
 });

@@ -22,7 +22,7 @@ export function NoteRow({ view, period, ...position }: NoteRowProps): ReactEleme
         getAttendeeDisplayName(view, period.holderId),
         formatDateTime(period.endedAt ?? period.startedAt),
       )}
-      leading={<IconTile icon="document-text-outline" tone="warning" />}
+      leading={<IconTile icon="chatbox-ellipses-outline" tone="warning" />}
       {...position}
     >
       <Text variant="detail">{period.notes.join('\n')}</Text>

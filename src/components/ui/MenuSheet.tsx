@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { groupBy } from '@/utils/collections';
+
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { getRowPosition, ListRow } from './ListRow';
@@ -11,6 +13,8 @@ export interface MenuAction {
   label: string;
   detail?: string;
   isDestructive?: boolean;
+  /** Actions of the same group share a card. */
+  group?: string;
   onPress: () => void;
 }
 
@@ -27,22 +31,26 @@ export function MenuSheet({ title, actions, onClose, children }: MenuSheetProps)
   return (
     <Sheet title={title} onClose={onClose}>
       {children}
-      <View>
-        {actions.map(({ icon, label, detail, isDestructive, onPress }, index) => (
-          <ListRow
-            key={label}
-            isCompact
-            title={label}
-            subtitle={detail}
-            leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={36} />}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-            {...getRowPosition(index, actions.length)}
-          />
-        ))}
-      </View>
+      {[...groupBy(actions, ({ group }) => group ?? '')].map(([group, groupActions]) => (
+        <View key={group}>
+          {groupActions.map(({ icon, label, detail, isDestructive, onPress }, index) => (
+            <ListRow
+              key={label}
+              isCompact
+              title={label}
+              subtitle={detail}
+              leading={
+                <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={36} />
+              }
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+              {...getRowPosition(index, groupActions.length)}
+            />
+          ))}
+        </View>
+      ))}
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ export function ProgressBar({ value, total }: { value: number; total: number }):
   const percentage = total > 0 ? (100 * value) / total : 0;
   return (
     <View aria-hidden style={styles.track}>
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
+      <View style={[styles.fill, value > 0 && styles.visibleFill, { width: `${percentage}%` }]} />
     </View>
   );
 }
@@ -20,4 +20,5 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     track: { overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.border },
     fill: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.gold },
+    visibleFill: { minWidth: 6 },
   });

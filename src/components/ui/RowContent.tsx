@@ -30,7 +30,7 @@ export function RowContent({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+          <Text variant="detail" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
             {subtitle}
           </Text>
         ) : null}
@@ -44,4 +44,6 @@ export function RowContent({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   body: { flex: 1 },
+  // A leading right-to-left name would otherwise reverse the order of the details.
+  subtitle: { writingDirection: 'ltr' },
 });

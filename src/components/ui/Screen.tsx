@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -19,9 +19,11 @@ import {
   SPACING,
 } from '@/styles/tokens/layout';
 
+import { Button } from './Button';
 import { DesktopHeader } from './Header/DesktopHeader';
 import { PhoneHeader } from './Header/PhoneHeader';
 import type { HeaderAction, HeaderProps } from './Header/types';
+import { ToastOffset } from './Toast/ToastOffset';
 
 interface ScreenProps extends Omit<HeaderProps, 'leadingAction'> {
   /** The button that leaves the screen. */
@@ -40,7 +42,7 @@ export function Screen({
   exit = 'back',
   contentWidth = 'regular',
   banner,
-  footer,
+  footer: customFooter,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -49,6 +51,9 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { isDesktop, gutter } = useLayout();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { mainAction } = headerProps;
+  const footer = mainAction && !isDesktop ? <Button {...mainAction} /> : customFooter;
   const maxWidth = CONTENT_WIDTH[contentWidth];
   const bottomInset = footer ? 0 : insets.bottom;
   const layout = useMemo(() => ({ maxWidth, bottomInset }), [maxWidth, bottomInset]);
@@ -90,7 +95,11 @@ export function Screen({
           <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
         </View>
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+          <View
+            style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footerHeight > 0 && <ToastOffset offset={footerHeight - insets.bottom + SPACING.md} />}
             <View style={[styles.column, { maxWidth, paddingHorizontal: gutter }]}>
               <View style={[styles.footerActions, isDesktop && styles.desktopFooterActions]}>
                 {footer}

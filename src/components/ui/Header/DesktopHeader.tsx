@@ -15,6 +15,7 @@ export function DesktopHeader({
   badge,
   leadingAction,
   actions,
+  mainAction,
   counts,
 }: HeaderProps): ReactElement {
   return (
@@ -42,6 +43,7 @@ export function DesktopHeader({
               <Button key={action.label} variant={desktopVariant} size="small" {...action} />
             ),
           )}
+          {mainAction && <Button size="small" {...mainAction} />}
         </View>
       </View>
       {counts && <CountTiles counts={counts} background="page" />}

@@ -24,5 +24,10 @@ export interface HeaderProps {
   badge?: ReactNode;
   leadingAction?: HeaderAction;
   actions?: readonly HeaderAction[];
+  /** The screen's one main button: in the header on a desktop, and in the footer elsewhere. */
+  mainAction?: Omit<HeaderAction, 'desktopVariant'> & {
+    isLoading?: boolean;
+    variant?: ButtonVariant;
+  };
   counts?: readonly HeaderCount[];
 }

@@ -61,7 +61,7 @@ export function SheetBody<Row>({
           contentContainerStyle={styles.scrollerContent}
         />
       ) : null}
-      {footer ? <View style={styles.section}>{footer}</View> : null}
+      {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
     </View>
   );
 }
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   },
   heading: { flex: 1 },
   section: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  footer: { marginTop: SPACING.xs },
   scroller: { flexGrow: 0, flexShrink: 1 },
   scrollerContent: { paddingHorizontal: SPACING.lg },
   children: { gap: SPACING.md },

@@ -37,7 +37,7 @@ export const common = {
   closedEvent: { title: 'Closed.', message: 'This event is read-only.', reopen: 'Reopen' },
   discard: {
     title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
+    message: 'What you entered here hasn’t been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -30,7 +30,7 @@ export const event = {
   delete: {
     title: 'Delete this event?',
     message:
-      'This removes the event with its {{items}}, {{people}} and whole loan history from all your devices. It can’t be undone.',
+      'This removes the event from all your devices, with its {{items}}, {{people}} and loan history. It can’t be undone.',
     nameField: 'Type the event’s name to confirm',
     done: 'Event deleted',
   },

@@ -54,7 +54,8 @@ export const syncStatus = {
     banner: 'Two devices disagree about who has {{subject}}.',
     resolve: 'Resolve',
     title: 'Who has {{subject}}?',
-    message: 'A device that was offline synced an older handover after a newer one.',
+    message:
+      'Two devices recorded different handovers while one was offline. Choose who has it now.',
     nobody: 'Nobody, it’s back',
     recordedAt: 'Recorded {{time}}',
     recommended: 'Recommended: the later handover',
