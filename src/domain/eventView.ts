@@ -1,14 +1,16 @@
 import type { Attendee, Event, Item, LoanEntry } from '@/types/models';
 import { groupBy, reuseIfEqual } from '@/utils/collections';
 import { compareCodeUnits, insertSorted } from '@/utils/sortedList';
-import { compareNames } from '@/utils/text';
+import { compareNames, normalizeForSearch } from '@/utils/text';
 
+import { findLastEffectiveEntry } from './loanHistory';
 import type { EntryIndex } from './projection/entryIndex';
 
 /** A late sync overwrote a newer handover: the item's latest entry disagrees with its holder. */
 export interface HolderConflict {
   itemId: string;
   recordedHolderId: string | null;
+  /** The latest entry that is not part of an undone pair. */
   latestEntry: LoanEntry;
 }
 
@@ -83,7 +85,7 @@ function buildDisplayNames({ itemsById, entriesByItemId }: EventState): Map<stri
   const items = [...itemsById.values()];
   const visibleItems = items.filter((item) => !item.deletedAt || entriesByItemId.has(item.id));
   const displayNames = new Map(items.map((item) => [item.id, item.name]));
-  for (const duplicates of groupBy(visibleItems, (item) => item.name.toLowerCase()).values()) {
+  for (const duplicates of groupBy(visibleItems, ({ name }) => normalizeForSearch(name)).values()) {
     if (duplicates.length === 1) continue;
     for (const item of duplicates) displayNames.set(item.id, `${item.name} (${item.labelCode})`);
   }
@@ -96,7 +98,7 @@ function findConflicts(
 ): Map<string, HolderConflict> {
   const conflicts = new Map<string, HolderConflict>();
   for (const { id: itemId, holderId, state } of items) {
-    const latestEntry = entriesByItemId.get(itemId)?.at(-1);
+    const latestEntry = findLastEffectiveEntry(entriesByItemId.get(itemId));
     if (latestEntry && latestEntry.attendeeId !== holderId && state !== 'retired') {
       conflicts.set(itemId, { itemId, recordedHolderId: holderId, latestEntry });
     }

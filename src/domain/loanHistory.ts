@@ -30,7 +30,7 @@ type Interval = Pick<Loan, 'startedAt' | 'endedAt'>;
 type ItemEntries = readonly LoanEntry[] | undefined;
 
 /** Removes each entry that the next entry reverts, together with that reverting entry. */
-export function omitUndonePairs(entries: ItemEntries): LoanEntry[] {
+function omitUndonePairs(entries: ItemEntries): LoanEntry[] {
   const effectiveEntries: LoanEntry[] = [];
   for (const entry of entries ?? []) {
     if (entry.revertsId && entry.revertsId === effectiveEntries.at(-1)?.id) {
@@ -40,6 +40,12 @@ export function omitUndonePairs(entries: ItemEntries): LoanEntry[] {
     }
   }
   return effectiveEntries;
+}
+
+/** An undo restores the holder that its device saw, which another device may have changed. */
+export function findLastEffectiveEntry(entries: ItemEntries): LoanEntry | undefined {
+  const lastEntry = entries?.at(-1);
+  return lastEntry?.revertsId ? omitUndonePairs(entries).at(-1) : lastEntry;
 }
 
 /**

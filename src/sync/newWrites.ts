@@ -1,3 +1,4 @@
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { generateId, type GetRandomBytes } from '@/domain/ids';
 import type { Operation } from '@/domain/writes';
@@ -17,8 +18,9 @@ function collectRecordNames(operation: Operation, view?: EventView): Record<stri
   if (operation.kind === 'createItems' || operation.kind === 'createAttendees') {
     return Object.fromEntries(operation.records.map(({ id, name }) => [id, name]));
   }
+  if (!view) return {};
   const getName = (id: string): string =>
-    view?.itemDisplayNames.get(id) ?? view?.attendeesById.get(id)?.name ?? '';
+    getItemDisplayName(view, id) || getAttendeeDisplayName(view, id);
   return Object.fromEntries(listReferencedIds(operation).map((id) => [id, getName(id)]));
 }
 

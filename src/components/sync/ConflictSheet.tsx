@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
-import { getAttendeeName, getItemDisplayName } from '@/domain/displayNames';
+import { getAttendeeDisplayName, getAttendeeName, getItemDisplayName } from '@/domain/displayNames';
 import type { EventView, HolderConflict } from '@/domain/eventView';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { formatDateTime } from '@/i18n/formatDate';
@@ -43,7 +43,9 @@ export function ConflictSheet({ view, conflict, onClose }: ConflictSheetProps): 
           return (
             <ListRow
               key={entry.id}
-              title={holderName || t('syncStatus.conflict.nobody')}
+              title={
+                getAttendeeDisplayName(view, entry.attendeeId) || t('syncStatus.conflict.nobody')
+              }
               subtitle={t('syncStatus.conflict.recordedAt', { time: formatDateTime(entry.at) })}
               leading={
                 holderName ? (

@@ -1,4 +1,4 @@
-import { getAttendeeName } from '@/domain/displayNames';
+import { getAttendeeExportName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { i18n } from '@/i18n/i18n';
 import type { Item } from '@/types/models';
@@ -15,7 +15,10 @@ export function renderGearCsv(view: EventView, delimiter: string): string {
     { header: t('csv.columns.serial'), getCell: (item) => item.serial },
     { header: t('csv.columns.labelCode'), getCell: (item) => item.labelCode },
     { header: t('csv.columns.status'), getCell: (item) => t(`common.itemState.${item.state}`) },
-    { header: t('csv.columns.holder'), getCell: (item) => getAttendeeName(view, item.holderId) },
+    {
+      header: t('csv.columns.holder'),
+      getCell: (item) => getAttendeeExportName(view, item.holderId),
+    },
     { header: t('csv.columns.notes'), getCell: (item) => item.notes },
   ];
   return renderCsv(columns, view.items, delimiter);

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { getAttendeeName } from '@/domain/displayNames';
+import { getAttendeeExportName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import {
   compareStartTimes,
@@ -33,7 +33,7 @@ function getHistoryRows({ itemsById, entriesByItemId }: EventView): HistoryRow[]
 export function renderLoanHistoryCsv(view: EventView, delimiter: string, nowMs: number): string {
   const { t } = i18n;
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const getName = (attendeeId: string | null): string => getAttendeeName(view, attendeeId);
+  const getName = (attendeeId: string | null): string => getAttendeeExportName(view, attendeeId);
   const columns: CsvColumn<HistoryRow>[] = [
     { header: t('csv.columns.item'), getCell: (row) => row.item.name },
     { header: t('csv.columns.labelCode'), getCell: (row) => row.item.labelCode },

@@ -1,4 +1,4 @@
-import { getAttendeeName } from '@/domain/displayNames';
+import { getAttendeeExportName } from '@/domain/displayNames';
 import type { AttendeeReport, EventReport, ReportPeriod } from '@/domain/report';
 import { formatDuration } from '@/i18n/formatDuration';
 import { joinDetails } from '@/utils/text';
@@ -36,7 +36,7 @@ export function buildItemHistoryTable(report: EventReport, formatters: ReportFor
       rows: periods.map((period) => [
         { text: String(period.loanNumber) },
         {
-          text: getAttendeeName(report.view, period.holderId),
+          text: getAttendeeExportName(report.view, period.holderId),
           detail:
             period.notes.length > 0 ? formatters.getText('report.document.seeNote') : undefined,
         },
@@ -80,7 +80,7 @@ function formatAttendeeSummary(
 export function buildAttendeeTable(report: EventReport, formatters: ReportFormatters): Table {
   const groups = report.attendeeReports.map((attendeeReport) => ({
     heading: {
-      text: attendeeReport.attendee.name,
+      text: getAttendeeExportName(report.view, attendeeReport.attendee.id),
       summary: formatAttendeeSummary(attendeeReport, formatters),
     },
     rows: attendeeReport.periods.map((period) => [

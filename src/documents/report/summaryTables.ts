@@ -1,4 +1,4 @@
-import { getAttendeeName } from '@/domain/displayNames';
+import { getAttendeeExportName } from '@/domain/displayNames';
 import type { EventReport } from '@/domain/report';
 import { formatDuration } from '@/i18n/formatDuration';
 import type { Item } from '@/types/models';
@@ -35,7 +35,7 @@ export function buildOutstandingTable(report: EventReport, formatters: ReportFor
     { text: item.labelCode },
     { text: item.serial },
     {
-      text: getAttendeeName(report.view, item.holderId),
+      text: getAttendeeExportName(report.view, item.holderId),
       detail: getConflictMarker(report, item, formatters),
     },
     { text: heldSince ? formatters.formatDateTime(heldSince) : '' },
@@ -58,7 +58,7 @@ export function buildOutstandingTable(report: EventReport, formatters: ReportFor
 export function buildConflictTable(report: EventReport, formatters: ReportFormatters): Table {
   const formatHolder = (holderId: string | null): string =>
     holderId
-      ? getAttendeeName(report.view, holderId)
+      ? getAttendeeExportName(report.view, holderId)
       : formatters.getText('report.document.endAction.in');
   const rows = report.conflicts.map(({ item, recordedHolderId, latestEntry }) => [
     { ...buildItemCell(item), detail: formatters.getText('report.document.conflictReason') },
@@ -88,7 +88,7 @@ export function buildNoteTable(report: EventReport, formatters: ReportFormatters
       { text: item.labelCode },
       { text: note },
       {
-        text: getAttendeeName(report.view, holderId),
+        text: getAttendeeExportName(report.view, holderId),
         detail: formatters.formatDateTime(endedAt ?? startedAt),
       },
     ]),

@@ -37,11 +37,14 @@ export function planItemCreation(
   assertEventActive(view);
   assertWithinLimit(view, 'items', newItems.length);
   const records = newItems.map((newItem) => {
-    const { name, category, makeModel, serial, notes, photoId, reusesLabel } = newItem;
+    const { name, category, makeModel, serial, notes, photoId } = newItem;
     const labelCode = newItem.labelCode ?? generateLabelCode(getRandomBytes);
+    const id = deriveItemId(view.event.id, labelCode);
+    // Until the next pull, a tombstone hides earlier events' items of its label from the inventory.
+    const reusesLabel = view.itemsById.has(id) || newItem.reusesLabel;
     return {
       ...normalizeFields({ name, category, makeModel, serial, notes, photoId, reusesLabel }),
-      id: deriveItemId(view.event.id, labelCode),
+      id,
       labelCode,
       // The server tells a resend from adding a deleted item again by this id.
       creationId: generateId(getRandomBytes),

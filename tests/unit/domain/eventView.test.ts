@@ -55,6 +55,12 @@ test('adds the code only to the names that two items share', () => {
   ]);
 });
 
+test('adds the code to names that differ only in their dashes', () => {
+  const items = ['70-200mm', '70–200mm'].map((name) => buildItem({ name }));
+
+  expect(getItemDisplayName(buildEventView({ items }), items[0].id)).toContain(items[0].labelCode);
+});
+
 test('reports a conflict when the latest handover names another holder', () => {
   const item = buildItem({ holderId: dana.id });
   const toDana = buildLoanEntry({ itemId: item.id, attendeeId: dana.id, revision: 3 });

@@ -117,6 +117,22 @@ describe('inventory', () => {
     ]);
   });
 
+  test('accepts a reused label that is deleted offline and registered again', async () => {
+    const { device, eventId, lensId } = await startWorkshop();
+    const { name, category, labelCode } = device.getView(eventId).itemsById.get(lensId);
+    const lens = { name, category, labelCode };
+    const tourId = await device.commands.createEvent({ name: 'Autumn Tour' });
+    const [reusedId] = await device.commands.addItems(tourId, [{ ...lens, reusesLabel: true }]);
+    await device.syncNow();
+    device.goOffline();
+    await device.commands.deleteItem(tourId, reusedId);
+
+    await device.commands.addItems(tourId, [lens]);
+    await device.goOnline();
+
+    expect(device.queue).toEqual({ pending: [], refused: [] });
+  });
+
   test('knows of an acknowledged loan after an offline restart', async () => {
     const { device, lensId, danaId, recordHandover } = await startWorkshop();
     await recordHandover(danaId);
