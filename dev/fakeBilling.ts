@@ -21,7 +21,7 @@ export const FAKE_BILLING_STATES = [
 
 export type FakeBillingState = (typeof FAKE_BILLING_STATES)[number];
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   setState(state: FakeBillingState): void;
 }
 

@@ -1,7 +1,7 @@
 import type { Connectivity } from '@/platform/connectivity/types';
 import { createEmitter } from '@/utils/emitter';
 
-export interface FakeConnectivity extends Connectivity {
+interface FakeConnectivity extends Connectivity {
   /** Changes only what the system reports; requests are not blocked. */
   setOnline(isOnline: boolean): void;
   enterForeground(): void;

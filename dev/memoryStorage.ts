@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/platform/storage/types';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   readonly values: Map<string, string>;
   /** The total length of all values. */
   getSize(): number;

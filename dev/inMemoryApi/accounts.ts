@@ -1,3 +1,4 @@
+import { NO_ENTITLEMENT } from '@/domain/entitlement';
 import type { Account, AuthSession, Entitlement, User } from '@/types/models';
 
 import {
@@ -24,7 +25,7 @@ export function createAccount(
       authMethod: secrets.appleSubject ? 'apple' : 'password',
       createdAt: getTimestamp(),
     },
-    entitlement: { active: false, plan: null, expiresAt: null },
+    entitlement: NO_ENTITLEMENT,
   };
   database.accounts.set(account.user.id, account);
   return account;

@@ -1,5 +1,6 @@
 import { EVENT_LIMITS } from '@/domain/limits';
 import type { Attendee, Changes, Item, LoanEntry } from '@/types/models';
+import { indexById } from '@/utils/collections';
 
 import { getTimestamp, omitTombstones, type OwnerScope, type StoredEvent } from './database';
 import { Refusal } from './refusal';
@@ -46,7 +47,7 @@ export function notifyEventChange(
 }
 
 function keepLastVersions<T extends Item | Attendee | LoanEntry>(records: T[] = []): T[] {
-  return [...new Map(records.map((record) => [record.id, record])).values()];
+  return [...indexById(records).values()];
 }
 
 function commitDraft(scope: OwnerScope, { revision, timestamp, ...stored }: EventDraft): void {

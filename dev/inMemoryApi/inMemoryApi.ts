@@ -4,7 +4,7 @@ import { createDatabase } from './database';
 import { LiveSocket } from './liveSocket';
 import { handleRequest } from './requestHandler';
 
-export interface InMemoryApi extends FaultInjector {
+interface InMemoryApi extends FaultInjector {
   /** Opens `/live`. While a fault is set, the socket closes instead of delivering anything. */
   openSocket(): WebSocket;
   /** The code that the real server would have mailed to `email`. */

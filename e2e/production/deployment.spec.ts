@@ -75,7 +75,7 @@ async function openForOfflineUse(page, path) {
 test('lends, swaps and checks in an item from sign-up onwards', async ({ page, camera, sites }) => {
   await signUpAndSubscribe(page, buildCredentials(), sites[0].apiUrl);
   await createAndOpenEvent(page, 'Spring Coast Workshop');
-  camera.showImage(await addItemAndCaptureQrCode(page, '50mm'));
+  camera.showQrCode(await addItemAndCaptureQrCode(page, '50mm'));
 
   await checkOutToFirstPerson(page, 'Dana');
   await swapToNewPerson(page, 'Lee');

@@ -20,7 +20,7 @@ interface EntitlementStoreOptions {
   storage: KeyValueStorage;
 }
 
-export interface EntitlementStore {
+interface EntitlementStore {
   /** Undefined until `connect` has found a value. */
   getEntitlement(): Entitlement | undefined;
   subscribe(listener: () => void): () => void;

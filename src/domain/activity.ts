@@ -4,7 +4,7 @@ import type { LoanEntry } from '@/types/models';
 import { joinDetails } from '@/utils/text';
 
 import { getAttendeeDisplayName } from './displayNames';
-import type { EventView } from './eventView';
+import { type EventView, findLastEntry } from './eventView';
 import { findPeriodEndedBy, getDurationMs } from './loanHistory';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -40,6 +40,6 @@ export function canUndoEntry(view: EventView, entry: LoanEntry): boolean {
     view.event.status === 'active' &&
     entry.revertsId === null &&
     entry.attendeeId === item.holderId &&
-    entry.id === view.entriesByItemId.get(item.id)?.at(-1)?.id
+    entry.id === findLastEntry(view, item.id)?.id
   );
 }

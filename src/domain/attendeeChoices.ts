@@ -1,7 +1,7 @@
 import type { Attendee } from '@/types/models';
 
 import { getAttendeeDisplayName } from './displayNames';
-import type { EventView } from './eventView';
+import { type EventView, getHeldItems } from './eventView';
 
 /** An attendee as the recipient of a handover. `name` is the display name. */
 export interface Borrower {
@@ -30,6 +30,6 @@ export function listAttendeeChoices(
       id: attendee.id,
       name: getAttendeeDisplayName(view, attendee.id),
       attendee,
-      heldItemCount: view.itemsByHolderId.get(attendee.id)?.length ?? 0,
+      heldItemCount: getHeldItems(view, attendee.id).length,
     }));
 }

@@ -1,12 +1,12 @@
 import type { Item } from '@/types/models';
 
-import type { EventView } from './eventView';
+import { type EventView, getHeldItems } from './eventView';
 import { findCurrentPeriod, getAttendeePeriods, type HoldingPeriod } from './loanHistory';
 
 export interface HeldItem {
   item: Item;
-  /** Null while the entry that lent the item has not reached this device. */
-  startedAt: string | null;
+  /** When the holder received the item; null while that entry has not reached this device. */
+  heldSince: string | null;
 }
 
 export interface EarlierLoan {
@@ -21,11 +21,13 @@ export interface AttendeeLoans {
   earlierLoans: EarlierLoan[];
 }
 
+export function buildHeldItem(view: EventView, item: Item): HeldItem {
+  const period = findCurrentPeriod(item, view.entriesByItemId.get(item.id));
+  return { item, heldSince: period?.startedAt ?? null };
+}
+
 export function getAttendeeLoans(view: EventView, attendeeId: string): AttendeeLoans {
-  const heldItems = (view.itemsByHolderId.get(attendeeId) ?? []).map((item) => ({
-    item,
-    startedAt: findCurrentPeriod(item, view.entriesByItemId.get(item.id))?.startedAt ?? null,
-  }));
+  const heldItems = getHeldItems(view, attendeeId).map((item) => buildHeldItem(view, item));
   const earlierLoans = getAttendeePeriods(view.entriesByItemId, attendeeId)
     .flatMap((period) => {
       const item = view.itemsById.get(period.itemId);

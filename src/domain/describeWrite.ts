@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n/i18n';
+import { getIds } from '@/utils/collections';
 
 import type { QueuedWrite } from './writes';
 
@@ -20,7 +21,7 @@ export function describeWrite({ operation, recordNames }: QueuedWrite): string {
     }
     case 'createItems':
     case 'createAttendees': {
-      const ids = operation.records.map((record) => record.id);
+      const ids = getIds(operation.records);
       const countKey = operation.kind === 'createItems' ? 'itemCount' : 'personCount';
       return i18n.t('syncStatus.write.added', { subject: describeRecords(ids, countKey) });
     }

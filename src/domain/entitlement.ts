@@ -1,8 +1,9 @@
+import { millisecondsInDay, monthsInYear } from 'date-fns/constants';
+
 import type { Entitlement, Event } from '@/types/models';
 import { formatCalendarDate } from '@/utils/calendarDates';
 
-const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
-const MONTHS_PER_YEAR = 12;
+const GRACE_PERIOD_MS = 3 * millisecondsInDay;
 
 export const NO_ENTITLEMENT: Entitlement = { active: false, plan: null, expiresAt: null };
 
@@ -42,5 +43,5 @@ export function expiresDuringEvent(
 
 /** Rounded down, so that the saving is never overstated. */
 export function getAnnualSavingPercent(monthlyPrice: number, annualPrice: number): number {
-  return Math.max(0, Math.floor(100 - (100 * annualPrice) / (MONTHS_PER_YEAR * monthlyPrice)));
+  return Math.max(0, Math.floor(100 - (100 * annualPrice) / (monthsInYear * monthlyPrice)));
 }

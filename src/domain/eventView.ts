@@ -143,3 +143,12 @@ export function deriveEventView(
     conflictsByItemId: findConflicts(items, entriesByItemId),
   };
 }
+
+/** By name. */
+export function getHeldItems(view: EventView, attendeeId: string): Item[] {
+  return view.itemsByHolderId.get(attendeeId) ?? [];
+}
+
+export function findLastEntry(view: EventView, itemId: string): LoanEntry | undefined {
+  return view.entriesByItemId.get(itemId)?.at(-1);
+}

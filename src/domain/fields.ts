@@ -1,16 +1,18 @@
-// With the `u` flag, the surrogate range matches only unpaired surrogates.
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+/** Removes NUL and lone surrogates, which PostgreSQL cannot store. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(/[\0\p{Surrogate}]/gu, '');
+}
 
 /**
  * Omits undefined fields, and gives text the form that the server stores. The server would refuse
- * a NUL or an unpaired surrogate, and with it every queued write that depends on the record.
+ * an unstorable character, and with it every queued write that depends on the record.
  */
 export function normalizeFields<Fields extends object>(fields: Fields): Fields {
   const entries = Object.entries(fields)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => [
       name,
-      typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTERS, '').trim() : value,
+      typeof value === 'string' ? removeUnstorableCharacters(value).trim() : value,
     ]);
   return Object.fromEntries(entries);
 }

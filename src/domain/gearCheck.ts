@@ -2,19 +2,19 @@ import { z } from 'zod';
 
 import type { Item } from '@/types/models';
 
-import type { EventView } from './eventView';
+import { type EventView, getHeldItems } from './eventView';
 import { findLastPeriod } from './loanHistory';
 
 const progressSchema = z.object({
-  /** The time of the first sighting. */
+  /** When the first item was seen. */
   startedAt: z.iso.datetime().nullable(),
   /** By item id, the item's last checkout or swap entry at the time when it was seen. */
-  sightings: z.record(z.string(), z.string().nullable()),
+  seenItems: z.record(z.string(), z.string().nullable()),
 });
 
 export type GearCheckProgress = z.infer<typeof progressSchema>;
 
-export const EMPTY_PROGRESS: GearCheckProgress = { startedAt: null, sightings: {} };
+export const EMPTY_PROGRESS: GearCheckProgress = { startedAt: null, seenItems: {} };
 
 /** The groups in display order. Retired items can be ticked, but a check is complete without them. */
 export const GEAR_CHECK_GROUPS = ['unseen', 'loaned', 'present', 'retired'] as const;
@@ -26,17 +26,17 @@ export function parseProgress(json: string): GearCheckProgress {
   return progressSchema.parse(JSON.parse(json));
 }
 
-function getLastLendingId(view: EventView, itemId: string): string | null {
+function getLastLoanEntryId(view: EventView, itemId: string): string | null {
   return findLastPeriod(view.entriesByItemId.get(itemId))?.startEntryId ?? null;
 }
 
-/** A later loan voids a sighting. Entry ids are compared because devices' clocks can differ. */
+/** A later loan makes an item unseen. Entry ids are compared because clocks can differ. */
 export function isItemSeen(progress: GearCheckProgress, view: EventView, itemId: string): boolean {
-  const lendingId = progress.sightings[itemId];
-  return lendingId !== undefined && lendingId === getLastLendingId(view, itemId);
+  const entryId = progress.seenItems[itemId];
+  return entryId !== undefined && entryId === getLastLoanEntryId(view, itemId);
 }
 
-export function addSighting(
+export function markItemSeen(
   progress: GearCheckProgress,
   view: EventView,
   itemId: string,
@@ -44,19 +44,19 @@ export function addSighting(
 ): GearCheckProgress {
   return {
     startedAt: progress.startedAt ?? now.toISOString(),
-    sightings: { ...progress.sightings, [itemId]: getLastLendingId(view, itemId) },
+    seenItems: { ...progress.seenItems, [itemId]: getLastLoanEntryId(view, itemId) },
   };
 }
 
-export function removeSighting(progress: GearCheckProgress, itemId: string): GearCheckProgress {
-  const sightings = { ...progress.sightings };
-  delete sightings[itemId];
-  return { ...progress, sightings };
+export function markItemUnseen(progress: GearCheckProgress, itemId: string): GearCheckProgress {
+  const seenItems = { ...progress.seenItems };
+  delete seenItems[itemId];
+  return { ...progress, seenItems };
 }
 
 /** Loaned items are ordered by holder, and the other groups by name. */
 export function groupGearCheckItems(progress: GearCheckProgress, view: EventView): GearCheckGroups {
-  const loaned = view.attendees.flatMap(({ id }) => view.itemsByHolderId.get(id) ?? []);
+  const loaned = view.attendees.flatMap(({ id }) => getHeldItems(view, id));
   const groups: GearCheckGroups = { unseen: [], loaned, present: [], retired: [] };
   for (const item of view.items) {
     if (item.state === 'retired') groups.retired.push(item);

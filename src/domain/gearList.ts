@@ -1,4 +1,5 @@
 import type { Item, ItemState } from '@/types/models';
+import { compareCodeUnits } from '@/utils/sortedList';
 import { compareNames } from '@/utils/text';
 
 import { getAttendeeName } from './displayNames';
@@ -37,7 +38,7 @@ function compareStatuses(view: EventView, left: Item, right: Item): number {
 export function sortItems(view: EventView, items: readonly Item[], sort: GearSort): Item[] {
   const sortedItems = [...items];
   if (sort.column === 'labelCode') {
-    sortedItems.sort((left, right) => (left.labelCode < right.labelCode ? -1 : 1));
+    sortedItems.sort((left, right) => compareCodeUnits(left.labelCode, right.labelCode));
   } else if (sort.column === 'status') {
     sortedItems.sort((left, right) => compareStatuses(view, left, right));
   }

@@ -5,7 +5,7 @@ import { normalizeForSearch } from '@/utils/text';
 import type { NewItem } from './rules/itemRules';
 
 /** The stored item that each imported one describes. No stored item is matched twice. */
-export type ItemMatches = Map<NewItem, Item>;
+type ItemMatches = Map<NewItem, Item>;
 
 /** Returns null for a missing serial number, and for a placeholder such as "n/a". */
 function getSerialKey({ serial = '' }: NewItem): string | null {

@@ -18,7 +18,7 @@ export interface HoldingPeriod {
 }
 
 /** The interval from a checkout to its check-in. Each swap adds a period. */
-export interface Loan {
+interface Loan {
   startedAt: string;
   endedAt: string | null;
   periods: HoldingPeriod[];

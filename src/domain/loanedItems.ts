@@ -1,13 +1,13 @@
 import type { Item } from '@/types/models';
 
-import type { EventView } from './eventView';
+import { type EventView, findLastEntry } from './eventView';
 
 /** Lists the items on loan, to `holderId` or else to anyone, with the latest handover first. */
 export function listLoanedItems(view: EventView, holderId?: string): Item[] {
   return view.items
     .filter((item) => (holderId ? item.holderId === holderId : item.state === 'on_loan'))
     .map((item) => {
-      const lastEntry = view.entriesByItemId.get(item.id)?.at(-1);
+      const lastEntry = findLastEntry(view, item.id);
       return { item, handoverMs: Date.parse(lastEntry?.at ?? item.updatedAt) };
     })
     .sort((left, right) => right.handoverMs - left.handoverMs)

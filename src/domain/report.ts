@@ -2,10 +2,11 @@ import type { Attendee, Item } from '@/types/models';
 import { groupBy } from '@/utils/collections';
 import { compareNames } from '@/utils/text';
 
-import type { EventView, HolderConflict } from './eventView';
+import { buildHeldItem, type HeldItem } from './attendeeLoans';
+import { type EventView, getHeldItems, type HolderConflict } from './eventView';
+import { filterItems } from './gearList';
 import {
   compareStartTimes,
-  findCurrentPeriod,
   getDurationMs,
   getHoldingPeriods,
   groupIntoLoans,
@@ -34,12 +35,6 @@ export interface AttendeeReport {
   heldItemCount: number;
 }
 
-export interface OutstandingItem {
-  item: Item;
-  /** When the current holder received the item; null if that entry has not synced yet. */
-  heldSince: string | null;
-}
-
 export interface ReportConflict extends HolderConflict {
   item: Item;
 }
@@ -49,7 +44,7 @@ export interface EventReport {
   generatedAtMs: number;
   loanCount: number;
   totalDurationMs: number;
-  outstandingItems: OutstandingItem[];
+  outstandingItems: HeldItem[];
   conflicts: ReportConflict[];
   periodsWithNotes: ReportPeriod[];
   /** By name, followed by the deleted items that have a history. */
@@ -70,7 +65,7 @@ export function buildReport(view: EventView, nowMs: number): EventReport {
     generatedAtMs: nowMs,
     loanCount: itemReports.reduce((total, { loanCount }) => total + loanCount, 0),
     totalDurationMs: sumDurations(periods),
-    outstandingItems: findOutstandingItems(view),
+    outstandingItems: filterItems(view.items, 'on_loan').map((item) => buildHeldItem(view, item)),
     conflicts: view.items.flatMap((item) => {
       const conflict = view.conflictsByItemId.get(item.id);
       return conflict ? { ...conflict, item } : [];
@@ -91,15 +86,6 @@ function appendTombstones<Value extends Item | Attendee>(
 
 function sumDurations(periods: readonly ReportPeriod[]): number {
   return periods.reduce((totalMs, { durationMs }) => totalMs + durationMs, 0);
-}
-
-function findOutstandingItems(view: EventView): OutstandingItem[] {
-  return view.items
-    .filter((item) => item.state === 'on_loan')
-    .map((item) => ({
-      item,
-      heldSince: findCurrentPeriod(item, view.entriesByItemId.get(item.id))?.startedAt ?? null,
-    }));
 }
 
 function buildItemReport(view: EventView, item: Item, nowMs: number): ItemReport {
@@ -125,7 +111,7 @@ function buildAttendeeReports(view: EventView, allPeriods: ReportPeriod[]): Atte
         attendee,
         periods,
         borrowedItemCount: new Set(periods.map((period) => period.itemId)).size,
-        heldItemCount: view.itemsByHolderId.get(attendee.id)?.length ?? 0,
+        heldItemCount: getHeldItems(view, attendee.id).length,
       };
     });
 }

@@ -8,6 +8,7 @@ import type {
   ItemUpdate,
   LoanEntryCreate,
 } from '@/types/models';
+import { getIds } from '@/utils/collections';
 
 /** An operation on a list route. Neighbours of one kind can share a request. */
 export type ListOperation =
@@ -58,6 +59,6 @@ export function getAffectedIds({ eventId, operation }: QueuedWrite): string[] {
   if (operation.kind === 'createLoanEntries') {
     return operation.records.flatMap((entry) => [entry.id, entry.itemId]);
   }
-  if (isListOperation(operation)) return operation.records.map((record) => record.id);
+  if (isListOperation(operation)) return getIds(operation.records);
   return ['recordId' in operation ? operation.recordId : eventId];
 }

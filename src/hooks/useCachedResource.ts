@@ -18,14 +18,14 @@ export function useCachedResource<Data>(
   const client = useSyncClient();
   const data = useSyncSelector(select);
   // SWR re-renders only for the fields that were read, so they are read only without `data`.
-  const loading = useSWR(key, () => load(client).then(() => 'loaded'), {
+  const loadState = useSWR(key, () => load(client).then(() => 'loaded'), {
     shouldRetryOnError: false,
   });
 
   if (data !== undefined) return { status: 'ready', data };
-  if (loading.data) return { status: 'not_found' };
-  if (loading.error && !loading.isValidating) {
-    return { status: 'error', retry: () => void loading.mutate() };
+  if (loadState.data) return { status: 'not_found' };
+  if (loadState.error && !loadState.isValidating) {
+    return { status: 'error', retry: () => void loadState.mutate() };
   }
   return { status: 'loading' };
 }

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { renderGearCsv } from '@/documents/csv/gearCsv';
 import { renderLoanHistoryCsv } from '@/documents/csv/loanHistoryCsv';
 import type { EventView } from '@/domain/eventView';
 import { showToast } from '@/platform/feedback';
+import { formatCalendarDate } from '@/utils/calendarDates';
 import { buildFileBaseName } from '@/utils/fileName';
 
 import { useAsyncAction } from './useAsyncAction';
@@ -28,7 +28,7 @@ export function useCsvExport(view: EventView): CsvExport {
 
   const { runAction: exportCsv } = useAsyncAction(async (kind: keyof typeof RENDERERS) => {
     const nowMs = Date.now();
-    const date = lightFormat(nowMs, 'yyyy-MM-dd');
+    const date = formatCalendarDate(new Date(nowMs));
     const baseName = buildFileBaseName(view.event.name, t(`csv.fileNames.${kind}`), date);
     try {
       const text = RENDERERS[kind](view, getCsvDelimiter(getLocales()[0].decimalSeparator), nowMs);

@@ -9,7 +9,7 @@ import { useEvents } from './useEvents';
 /** The user's events in display order, with their section headings. */
 export function useEventListRows(): Resource<EventListRow[]> {
   const resource = useEvents();
-  const events = resource.status === 'ready' ? resource.data : undefined;
+  const events = resource.data;
   const today = formatCalendarDate(new Date());
   const rows = useMemo(() => buildEventListRows(events ?? [], today), [events, today]);
   return resource.status === 'ready' ? { status: 'ready', data: rows } : resource;

@@ -4,15 +4,17 @@ import { useDependencies } from '@/contexts/DependenciesContext';
 import { useAuthenticatedSession } from '@/contexts/SessionContext';
 import type { EventView } from '@/domain/eventView';
 import {
-  addSighting,
+  markItemSeen,
   EMPTY_PROGRESS,
   type GearCheckProgress,
   parseProgress,
-  removeSighting,
+  markItemUnseen,
 } from '@/domain/gearCheck';
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/platform/feedback';
 import { getUserKeyPrefix } from '@/sync/storageKeys';
+
+import { useLatestRef } from './useLatestRef';
 
 export interface GearCheckActions {
   markSeen: (itemId: string) => void;
@@ -30,10 +32,7 @@ export function useGearCheckProgress(
   const [progress, setProgress] = useState<GearCheckProgress | null>(null);
   // Several labels in one camera frame update the progress before the next render.
   const progressRef = useRef(progress);
-  const viewRef = useRef(view);
-  useEffect(() => {
-    viewRef.current = view;
-  }, [view]);
+  const viewRef = useLatestRef(view);
 
   useEffect(() => {
     void storage
@@ -59,11 +58,11 @@ export function useGearCheckProgress(
 
     return {
       markSeen: (itemId) =>
-        updateProgress((current) => addSighting(current, viewRef.current, itemId, new Date())),
-      markUnseen: (itemId) => updateProgress((current) => removeSighting(current, itemId)),
+        updateProgress((current) => markItemSeen(current, viewRef.current, itemId, new Date())),
+      markUnseen: (itemId) => updateProgress((current) => markItemUnseen(current, itemId)),
       restartCheck: () => updateProgress(() => EMPTY_PROGRESS),
     };
-  }, [storage, storageKey]);
+  }, [storage, storageKey, viewRef]);
 
   return { progress, ...actions };
 }

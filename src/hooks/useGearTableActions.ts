@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 
 import type { EventView } from '@/domain/eventView';
 import type { Item } from '@/types/models';
+import { getIds } from '@/utils/collections';
 import { isHandlingSecondTap } from '@/utils/doubleTap';
 
 import { useLoanActions } from './useLoanActions';
@@ -36,7 +37,7 @@ export function useGearTableActions(view: EventView): GearTableActions {
   );
 
   function deselectItems(items: readonly Item[]): void {
-    const removedIds = new Set(items.map((item) => item.id));
+    const removedIds = new Set(getIds(items));
     selection.selectIds([...selection.selectedIds].filter((id) => !removedIds.has(id)));
   }
 

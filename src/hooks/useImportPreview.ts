@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAuthenticatedSession } from '@/contexts/SessionContext';
 import { filePicker } from '@/platform/filePicker/filePicker';
 import type { PickedFile } from '@/platform/filePicker/types';
-import { ApiRequestError } from '@/services/apiProblem';
+import { getProblemKind } from '@/services/apiProblem';
 import { getFileRefusal, previewImport } from '@/services/importService';
 import type { ImportKind, ImportOptions, ImportPreview } from '@/types/imports';
 import { MAX_UPLOAD_BYTES } from '@/types/upload';
@@ -13,7 +13,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useErrorDescriber } from './useErrorDescriber';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
-export interface ImportState {
+interface ImportState {
   file?: PickedFile;
   /** Stays in place while a correction is being read, and when that fails. */
   preview?: ImportPreview;
@@ -38,7 +38,7 @@ export function useImportPreview(kind: ImportKind): ImportSession {
   function describeFailure(error: unknown, retry: () => void): ImportState['failure'] {
     const refusal = getFileRefusal(error);
     if (refusal) return { message: t(`imports.errors.${refusal.cause}`, { ...refusal }) };
-    const isRefused = error instanceof ApiRequestError && error.problem.kind === 'refused';
+    const isRefused = getProblemKind(error) === 'refused';
     return { message: describeError(error), retry: isRefused ? undefined : retry };
   }
 

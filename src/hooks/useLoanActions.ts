@@ -1,32 +1,31 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
+import type { Borrower } from '@/domain/attendeeChoices';
 import { describeHolders, describeItems, getItemDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import type { Handover } from '@/domain/rules/loanRules';
+import type { DamageReport } from '@/domain/schemas/damageSchema';
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/platform/feedback';
 import type { Item } from '@/types/models';
+import { getIds } from '@/utils/collections';
 import { isHandlingSecondTap } from '@/utils/doubleTap';
 
 import { useCommands } from './useCommands';
 import { useErrorDescriber } from './useErrorDescriber';
+import { useLatestRef } from './useLatestRef';
 import { useLoanGate } from './useLoanGate';
 
 /** Each action resolves to whether it was stored. It reports its own success and failure. */
 export interface LoanActions {
   /** Checks out the available `items`, and swaps those that someone else holds. */
-  lendItems(items: readonly Item[], attendee: { id: string; name: string }): Promise<boolean>;
+  lendItems(items: readonly Item[], borrower: Borrower): Promise<boolean>;
   checkInItems(items: readonly Item[], damage?: DamageReport): Promise<boolean>;
   undoEntries(entryIds: string[]): Promise<boolean>;
   resolveConflict(itemId: string, holderId: string | null): Promise<boolean>;
 }
 
-export interface DamageReport {
-  note: string;
-  shouldRetire: boolean;
-}
-
-function toHandover(item: Item, toAttendeeId: string | null, note?: string): Handover {
+function buildHandover(item: Item, toAttendeeId: string | null, note?: string): Handover {
   return { itemId: item.id, fromAttendeeId: item.holderId, toAttendeeId, note };
 }
 
@@ -39,10 +38,7 @@ export function useLoanActions(view: EventView): LoanActions {
   const requireEntitlement = useLoanGate();
   const describeError = useErrorDescriber();
   const eventId = view.event.id;
-  const viewRef = useRef(view);
-  useEffect(() => {
-    viewRef.current = view;
-  }, [view]);
+  const viewRef = useLatestRef(view);
 
   return useMemo(() => {
     async function runGated(action: () => Promise<void>): Promise<boolean> {
@@ -72,33 +68,27 @@ export function useLoanActions(view: EventView): LoanActions {
     return {
       undoEntries: (entryIds) => undoEntries(entryIds),
 
-      lendItems: (items, attendee) =>
+      lendItems: (items, borrower) =>
         runGated(async () => {
-          const handovers = items.map((item) => toHandover(item, attendee.id));
+          const handovers = items.map((item) => buildHandover(item, borrower.id));
           const entryIds = await commands.recordHandovers(eventId, handovers);
           const action = items.every((item) => item.holderId) ? 'swap' : 'out';
-          const subject = describeItems(
-            viewRef.current,
-            items.map(({ id }) => id),
-          );
+          const subject = describeItems(viewRef.current, getIds(items));
           showToast({
             tone: 'success',
             title: i18n.t(`loans.toast.${action}`, { subject }),
-            detail: i18n.t('loans.toast.to', { name: attendee.name }),
+            detail: i18n.t('loans.toast.to', { name: borrower.name }),
             action: { label: i18n.t('common.undo'), onPress: () => undoEntries(entryIds) },
           });
         }),
 
       checkInItems: (items, damage) =>
         runGated(async () => {
-          const handovers = items.map((item) => toHandover(item, null, damage?.note));
+          const handovers = items.map((item) => buildHandover(item, null, damage?.note));
           const entryIds = await commands.recordHandovers(eventId, handovers);
           const retiredItems = damage?.shouldRetire ? items : [];
           await setRetired(retiredItems, true);
-          const subject = describeItems(
-            viewRef.current,
-            items.map(({ id }) => id),
-          );
+          const subject = describeItems(viewRef.current, getIds(items));
           showToast({
             tone: 'success',
             title: i18n.t(`loans.toast.${damage?.shouldRetire ? 'retired' : 'in'}`, { subject }),
@@ -120,5 +110,5 @@ export function useLoanActions(view: EventView): LoanActions {
           });
         }),
     };
-  }, [commands, describeError, eventId, requireEntitlement]);
+  }, [commands, describeError, eventId, requireEntitlement, viewRef]);
 }

@@ -54,13 +54,12 @@ export function useMyGear(view: EventView): MyGear {
   const eventId = view.event.id;
   const inventory = useInventory();
   const warnings = useReuseWarnings(eventId);
-  const allEvents = useEvents();
-  const events = (allEvents.status === 'ready' ? allEvents.data : []).filter(
+  const events = (useEvents().data ?? []).filter(
     (event) => event.id !== eventId && event.itemCount > 0,
   );
   const [sourceEventId, selectEvent] = useState<string | null>(null);
   const sourceResource = useEventView(sourceEventId ?? eventId);
-  const sourceView = sourceResource.status === 'ready' ? sourceResource.data : undefined;
+  const sourceView = sourceResource.data;
 
   const reusableItems = useMemo(() => selectReusableItems(view, inventory), [view, inventory]);
   const items = useMemo(

@@ -7,7 +7,7 @@ import { generateId } from '@/domain/ids';
 import { filePicker } from '@/platform/filePicker/filePicker';
 import { PhotoPickerError } from '@/platform/filePicker/photoPickerError';
 import type { PhotoSource } from '@/platform/filePicker/types';
-import { ApiRequestError, getErrorCode } from '@/services/apiProblem';
+import { getErrorCode, getProblemKind } from '@/services/apiProblem';
 import { uploadPhoto } from '@/services/photoService';
 import type { UploadContent } from '@/types/upload';
 
@@ -38,7 +38,7 @@ export function usePhotoUpload(
   function describePhotoError(error: unknown): string {
     if (error instanceof PhotoPickerError) return t(`photos.errors.${error.code}`);
     if (getErrorCode(error) === 'limit_exceeded') return t('photos.errors.limit');
-    const isUnreachable = error instanceof ApiRequestError && error.problem.kind === 'unreachable';
+    const isUnreachable = getProblemKind(error) === 'unreachable';
     return isUnreachable ? t('photos.errors.unreachable') : describeError(error);
   }
 

@@ -34,8 +34,7 @@ function useEventViews(eventIds: string[]): EventView[] {
 /** The label codes that are on loan or retired in an event other than `eventId`. */
 export function useReuseWarnings(eventId: string): ReadonlyMap<string, ReuseWarning> {
   const inventory = useInventory();
-  const resource = useEvents();
-  const events = resource.status === 'ready' ? resource.data : undefined;
+  const events = useEvents().data;
   const otherEvents = useMemo(
     () => events?.filter((event) => event.id !== eventId) ?? [],
     [events, eventId],

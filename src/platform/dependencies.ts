@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import { getRandomBytes } from 'expo-crypto';
 
+import type { GetRandomBytes } from '@/domain/ids';
 import type { ApiClient } from '@/services/apiClient';
 
 import { appleAuthentication } from './apple/appleAuthentication';
@@ -29,7 +30,7 @@ export interface AppDependencies {
   storage: KeyValueStorage;
   secretStore: SecretStore;
   tabCoordinator: TabCoordinator;
-  getRandomBytes: (byteCount: number) => Uint8Array;
+  getRandomBytes: GetRandomBytes;
   createBilling: (api: ApiClient) => Billing;
   appleAuthentication: AppleAuthentication;
   crashReporter: CrashReporter;

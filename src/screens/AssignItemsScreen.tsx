@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
+import { filterItems } from '@/domain/gearList';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { useSelection } from '@/hooks/useSelection';
@@ -40,10 +41,7 @@ function AssignItemsContent({ view, attendeeId }: AssignItemsContentProps): Reac
   const { lendItems } = useLoanActions(view);
   const selection = useSelection();
   const name = getAttendeeDisplayName(view, attendeeId);
-  const items = useMemo(
-    () => view.items.filter(({ state }) => state === 'available'),
-    [view.items],
-  );
+  const items = useMemo(() => filterItems(view.items, 'available'), [view.items]);
   const selectedItems = items.filter((item) => selection.selectedIds.has(item.id));
   const emptyReason = view.items.length === 0 ? 'noGear' : 'noneAvailable';
 

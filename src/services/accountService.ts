@@ -5,15 +5,15 @@ import { hasFields, isNoContent } from './responseValidators';
 
 const isAccount = hasFields('id', 'entitlement');
 
-export function getAccount(client: ApiClient): Promise<Account> {
-  return sendRequest(client, { url: '/account' }, isAccount);
+export function getAccount(api: ApiClient): Promise<Account> {
+  return sendRequest(api, { url: '/account' }, isAccount);
 }
 
 /** Copies an entitlement to the account, where the later `expiresAt` stands. */
-export function updateEntitlement(client: ApiClient, data: Entitlement): Promise<Account> {
-  return sendRequest(client, { method: 'put', url: '/account/entitlement', data }, isAccount);
+export function updateEntitlement(api: ApiClient, data: Entitlement): Promise<Account> {
+  return sendRequest(api, { method: 'put', url: '/account/entitlement', data }, isAccount);
 }
 
-export async function deleteAccount(client: ApiClient): Promise<void> {
-  await sendRequest(client, { method: 'delete', url: '/account' }, isNoContent);
+export async function deleteAccount(api: ApiClient): Promise<void> {
+  await sendRequest(api, { method: 'delete', url: '/account' }, isNoContent);
 }

@@ -29,13 +29,13 @@ function formatRoute({ method = 'get', url = '' }: AxiosRequestConfig = {}): str
 /** Creates a client whose failed requests reject with an `ApiRequestError`. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { baseUrl, token, adapter, onUnauthorized } = options;
-  const client = axios.create({
+  const api = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     adapter,
   });
-  client.interceptors.response.use(undefined, (error: unknown) => {
+  api.interceptors.response.use(undefined, (error: unknown) => {
     if (!axios.isAxiosError(error)) throw error;
     const { response, config } = error;
     const problem: ApiProblem = response
@@ -44,7 +44,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (problem.kind === 'unauthorized') onUnauthorized?.();
     throw new ApiRequestError(problem, formatRoute(config), response?.status ?? null);
   });
-  return client;
+  return api;
 }
 
 /**
@@ -52,11 +52,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
  * something other than the API, such as a captive portal, and counts as unreachable.
  */
 export async function sendRequest<T>(
-  client: ApiClient,
+  api: ApiClient,
   config: AxiosRequestConfig,
   isValid: ResponseValidator,
 ): Promise<T> {
-  const response = await client.request<T>(config);
+  const response = await api.request<T>(config);
   if (!isValid(response)) {
     throw new ApiRequestError({ kind: 'unreachable' }, formatRoute(config), response.status);
   }

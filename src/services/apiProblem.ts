@@ -78,3 +78,8 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
     ? error.problem.code
     : undefined;
 }
+
+/** Undefined unless `error` is a failed request. */
+export function getProblemKind(error: unknown): ApiProblem['kind'] | undefined {
+  return error instanceof ApiRequestError ? error.problem.kind : undefined;
+}

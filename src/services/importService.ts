@@ -30,7 +30,7 @@ export function getFileRefusal(error: unknown): FileRefusal | null {
 
 /** Has the server read a CSV or XLSX file. Nothing is stored. */
 export async function previewImport(
-  client: ApiClient,
+  api: ApiClient,
   kind: ImportKind,
   content: UploadContent,
   { mapping, worksheet, hasHeader }: ImportOptions,
@@ -41,7 +41,7 @@ export async function previewImport(
     hasHeader: hasHeader?.toString(),
   });
   const body = await sendRequest<Omit<ImportPreview, 'kind'>>(
-    client,
+    api,
     { ...request, method: 'post', url: `/imports/${kind}` },
     hasFields('rows', 'skipped'),
   );

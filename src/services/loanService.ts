@@ -4,9 +4,9 @@ import { type ApiClient, sendRequest } from './apiClient';
 import { isChanges } from './responseValidators';
 
 export function createLoanEntries(
-  client: ApiClient,
+  api: ApiClient,
   eventId: string,
   data: LoanEntryCreate[],
 ): Promise<Changes> {
-  return sendRequest(client, { method: 'post', url: `/events/${eventId}/loans`, data }, isChanges);
+  return sendRequest(api, { method: 'post', url: `/events/${eventId}/loans`, data }, isChanges);
 }

@@ -14,18 +14,18 @@ function getPhotoPath(photoId: string): string {
   return `/photos/${photoId}`;
 }
 
-export function getPhotoUrl(client: ApiClient, photoId: string): string {
-  return client.getUri({ url: getPhotoPath(photoId) });
+export function getPhotoUrl(api: ApiClient, photoId: string): string {
+  return api.getUri({ url: getPhotoPath(photoId) });
 }
 
 export function uploadPhoto(
-  client: ApiClient,
+  api: ApiClient,
   photoId: string,
   content: UploadContent,
   { onProgress, signal }: UploadOptions,
 ): Promise<void> {
   return sendRequest(
-    client,
+    api,
     {
       ...buildUploadRequest(content),
       method: 'put',
@@ -37,9 +37,9 @@ export function uploadPhoto(
   );
 }
 
-export function downloadPhoto(client: ApiClient, photoId: string): Promise<Blob> {
+export function downloadPhoto(api: ApiClient, photoId: string): Promise<Blob> {
   return sendRequest(
-    client,
+    api,
     { url: getPhotoPath(photoId), responseType: 'blob' },
     ({ headers }) => headers['content-type'] === 'image/jpeg',
   );

@@ -25,6 +25,7 @@ import {
 import { isListOperation, type Operation } from '@/domain/writes';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { AttendeeUpdate, EventCreate, EventUpdate, ItemUpdate } from '@/types/models';
+import { getIds } from '@/utils/collections';
 
 import { splitOperation } from './batching';
 import { loadDeviceId } from './deviceId';
@@ -87,7 +88,7 @@ export function createCommands({
         buildNewWrite(view.event, part, getRandomBytes, view),
       );
       await appendWrites(eventId, writes);
-      return isListOperation(operation) ? operation.records.map((record) => record.id) : [];
+      return isListOperation(operation) ? getIds(operation.records) : [];
     });
   }
 

@@ -3,6 +3,7 @@ import type { Operation, QueuedWrite } from '@/domain/writes';
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { TabChannel, TabCoordinator } from '@/platform/tabs/types';
 import type { Changes } from '@/types/models';
+import { getIds } from '@/utils/collections';
 import { createEmitter } from '@/utils/emitter';
 
 import { RecordCache } from './recordCache';
@@ -10,7 +11,7 @@ import { getUserKeyPrefix } from './storageKeys';
 import { WriteQueue } from './writeQueue';
 
 /** The server's acceptance of one request. `changes` is null if it had none to return. */
-export interface Acknowledgement {
+interface Acknowledgement {
   eventId: string;
   kind: Operation['kind'];
   writeIds: string[];
@@ -170,6 +171,6 @@ export class LocalStore {
   private async removeDeletedEvent(eventId: string): Promise<void> {
     const refusedWrites = this.queue.snapshot.refused.filter((write) => write.eventId === eventId);
     await this.cache.removeEvent(eventId);
-    await this.queue.remove(refusedWrites.map((write) => write.id));
+    await this.queue.remove(getIds(refusedWrites));
   }
 }

@@ -1,5 +1,6 @@
 import type { GetRandomBytes } from '@/domain/ids';
 import type { Operation, QueuedWrite } from '@/domain/writes';
+import { getIds } from '@/utils/collections';
 
 import type { LocalStore } from './localStore';
 import { buildNewWrite } from './newWrites';
@@ -34,7 +35,7 @@ export function createQueueControls(
       await store.addToQueue(eventId, () => queue.prepend(write));
     }
     await store.cache.events.load(eventId);
-    await queue.clearRefusals(refusedWrites.map(({ id }) => id));
+    await queue.clearRefusals(getIds(refusedWrites));
     store.announceQueueChange();
   }
 

@@ -1,6 +1,7 @@
 import { getAffectedIds, type Refusal } from '@/domain/writes';
 import type { ApiClient } from '@/services/apiClient';
 import { ApiRequestError } from '@/services/apiProblem';
+import { getIds } from '@/utils/collections';
 
 import { type Batch, buildBatch } from './batching';
 import type { ReportFailure } from './failureReporter';
@@ -47,7 +48,7 @@ export class QueueSender {
     const { kind } = operation;
     const changes = await sendOperation(this.api, eventId, operation);
     if (changes) await this.puller.rebuildIfRolledBack(changes.event);
-    await this.store.acknowledge({ eventId, kind, changes, writeIds: writes.map(({ id }) => id) });
+    await this.store.acknowledge({ eventId, kind, changes, writeIds: getIds(writes) });
     this.canMergeWrites = true;
     if (kind === 'deleteEvent' || kind === 'deleteItem') this.puller.requestInventory();
   }

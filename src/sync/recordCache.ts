@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/platform/storage/types';
 import type { Changes, Event, Item } from '@/types/models';
+import { getIds } from '@/utils/collections';
 
 import { type ChangeSource, EventCache, isNeededOffline } from './eventCache';
 import { EventListCache } from './eventListCache';
@@ -55,7 +56,7 @@ export class RecordCache {
     const deletedIds = new Set([
       ...this.eventList.eventsById.keys(),
       ...this.events.listLoadedIds(),
-      ...storedEvents.map((event) => event.id),
+      ...getIds(storedEvents),
     ]);
     events.forEach((event) => deletedIds.delete(event.id));
     for (const eventId of deletedIds) await this.removeEvent(eventId);

@@ -21,7 +21,7 @@ import type { QueuedWrites } from './writeQueue';
 /** Long enough for the Events screen to appear first. */
 const PRELOAD_DELAY_MS = 500;
 
-export interface SyncClientOptions {
+interface SyncClientOptions {
   userId: string;
   token: string;
   apiUrl: string;

@@ -1,4 +1,4 @@
-import { type ApiProblem, ApiRequestError } from '@/services/apiProblem';
+import { getProblemKind } from '@/services/apiProblem';
 
 import { Backoff } from './backoff';
 import type { ReportFailure } from './failureReporter';
@@ -14,10 +14,6 @@ interface SyncEngineOptions {
   statusTracker: StatusTracker;
   reportFailure: ReportFailure;
   onUnauthorized: () => void;
-}
-
-function getProblemKind(error: unknown): ApiProblem['kind'] | undefined {
-  return error instanceof ApiRequestError ? error.problem.kind : undefined;
 }
 
 /** Runs one request at a time, writes before pulls, and retries with backoff after a failure. */

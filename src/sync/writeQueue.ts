@@ -1,6 +1,6 @@
 import type { QueuedWrite, Refusal, RefusedWrite } from '@/domain/writes';
 import type { KeyValueStorage } from '@/platform/storage/types';
-import { indexById, reuseIfEqual } from '@/utils/collections';
+import { getIds, indexById, reuseIfEqual } from '@/utils/collections';
 import { compareCodeUnits } from '@/utils/sortedList';
 
 import { StorageTable } from './storageTable';
@@ -63,7 +63,7 @@ export class WriteQueue {
     try {
       for (const write of writes) await this.writeTable.set(write.id, write);
     } catch (error) {
-      await this.writeTable.remove(writes.map((write) => write.id));
+      await this.writeTable.remove(getIds(writes));
       throw error;
     }
     this.writes = this.writes.concat(writes);

@@ -1,3 +1,7 @@
+export function getIds(values: readonly { id: string }[]): string[] {
+  return values.map(({ id }) => id);
+}
+
 export function indexById<Value extends { id: string }>(
   values: readonly Value[],
 ): Map<string, Value> {

@@ -1,4 +1,4 @@
-export interface Emitter<Value> {
+interface Emitter<Value> {
   /** Returns the function that removes `listener`. */
   subscribe: (listener: (value: Value) => void) => () => void;
   emit: (value: Value) => void;

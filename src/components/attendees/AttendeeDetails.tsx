@@ -41,11 +41,11 @@ export function AttendeeDetails({
   const loans = useMemo(() => getAttendeeLoans(view, attendee.id), [view, attendee.id]);
   const rows = useMemo(() => [...loans.heldItems, ...loans.earlierLoans], [loans]);
 
-  function renderHeldItem({ item, startedAt }: HeldItem): ReactElement {
+  function renderHeldItem({ item, heldSince }: HeldItem): ReactElement {
     return (
       <HeldItemCard
         item={item}
-        startedAt={startedAt}
+        heldSince={heldSince}
         displayName={getItemDisplayName(view, item.id)}
         nowMs={nowMs}
         isPending={view.pendingIds.has(item.id)}

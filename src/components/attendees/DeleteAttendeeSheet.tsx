@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
 import { getItemDisplayName } from '@/domain/displayNames';
-import type { EventView } from '@/domain/eventView';
+import { type EventView, getHeldItems } from '@/domain/eventView';
 import { useCommands } from '@/hooks/useCommands';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { showToast } from '@/platform/feedback';
@@ -28,7 +28,7 @@ export function DeleteAttendeeSheet({
   const navigation = useNavigation();
   const commands = useCommands();
   const { checkInItems } = useLoanActions(view);
-  const heldItems = view.itemsByHolderId.get(id) ?? [];
+  const heldItems = getHeldItems(view, id);
 
   async function checkInHeldItems(): Promise<void> {
     // If the sheet stayed open, its Delete button would appear under the user's finger.

@@ -42,7 +42,7 @@ function describeOpenLoan(startedAt: string, nowMs: number): string {
 
 export const HeldItemCard = memo(function HeldItemCard({
   item,
-  startedAt,
+  heldSince,
   displayName,
   nowMs,
   isPending,
@@ -62,7 +62,7 @@ export const HeldItemCard = memo(function HeldItemCard({
       >
         <RowContent
           title={displayName}
-          subtitle={startedAt ? describeOpenLoan(startedAt, nowMs) : undefined}
+          subtitle={heldSince ? describeOpenLoan(heldSince, nowMs) : undefined}
           leading={<ItemThumbnail item={item} />}
         >
           <ChipRow>

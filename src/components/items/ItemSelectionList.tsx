@@ -13,6 +13,7 @@ import { useSearch } from '@/hooks/useSearch';
 import type { Selection } from '@/hooks/useSelection';
 import { SPACING } from '@/styles/tokens/layout';
 import type { Item } from '@/types/models';
+import { getIds } from '@/utils/collections';
 
 import { ItemThumbnail } from './ItemThumbnail';
 
@@ -41,7 +42,7 @@ export function ItemSelectionList({
 }: ItemSelectionListProps): ReactElement {
   const { t } = useTranslation();
   const { query, setQuery, matches } = useSearch(items, getSearchText);
-  const matchIds = new Set(matches.map((item) => item.id));
+  const matchIds = new Set(getIds(matches));
   const otherIds = [...selectedIds].filter((id) => !matchIds.has(id));
   const toggleAllAction = matches.every((item) => selectedIds.has(item.id))
     ? { label: t('common.selectNone'), onPress: () => selectIds(otherIds) }

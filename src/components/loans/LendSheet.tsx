@@ -6,6 +6,7 @@ import { describeItems } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { useHandoverSheet } from '@/hooks/useHandoverSheet';
 import type { Item } from '@/types/models';
+import { getIds } from '@/utils/collections';
 
 import { AttendeePickerSheet } from './AttendeePickerSheet';
 import { LoanItemHeader } from './LoanItemHeader';
@@ -29,10 +30,7 @@ export function LendSheet({ view, items, onClose, onLent }: LendSheetProps): Rea
   const [firstItem] = currentItems;
   const holderIds = new Set(currentItems.map((item) => item.holderId));
   const isSwap = !holderIds.has(null);
-  const subject = describeItems(
-    view,
-    items.map(({ id }) => id),
-  );
+  const subject = describeItems(view, getIds(items));
 
   function lendTo(borrower: Borrower): Promise<void> {
     const movingItems = currentItems.filter((item) => item.holderId !== borrower.id);

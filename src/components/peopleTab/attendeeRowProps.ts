@@ -1,6 +1,6 @@
 import type { SyncFlags } from '@/components/sync/SyncChips';
 import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
-import type { EventView } from '@/domain/eventView';
+import { type EventView, getHeldItems } from '@/domain/eventView';
 import type { Attendee } from '@/types/models';
 import { isShallowEqual, reuseIfEqual } from '@/utils/collections';
 
@@ -12,7 +12,7 @@ export interface AttendeeRowProps extends SyncFlags {
 }
 
 export function getHeldItemNames(view: EventView, attendee: Attendee): string[] {
-  const heldItems = view.itemsByHolderId.get(attendee.id) ?? [];
+  const heldItems = getHeldItems(view, attendee.id);
   return heldItems.map((item) => getItemDisplayName(view, item.id));
 }
 

@@ -10,16 +10,16 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import type { RowPosition } from '@/components/ui/ListRow';
 import { RowContent } from '@/components/ui/RowContent';
+import type { HeldItem } from '@/domain/attendeeLoans';
 import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
-import type { OutstandingItem } from '@/domain/report';
 import { formatDateTime } from '@/i18n/formatDate';
 import { SPACING } from '@/styles/tokens/layout';
 import { joinDetails } from '@/utils/text';
 
 interface OutstandingCardProps extends RowPosition {
   view: EventView;
-  outstandingItem: OutstandingItem;
+  outstandingItem: HeldItem;
 }
 
 export function OutstandingCard({

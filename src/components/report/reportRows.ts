@@ -1,11 +1,6 @@
 import { getRowPosition, type RowPosition } from '@/components/ui/ListRow';
-import type {
-  AttendeeReport,
-  EventReport,
-  ItemReport,
-  OutstandingItem,
-  ReportPeriod,
-} from '@/domain/report';
+import type { HeldItem } from '@/domain/attendeeLoans';
+import type { AttendeeReport, EventReport, ItemReport, ReportPeriod } from '@/domain/report';
 
 export type SectionName = 'outstanding' | 'notes' | 'items' | 'attendees';
 
@@ -13,7 +8,7 @@ type RowContent =
   | { type: 'header'; section: SectionName }
   | { type: 'toggle'; section: SectionName; rowCount: number }
   | { type: 'nothingOutstanding' }
-  | { type: 'outstanding'; outstandingItem: OutstandingItem }
+  | { type: 'outstanding'; outstandingItem: HeldItem }
   | { type: 'note'; period: ReportPeriod }
   | { type: 'item'; itemReport: ItemReport; maxDurationMs: number }
   | { type: 'attendee'; attendeeReport: AttendeeReport };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/RowContent';
 import type { EventView } from '@/domain/eventView';
+import { filterItems } from '@/domain/gearList';
 import type { ScannerModeState } from '@/hooks/useScannerMode';
 
 import { QuickCheckInSummary } from './QuickCheckInSummary';
@@ -28,7 +29,7 @@ export function ModeSummary({ view, modeState }: ModeSummaryProps): ReactElement
           title={t('scanner.standard.title')}
           subtitle={t('scanner.standard.counts', {
             onLoanCount: view.event.onLoanCount,
-            availableCount: view.items.filter(({ state }) => state === 'available').length,
+            availableCount: filterItems(view.items, 'available').length,
           })}
         />
       );

@@ -33,9 +33,7 @@ export function OtherEventSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { addItems } = useCommands();
-  const events = useEvents();
-  const otherEvent =
-    events.status === 'ready' ? events.data.find(({ id }) => id === item.eventId) : undefined;
+  const otherEvent = useEvents().data?.find(({ id }) => id === item.eventId);
   const warning = useReuseWarnings(view.event.id).get(item.labelCode);
   const { runAction, isRunning, errorMessage } = useAsyncAction(() =>
     addItems(view.event.id, [buildReusedItem(item)]),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { EventView } from '@/domain/eventView';
+import { type EventView, getHeldItems } from '@/domain/eventView';
 import type { ScannerModeState } from '@/hooks/useScannerMode';
 import { SPACING } from '@/styles/tokens/layout';
 
@@ -26,7 +26,7 @@ export function QuickLendSummary({ view, modeState }: QuickLendSummaryProps): Re
     );
   }
 
-  const count = view.itemsByHolderId.get(borrower.id)?.length ?? 0;
+  const count = getHeldItems(view, borrower.id).length;
   return (
     <View style={styles.summary}>
       <View style={styles.titles}>

@@ -47,7 +47,7 @@ export function SidebarEventList({
 
   return (
     <VirtualList
-      data={rows.status === 'ready' ? rows.data : []}
+      data={rows.data ?? []}
       keyExtractor={getEventListRowKey}
       getItemType={(row) => typeof row}
       contentContainerStyle={styles.list}

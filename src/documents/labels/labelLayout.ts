@@ -14,7 +14,7 @@ interface TextLine {
 }
 
 /** One label's content, in millimetres from its top-left corner. */
-export interface LabelLayout {
+interface LabelLayout {
   qrPath: string;
   qrTransform: string;
   textX: number;

@@ -14,7 +14,7 @@ import {
   splitIntoSheets,
 } from './labelStocks';
 
-export interface LabelSheetOptions {
+interface LabelSheetOptions {
   eventName: string;
   items: readonly LabelItem[];
   stock: LabelStock;

@@ -1,7 +1,7 @@
 import type { LoanAction, LoanEntryCreate } from '@/types/models';
 
 import { DomainError } from '../domainError';
-import type { EventView } from '../eventView';
+import { type EventView, findLastEntry } from '../eventView';
 import { normalizeFields } from '../fields';
 import { generateId, type GetRandomBytes } from '../ids';
 import type { Operation } from '../writes';
@@ -47,7 +47,7 @@ function assertCurrentHolders(view: EventView, handovers: readonly Handover[]): 
 
 /** The device's time, or just after the item's last entry if the clock is behind that. */
 function getHandoverTime(view: EventView, itemId: string, nowMs: number): string {
-  const lastEntry = view.entriesByItemId.get(itemId)?.at(-1);
+  const lastEntry = findLastEntry(view, itemId);
   const earliestMs = lastEntry ? Date.parse(lastEntry.at) + 1 : nowMs;
   return new Date(Math.max(nowMs, earliestMs)).toISOString();
 }
@@ -99,7 +99,7 @@ function reverseEntry(view: EventView, entryId: string): Transition {
   const entry = view.entries.find(({ id }) => id === entryId);
   if (!entry) throw new DomainError('not_found', `Entry ${entryId} does not exist`);
   const { itemId, attendeeId, fromAttendeeId } = entry;
-  if (view.entriesByItemId.get(itemId)?.at(-1)?.id !== entryId) {
+  if (findLastEntry(view, itemId)?.id !== entryId) {
     throw new DomainError('not_last_entry', `Entry ${entryId} is not the last of item ${itemId}`);
   }
   return { itemId, fromAttendeeId: attendeeId, toAttendeeId: fromAttendeeId, revertsId: entryId };

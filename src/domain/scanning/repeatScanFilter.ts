@@ -1,14 +1,14 @@
-export const REPEAT_SCAN_INTERVAL_MS = 2000;
+const REPEAT_SCAN_INTERVAL_MS = 2000;
 
-export interface RepeatScanFilter {
-  /** Records a sighting of `payload`, and returns whether it counts as a new scan. */
+interface RepeatScanFilter {
+  /** Records a detection of `payload`, and returns whether it counts as a new scan. */
   acceptScan(payload: string): boolean;
-  /** While paused, every sighting is ignored and no recent payload expires. */
+  /** While paused, every detection is ignored and no recent payload expires. */
   setPaused(isPaused: boolean): void;
 }
 
 /**
- * A camera reports a code on every frame. Each sighting restarts that code's own interval, so any
+ * A camera reports a code on every frame. Each detection restarts that code's own interval, so any
  * number of labels held in view are accepted once each.
  */
 export function createRepeatScanFilter(getNowMs = () => performance.now()): RepeatScanFilter {

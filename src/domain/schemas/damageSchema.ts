@@ -7,3 +7,5 @@ export const damageSchema = z.object({
   note: createTextSchema(TEXT_LIMITS.loanNote),
   shouldRetire: z.boolean(),
 });
+
+export type DamageReport = z.infer<typeof damageSchema>;

@@ -3,10 +3,8 @@ import { z } from 'zod';
 import { i18n } from '@/i18n/i18n';
 import { countCodePoints } from '@/utils/text';
 
+import { removeUnstorableCharacters } from '../fields';
 import { TEXT_LIMITS } from '../limits';
-
-/** NUL and lone surrogates, which PostgreSQL cannot store. */
-const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
 /** An optional text field with the server's rules: trimmed, and at most `limit` code points. */
 export function createTextSchema(limit: number): z.ZodString {
@@ -14,7 +12,10 @@ export function createTextSchema(limit: number): z.ZodString {
     .string()
     .trim()
     .refine((text) => countCodePoints(text) <= limit, i18n.t('errors.tooLong', { limit }))
-    .refine((text) => !UNSTORABLE_CHARACTER.test(text), i18n.t('errors.unsupportedCharacter'));
+    .refine(
+      (text) => text === removeUnstorableCharacters(text),
+      i18n.t('errors.unsupportedCharacter'),
+    );
 }
 
 export const nameSchema = createTextSchema(TEXT_LIMITS.name).min(1, i18n.t('errors.nameRequired'));

@@ -21,16 +21,12 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
     beforeSend: scrubEvent,
   });
 
-  const reportedMessages = new Set<string>();
   return {
     reportError(error) {
       Sentry.captureException(error);
     },
     reportSyncFailure({ route, status }) {
       const message = `Sync request failed: route=${route}, status=${status}`;
-      // The queue retries until it succeeds, so each distinct failure is reported once a launch.
-      if (reportedMessages.has(message)) return;
-      reportedMessages.add(message);
       Sentry.captureException(new Error(message), { fingerprint: [message] });
     },
   };

@@ -1,4 +1,4 @@
-export type PhotoPickerErrorCode = 'camera_denied' | 'undecodable_image';
+type PhotoPickerErrorCode = 'camera_denied' | 'undecodable_image';
 
 export class PhotoPickerError extends Error {
   override readonly name = 'PhotoPickerError';

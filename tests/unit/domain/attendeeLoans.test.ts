@@ -19,7 +19,7 @@ describe('getAttendeeLoans', () => {
     ];
     const view = buildEventView({ items: [item], attendees: [dana], entries });
 
-    expect(getAttendeeLoans(view, dana.id).heldItems).toEqual([{ item, startedAt: entries[2].at }]);
+    expect(getAttendeeLoans(view, dana.id).heldItems).toEqual([{ item, heldSince: entries[2].at }]);
   });
 
   it('lists earlier loans newest first', () => {

@@ -1,9 +1,9 @@
 import {
-  addSighting,
+  markItemSeen,
   EMPTY_PROGRESS,
   groupGearCheckItems,
   parseProgress,
-  removeSighting,
+  markItemUnseen,
 } from '@/domain/gearCheck';
 import { buildAttendee, buildEventView, buildItem, buildLoanEntry } from '@tests/support/factories';
 
@@ -23,7 +23,7 @@ function buildViewAfter(entries) {
 }
 
 function buildProgressAfter(entries) {
-  return addSighting(EMPTY_PROGRESS, buildViewAfter(entries), item.id, NOW);
+  return markItemSeen(EMPTY_PROGRESS, buildViewAfter(entries), item.id, NOW);
 }
 
 function findGroup(progress, entries) {
@@ -31,30 +31,30 @@ function findGroup(progress, entries) {
   return Object.keys(groups).find((group) => groups[group].length > 0);
 }
 
-it('counts an available item as unseen until it is sighted', () => {
+it('counts an available item as unseen until it is marked seen', () => {
   expect(findGroup(EMPTY_PROGRESS, [])).toBe('unseen');
   expect(findGroup(buildProgressAfter([]), [])).toBe('present');
 });
 
-it('counts an item as unseen once its sighting is removed', () => {
-  expect(findGroup(removeSighting(buildProgressAfter([]), item.id), [])).toBe('unseen');
+it('counts an item as unseen once its mark is removed', () => {
+  expect(findGroup(markItemUnseen(buildProgressAfter([]), item.id), [])).toBe('unseen');
 });
 
-it('counts an item lent after its sighting as loaned', () => {
+it('counts an item lent after its mark as loaned', () => {
   expect(findGroup(buildProgressAfter([]), [checkout])).toBe('loaned');
 });
 
-it('counts an item lent and returned after its sighting as unseen', () => {
+it('counts an item lent and returned after its mark as unseen', () => {
   expect(findGroup(buildProgressAfter([]), [checkout, checkIn])).toBe('unseen');
 });
 
-it('keeps a sighting when the later checkout is undone', () => {
+it('keeps a mark when the later checkout is undone', () => {
   const undo = { ...checkIn, revertsId: checkout.id };
 
   expect(findGroup(buildProgressAfter([]), [checkout, undo])).toBe('present');
 });
 
-it('keeps a sighting made while the item was being checked in', () => {
+it('keeps a mark made while the item was being checked in', () => {
   expect(findGroup(buildProgressAfter([checkout]), [checkout, checkIn])).toBe('present');
 });
 
@@ -66,12 +66,12 @@ it('does not count a retired item as unseen', () => {
   expect(groups).toEqual({ unseen: [], loaned: [], present: [], retired: [retiredItem] });
 });
 
-it('keeps the time of the first sighting', () => {
-  const progress = addSighting(buildProgressAfter([]), buildViewAfter([]), item.id, new Date());
+it('keeps the time of the first mark', () => {
+  const progress = markItemSeen(buildProgressAfter([]), buildViewAfter([]), item.id, new Date());
 
   expect(progress.startedAt).toBe(NOW.toISOString());
 });
 
 it('rejects stored progress of another shape', () => {
-  expect(() => parseProgress('{"sightings":[]}')).toThrow();
+  expect(() => parseProgress('{"seenItems":[]}')).toThrow();
 });

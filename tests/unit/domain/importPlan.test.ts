@@ -26,7 +26,7 @@ describe('an attendee import', () => {
     },
   );
 
-  it('adds and marks a namesake with another contact', () => {
+  it('adds and marks a duplicate name with another contact', () => {
     const namesake = { name: 'Sam', contact: 'sam@example.com' };
 
     const row = planAttendee(namesake, { name: 'Sam', contact: 'other.sam@example.com' });
@@ -48,7 +48,7 @@ describe('a gear import', () => {
   it.each([
     ['serial number', { serial: '301' }, { serial: '302' }],
     ['label code', { labelCode: '7KQ2M9XD' }, { labelCode: 'H6RB3VJE' }],
-  ])('adds an item that differs from a namesake in its %s', (_, stored, imported) => {
+  ])('adds an item that differs from one of the same name in its %s', (_, stored, imported) => {
     const items = [{ name: 'Z8', ...stored }];
 
     expect(getItemAdditions([{ name: 'Z8', ...imported }], { items })).toMatchObject([imported]);

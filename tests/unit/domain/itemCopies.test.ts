@@ -9,7 +9,7 @@ describe('buildCopyNames', () => {
       ['battery 9', 'Battery 2'],
       ['Battery 10', 'Battery 11'],
     ],
-    ['counts an unnumbered namesake as 1', 'Battery', ['Battery'], ['Battery 2', 'Battery 3']],
+    ['counts an unnumbered item as 1', 'Battery', ['Battery'], ['Battery 2', 'Battery 3']],
     ['ignores a longer name', 'Battery', ['Battery grip 4'], ['Battery 1', 'Battery 2']],
     ['starts at a typed 1', 'Battery 1', [], ['Battery 1', 'Battery 2']],
     ['starts at a typed next number', 'Battery 7', ['Battery 6'], ['Battery 7', 'Battery 8']],

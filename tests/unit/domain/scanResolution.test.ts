@@ -87,7 +87,7 @@ it('offers neither a handover nor registration in a closed event', () => {
   expect(kinds).toEqual(['event_closed', 'event_closed']);
 });
 
-it('does not treat a gear check sighting as a handover', () => {
+it('does not treat marking an item seen as a handover', () => {
   expect(startsHandover(resolveCode(items.available.labelCode, { mode: 'gear_check' }))).toBe(
     false,
   );

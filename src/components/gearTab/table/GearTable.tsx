@@ -10,6 +10,7 @@ import type { GearSearch } from '@/hooks/useGearSearch';
 import { useGearTableActions } from '@/hooks/useGearTableActions';
 import { useRefusedIds } from '@/hooks/useRefusedIds';
 import type { Item } from '@/types/models';
+import { getIds } from '@/utils/collections';
 
 import { getGearRowProps } from '../gearRowProps';
 import { NoMatchingGear } from '../NoMatchingGear';
@@ -41,7 +42,7 @@ export function GearTable({ view, search }: { view: EventView; search: GearSearc
 
   function toggleAllRows(): void {
     if (isEveryRowSelected) deselectItems(rows);
-    else selectIds([...selectedIds, ...rows.map((item) => item.id)]);
+    else selectIds([...selectedIds, ...getIds(rows)]);
   }
 
   const header = (
