@@ -7,6 +7,7 @@ import { EventLoader } from '@/components/events/EventLoader';
 import { ItemSelectionList } from '@/components/items/ItemSelectionList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { MainAction } from '@/components/ui/Header/types';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
@@ -49,22 +50,20 @@ function AssignItemsContent({ view, attendeeId }: AssignItemsContentProps): Reac
     if (await lendItems(selectedItems, { id: attendeeId, name })) navigation.goBack();
   });
 
-  const checkOutButton = (
-    <Button
-      icon="arrow-up"
-      label={t('person.assign.confirm', { count: selectedItems.length })}
-      disabled={selectedItems.length === 0}
-      isLoading={isRunning}
-      onPress={runAction}
-    />
-  );
+  const checkOutAction: MainAction = {
+    icon: 'arrow-up',
+    label: t('person.assign.confirm', { count: selectedItems.length }),
+    disabled: selectedItems.length === 0,
+    isLoading: isRunning,
+    onPress: runAction,
+  };
 
   return (
     <EventFormScreen
       view={view}
       title={t('person.assign.title')}
       subtitle={t('person.assign.subtitle', { name })}
-      footer={items.length > 0 && checkOutButton}
+      mainAction={items.length > 0 ? checkOutAction : undefined}
     >
       {items.length > 0 ? (
         <ItemSelectionList items={items} selection={selection} />
@@ -78,7 +77,7 @@ function AssignItemsContent({ view, attendeeId }: AssignItemsContentProps): Reac
           >
             <Button
               icon="add"
-              label={t('person.assign.addItem')}
+              label={t('gear.addItem')}
               onPress={() => navigation.navigate('ItemEditor', { eventId: view.event.id })}
             />
           </EmptyState>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { EventFormScreen } from '@/components/events/EventFormScreen';
 import { EventLoader } from '@/components/events/EventLoader';
 import { MyGearFallback } from '@/components/myGear/MyGearFallback';
 import { MyGearList } from '@/components/myGear/MyGearList';
-import { Button } from '@/components/ui/Button';
+import type { MainAction } from '@/components/ui/Header/types';
 import type { EventView } from '@/domain/eventView';
 import { buildReusedItem } from '@/domain/labelReuse';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -35,28 +35,26 @@ function MyGearContent({ view }: { view: EventView }): ReactElement {
     await addItems(view.event.id, myGear.selectedItems.map(buildReusedItem));
     showToast({
       tone: 'success',
-      title: t('myGear.added', { count }),
+      title: t('common.added.items', { count }),
       detail: t('myGear.labelsKept'),
     });
-    navigation.goBack();
+    navigation.dispatch(StackActions.popTo('Event', { eventId: view.event.id, screen: 'Gear' }));
   });
 
-  const addButton = (
-    <Button
-      icon="add"
-      label={t('myGear.addItems', { count })}
-      disabled={count === 0}
-      isLoading={isRunning}
-      onPress={runAction}
-    />
-  );
+  const addAction: MainAction = {
+    icon: 'add',
+    label: t('myGear.addItems', { count }),
+    disabled: count === 0,
+    isLoading: isRunning,
+    onPress: runAction,
+  };
 
   return (
     <EventFormScreen
       view={view}
       title={t('myGear.title')}
       errorMessage={errorMessage}
-      footer={myGear.items.length > 0 && addButton}
+      mainAction={myGear.items.length > 0 ? addAction : undefined}
     >
       {myGear.status === 'ready' ? (
         <MyGearList myGear={myGear} />

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { PastedNamesForm } from '@/components/attendees/PastedNamesForm';
 import { EventFormScreen } from '@/components/events/EventFormScreen';
 import { EventLoader } from '@/components/events/EventLoader';
-import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import type { EventView } from '@/domain/eventView';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -33,7 +32,7 @@ function PasteNamesContent({ view }: { view: EventView }): ReactElement {
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
     await addAttendees(view.event.id, selectedRows);
-    showToast({ tone: 'success', title: t('people.paste.added', { count }) });
+    showToast({ tone: 'success', title: t('common.added.attendees', { count }) });
     // Rows with an error stay in the field, so that they can still be corrected.
     const invalidRows = rows.filter((row) => row.error);
     setText(invalidRows.map(({ name, contact }) => `${name}\t${contact}`.trim()).join('\n'));
@@ -46,15 +45,13 @@ function PasteNamesContent({ view }: { view: EventView }): ReactElement {
       title={t('people.paste.title')}
       contentWidth="wide"
       errorMessage={errorMessage}
-      footer={
-        <Button
-          icon="person-add-outline"
-          label={t('people.paste.confirm', { count })}
-          disabled={count === 0}
-          isLoading={isRunning}
-          onPress={runAction}
-        />
-      }
+      mainAction={{
+        icon: 'person-add-outline',
+        label: t('people.paste.confirm', { count }),
+        disabled: count === 0,
+        isLoading: isRunning,
+        onPress: runAction,
+      }}
     >
       <PastedNamesForm pastedNames={pastedNames} />
       <DiscardGuard hasUnsavedEdits={text.trim() !== ''} />

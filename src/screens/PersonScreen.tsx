@@ -9,11 +9,9 @@ import { EventBanners } from '@/components/events/EventBanners';
 import { EventLoader } from '@/components/events/EventLoader';
 import { LendSheet } from '@/components/loans/LendSheet';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import type { HeaderAction } from '@/components/ui/Header/types';
+import type { HeaderAction, MainAction } from '@/components/ui/Header/types';
 import { Screen } from '@/components/ui/Screen';
 import type { EventView } from '@/domain/eventView';
-import { useLayout } from '@/hooks/useLayout';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { useLoanGate } from '@/hooks/useLoanGate';
 import type { Attendee, Item } from '@/types/models';
@@ -36,7 +34,6 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
 function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDesktop } = useLayout();
   const { checkInItems } = useLoanActions(view);
   const requireEntitlement = useLoanGate();
   const [itemsToSwap, setItemsToSwap] = useState<readonly Item[] | null>(null);
@@ -53,24 +50,19 @@ function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee
     label: t('person.edit'),
     onPress: () => navigation.navigate('AttendeeEditor', params),
   };
-  const assignButton = (
+  const assignAction: MainAction = {
+    icon: 'add',
+    label: t('person.assign.title'),
+    onPress: () => requireEntitlement() && navigation.navigate('AssignItems', params),
+  };
+  const deleteButton = (
     <Button
-      icon="add"
-      label={t('person.assign.title')}
-      onPress={() => requireEntitlement() && navigation.navigate('AssignItems', params)}
+      variant="danger"
+      size="small"
+      icon="trash-outline"
+      label={t('person.delete.action')}
+      onPress={() => setIsDeleteSheetOpen(true)}
     />
-  );
-  const editControls = (
-    <ButtonRow>
-      {isDesktop && assignButton}
-      <Button
-        variant="danger"
-        size={isDesktop ? 'regular' : 'small'}
-        icon="trash-outline"
-        label={t('person.delete.action')}
-        onPress={() => setIsDeleteSheetOpen(true)}
-      />
-    </ButtonRow>
   );
 
   return (
@@ -80,13 +72,13 @@ function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee
       contentWidth="wide"
       actions={isEditable ? [editAction] : []}
       banner={<EventBanners view={view} />}
-      footer={isEditable && !isDesktop && assignButton}
+      mainAction={isEditable ? assignAction : undefined}
     >
       <AttendeeDetails
         view={view}
         attendee={attendee}
         actions={isEditable ? holderActions : undefined}
-        editControls={isEditable && editControls}
+        editControls={isEditable && deleteButton}
       />
       {isEditable && itemsToSwap && (
         <LendSheet view={view} items={itemsToSwap} onClose={() => setItemsToSwap(null)} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EventLoader } from '@/components/events/EventLoader';
 import { ReportColumns } from '@/components/report/ReportColumns';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -38,7 +38,7 @@ function Report({ view }: { view: EventView }): ReactElement {
   const [isCsvMenuOpen, setIsCsvMenuOpen] = useState(false);
   const subtitle = joinDetails(
     view.event.name,
-    view.event.status === 'closed' && t('report.eventStatus.closed'),
+    view.event.status === 'closed' && t('events.status.closed'),
   );
 
   if (report.itemReports.length === 0) {
@@ -86,18 +86,11 @@ function Report({ view }: { view: EventView }): ReactElement {
           value: report.loanCount > 0 ? formatTotal(report.totalDurationMs) : '–',
         },
       ]}
-      banner={
-        <>
-          <SyncBanner />
-          {pdfExport.errorMessage ? (
-            <Banner
-              isFullWidth
-              tone="danger"
-              title={t('report.failure')}
-              message={pdfExport.errorMessage}
-            />
-          ) : null}
-        </>
+      banner={<SyncBanner />}
+      actionError={
+        pdfExport.errorMessage
+          ? { title: t('report.failure'), message: pdfExport.errorMessage }
+          : undefined
       }
       mainAction={{
         icon: 'share-outline',

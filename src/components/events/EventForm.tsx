@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -47,12 +47,7 @@ export function EventForm({
     })(),
   );
 
-  const footer = (
-    <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      <Button label={t('common.save')} isLoading={isRunning} onPress={runAction} />
-    </>
-  );
+  const footer = <Button label={t('common.save')} isLoading={isRunning} onPress={runAction} />;
 
   const children = (
     <>

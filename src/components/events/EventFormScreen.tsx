@@ -2,13 +2,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { EventView } from '@/domain/eventView';
 
-import { EventBanners } from './EventBanners';
+import { ClosedEventScreen } from './ClosedEventScreen';
 
 interface EventFormScreenProps extends Omit<ComponentProps<typeof Screen>, 'exit' | 'banner'> {
   view: EventView;
@@ -25,31 +23,19 @@ export function EventFormScreen({
   ...screenProps
 }: EventFormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const headerProps = { exit: 'close', subtitle: view.event.name, ...screenProps } as const;
-
   if (view.event.status === 'closed') {
-    return (
-      <Screen banner={<EventBanners view={view} />} {...headerProps}>
-        <ScrollContent>
-          <EmptyState
-            icon="lock-closed-outline"
-            tone="neutral"
-            title={t('item.closedEvent.title')}
-            message={t('item.closedEvent.message')}
-          />
-        </ScrollContent>
-      </Screen>
-    );
+    const message = t('common.closedEvent.reopenToEdit');
+    return <ClosedEventScreen view={view} message={message} {...screenProps} />;
   }
 
-  const footerWithError = footer && (
-    <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      {footer}
-    </>
-  );
   return (
-    <Screen banner={<SyncBanner />} footer={footerWithError} {...headerProps}>
+    <Screen
+      exit="close"
+      subtitle={view.event.name}
+      banner={<SyncBanner />}
+      footer={footerWithError}
+      {...screenProps}
+    >
       {children}
     </Screen>
   );

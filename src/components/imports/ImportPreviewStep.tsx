@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { EventView } from '@/domain/eventView';
@@ -39,8 +39,9 @@ export function ImportPreviewStep({
   const { kind } = preview;
   const { failure, isReading } = session;
   const plan = useImportPlan(view, preview, (count) => {
-    showToast({ tone: 'success', title: t(`imports.${kind}.added`, { count }) });
-    navigation.goBack();
+    showToast({ tone: 'success', title: t(`common.added.${kind}`, { count }) });
+    const screen = kind === 'items' ? 'Gear' : 'People';
+    navigation.dispatch(StackActions.popTo('Event', { eventId: view.event.id, screen }));
   });
   const { additionCount, remainingCount } = plan;
   const isOverLimit = additionCount > remainingCount;
@@ -69,23 +70,16 @@ export function ImportPreviewStep({
       exit="close"
       contentWidth={isDesktop ? 'wide' : 'regular'}
       banner={<ImportBanners view={view} />}
-      footer={
-        <>
-          {errorMessage !== null && (
-            <Banner
-              tone="danger"
-              message={errorMessage}
-              action={failure?.retry && { label: t('common.retry'), onPress: failure.retry }}
-            />
-          )}
-          <Button
-            label={t(`imports.${kind}.confirm`, { count: additionCount })}
-            disabled={additionCount === 0 || isOverLimit}
-            isLoading={plan.isSaving || isReading}
-            onPress={plan.confirmImport}
-          />
-        </>
+      actionError={
+        errorMessage === null ? undefined : { message: errorMessage, action: retryAction }
       }
+      mainAction={{
+        icon: kind === 'items' ? 'add' : 'person-add-outline',
+        label: t(`imports.${kind}.confirm`, { count: additionCount }),
+        disabled: additionCount === 0 || isOverLimit,
+        isLoading: plan.isSaving || isReading,
+        onPress: plan.confirmImport,
+      }}
     >
       <View style={styles.panes}>
         {isDesktop && (

@@ -55,7 +55,7 @@ export function ReturnOrSwapSheet({ view, item, onClose }: ReturnOrSwapSheetProp
         <Button
           variant="outline"
           size="large"
-          icon="create-outline"
+          icon="chatbox-ellipses-outline"
           label={t('scanner.addNote')}
           onPress={() => setStep('note')}
         />

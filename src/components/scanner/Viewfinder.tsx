@@ -34,7 +34,7 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isDesktop, isComputer } = useLayout();
+  const { isWide, isDesktop, isComputer } = useLayout();
   const isVisible = useIsScreenVisible();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -50,7 +50,7 @@ export function Viewfinder({
         />
       )}
       {header}
-      <View style={styles.row}>
+      <View style={[styles.row, !isWide && styles.phoneRow]}>
         {!isDesktop && (
           <View style={styles.buttons}>
             {extraButton}
@@ -94,5 +94,7 @@ const createStyles = ({ colors }: Theme) =>
       gap: SPACING.md,
       padding: SPACING.md,
     },
+    // Keeps the frame above a sheet, and still when the panel changes height.
+    phoneRow: { maxHeight: 300 },
     buttons: { justifyContent: 'center', gap: SPACING.sm },
   });

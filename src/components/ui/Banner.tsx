@@ -12,7 +12,7 @@ import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
 import { Touchable } from './Touchable';
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   /** Shown in bold before the message. */
   title?: string;

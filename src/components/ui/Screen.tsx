@@ -19,6 +19,7 @@ import {
   SPACING,
 } from '@/styles/tokens/layout';
 
+import { Banner, type BannerProps } from './Banner';
 import { Button } from './Button';
 import { DesktopHeader } from './Header/DesktopHeader';
 import { PhoneHeader } from './Header/PhoneHeader';
@@ -33,6 +34,8 @@ interface ScreenProps extends Omit<HeaderProps, 'leadingAction'> {
   banner?: ReactNode;
   /** The main actions. They stay in view, above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Why an action failed. Shown in the footer, or under the header if there is none. */
+  actionError?: Pick<BannerProps, 'title' | 'message' | 'action'>;
   /** Usually a `ScrollContent` or a `VirtualList`. */
   children: ReactNode;
 }
@@ -43,6 +46,7 @@ export function Screen({
   contentWidth = 'regular',
   banner,
   footer: customFooter,
+  actionError,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -83,6 +87,7 @@ export function Screen({
         <View style={[styles.column, { maxWidth }]}>
           <DesktopHeader leadingAction={leadingAction} {...headerProps} />
           {banner}
+          {actionError && !footer ? <Banner isFullWidth tone="danger" {...actionError} /> : null}
         </View>
       ) : (
         <View>
@@ -100,7 +105,10 @@ export function Screen({
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footerHeight > 0 && <ToastOffset offset={footerHeight - insets.bottom + SPACING.md} />}
-            <View style={[styles.column, { maxWidth, paddingHorizontal: gutter }]}>
+            <View
+              style={[styles.column, styles.footerActions, { maxWidth, paddingHorizontal: gutter }]}
+            >
+              {actionError && <Banner tone="danger" {...actionError} />}
               <View style={[styles.footerActions, isDesktop && styles.desktopFooterActions]}>
                 {footer}
               </View>

@@ -11,6 +11,15 @@ export interface HeaderAction {
   desktopVariant?: ButtonVariant | 'icon';
 }
 
+export interface MainAction {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: ButtonVariant;
+  disabled?: boolean;
+  isLoading?: boolean;
+}
+
 export interface HeaderCount {
   value: string | number;
   label: string;
@@ -25,9 +34,6 @@ export interface HeaderProps {
   leadingAction?: HeaderAction;
   actions?: readonly HeaderAction[];
   /** The screen's one main button: in the header on a desktop, and in the footer elsewhere. */
-  mainAction?: Omit<HeaderAction, 'desktopVariant'> & {
-    isLoading?: boolean;
-    variant?: ButtonVariant;
-  };
+  mainAction?: MainAction;
   counts?: readonly HeaderCount[];
 }
