@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -33,7 +33,7 @@ function DemoLogin({ onChange }: AccountControlsProps): ReactElement {
   return (
     <>
       <Button label="Sign in to the demo account" isLoading={isRunning} onPress={runAction} />
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
     </>
   );
 }

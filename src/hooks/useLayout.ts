@@ -1,5 +1,6 @@
-import { Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { capabilities } from '@/platform/capabilities/capabilities';
 import { BREAKPOINTS, SPACING } from '@/styles/tokens/layout';
 
 interface Layout {
@@ -20,7 +21,7 @@ export function useLayout(): Layout {
   return {
     isWide: width >= BREAKPOINTS.tablet,
     isDesktop,
-    isComputer: isDesktop && Platform.OS === 'web',
+    isComputer: isDesktop && capabilities.hasDesktopHardware,
     isLargeDesktop: width >= BREAKPOINTS.largeDesktop,
     gutter: isDesktop ? SPACING.xxl : SPACING.lg,
   };

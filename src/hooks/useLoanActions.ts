@@ -47,7 +47,7 @@ export function useLoanActions(view: EventView): LoanActions {
         await action();
         return true;
       } catch (error) {
-        const title = i18n.t('loans.toast.notSaved');
+        const title = i18n.t('common.notSaved');
         showToast({ tone: 'danger', title, detail: describeError(error) });
         return false;
       }

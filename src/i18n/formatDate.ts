@@ -41,19 +41,22 @@ export function formatDate(instant: Instant): string {
   return getFormatter(formatName).format(new Date(instant));
 }
 
+function formatShortDate(instant: Instant): string {
+  const formatName = isThisYear(instant) ? 'shortDate' : 'shortDateWithYear';
+  return getFormatter(formatName).format(new Date(instant));
+}
+
 /** "Today", "Yesterday" or "6 Feb". */
 export function formatDay(instant: Instant): string {
   if (isToday(instant)) return i18n.t('time.today');
   if (isYesterday(instant)) return i18n.t('time.yesterday');
-  const formatName = isThisYear(instant) ? 'shortDate' : 'shortDateWithYear';
-  return getFormatter(formatName).format(new Date(instant));
+  return formatShortDate(instant);
 }
 
 /** For use inside a sentence: "09:40" today, otherwise "6 Feb, 19:10". */
 export function formatDateTime(instant: Instant): string {
   if (isToday(instant)) return formatTime(instant);
-  const formatName = isThisYear(instant) ? 'shortDate' : 'shortDateWithYear';
-  return `${getFormatter(formatName).format(new Date(instant))}, ${formatTime(instant)}`;
+  return `${formatShortDate(instant)}, ${formatTime(instant)}`;
 }
 
 /**

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Platform } from 'react-native';
 
 import { HiddenWhileCovered } from '@/components/ui/HiddenWhileCovered';
 import { BackGestureContext } from '@/contexts/BackGestureContext';
+import { capabilities } from '@/platform/capabilities/capabilities';
 import { AssignItemsScreen } from '@/screens/AssignItemsScreen';
 import { AttendeeEditorScreen } from '@/screens/AttendeeEditorScreen';
 import { EventEditorScreen } from '@/screens/EventEditorScreen';
@@ -32,7 +32,7 @@ export function SignedInNavigator(): ReactElement {
   const [isSwipingBack, setIsSwipingBack] = useState(false);
   // Without an animation, a detached screen gets `display: none`. Its virtualised list would then
   // measure each row as 0 high, render all of them and lose its scroll position.
-  const isAnimated = Platform.OS !== 'web' && screenOptions.animation !== 'none';
+  const isAnimated = capabilities.hasScreenTransitions && screenOptions.animation !== 'none';
   return (
     <BackGestureContext value={isSwipingBack}>
       <Stack.Navigator

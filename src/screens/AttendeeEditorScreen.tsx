@@ -89,7 +89,7 @@ function AttendeeEditor({ title, view, attendee }: AttendeeEditorProps): ReactEl
         <AttendeeFormFields
           form={form}
           otherAttendees={view.attendees.filter(({ id }) => id !== attendee?.id)}
-          isNew={!attendee}
+          autoFocus={!attendee}
           onSubmit={() => runAction(false)}
         />
         {!attendee && (

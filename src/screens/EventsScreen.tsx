@@ -5,6 +5,7 @@ import { EventList } from '@/components/events/EventList';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import type { HeaderAction } from '@/components/ui/Header/types';
+import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
 import { ResourceFallback } from '@/components/ui/ResourceFallback';
 import { Screen } from '@/components/ui/Screen';
 import { useEventListRows } from '@/hooks/useEventListRows';
@@ -22,7 +23,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElemen
 
   const settingsAction: HeaderAction = {
     icon: 'settings-outline',
-    label: t('events.settings'),
+    label: t('settings.title'),
     onPress: () => navigation.navigate('Settings'),
   };
   const createAction: HeaderAction = {
@@ -33,20 +34,23 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElemen
 
   // On a desktop, both actions are in the sidebar.
   return (
-    <Screen
-      title={t('events.title')}
-      subtitle={hasEvents ? t(`events.syncState.${syncState}`) : undefined}
-      exit="none"
-      contentWidth="wide"
-      actions={isDesktop ? [] : [settingsAction]}
-      banner={<SyncBanner />}
-    >
-      {rows.status === 'ready' ? (
-        <EventList rows={rows.data} onCreateEvent={createAction.onPress} />
-      ) : (
-        <ResourceFallback resource={rows} />
-      )}
-      {!isDesktop && !isFirstUse && <FloatingButton {...createAction} />}
-    </Screen>
+    <PausedWhileHidden>
+      {' '}
+      <Screen
+        title={t('events.title')}
+        subtitle={hasEvents ? t(`events.syncState.${syncState}`) : undefined}
+        exit="none"
+        contentWidth="wide"
+        actions={isDesktop ? [] : [settingsAction]}
+        banner={<SyncBanner />}
+      >
+        {rows.status === 'ready' ? (
+          <EventList rows={rows.data} onCreateEvent={createAction.onPress} />
+        ) : (
+          <ResourceFallback resource={rows} />
+        )}
+        {!isDesktop && !isFirstUse && <FloatingButton {...createAction} />}
+      </Screen>
+    </PausedWhileHidden>
   );
 }

@@ -13,7 +13,11 @@ export function GearCheckScreen({ route }: ScreenProps<'GearCheck'>): ReactEleme
     <EventLoader eventId={route.params.eventId} title={title}>
       {(view) =>
         view.event.status === 'closed' ? (
-          <ClosedEventScreen view={view} title={title} />
+          <ClosedEventScreen
+            view={view}
+            title={title}
+            message={t('common.closedEvent.reopenToScan')}
+          />
         ) : (
           <GearCheck key={view.event.id} view={view} />
         )

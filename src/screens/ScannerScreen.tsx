@@ -13,7 +13,11 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
     <EventLoader eventId={route.params.eventId} title={title}>
       {(view) =>
         view.event.status === 'closed' ? (
-          <ClosedEventScreen view={view} title={title} />
+          <ClosedEventScreen
+            view={view}
+            title={title}
+            message={t('common.closedEvent.reopenToScan')}
+          />
         ) : (
           <Scanner view={view} />
         )

@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <SettingsLink
           isFirst
           icon="sync-outline"
-          title={t('settings.syncStatus')}
+          title={t('syncStatus.title')}
           onPress={() => navigation.navigate('SyncStatus')}
         />
         <SettingsLink

@@ -10,6 +10,7 @@ import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { RemoveUserDataButton } from '@/components/auth/RemoveUserDataButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useSession } from '@/contexts/SessionContext';
 import { signInSchema } from '@/domain/schemas/credentialSchemas';
 import { useSignIn } from '@/hooks/useSignIn';
@@ -57,13 +58,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <AppleSignIn />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <PasswordField control={control} name="password" onSubmitEditing={submit} />
-      {errorMessage ? (
-        <Banner
-          tone="danger"
-          message={errorMessage}
-          action={errorCode === 'account_locked' ? resetAction : undefined}
-        />
-      ) : null}
+      <ErrorBanner
+        message={errorMessage}
+        action={errorCode === 'account_locked' ? resetAction : undefined}
+      />
       <Button label={t('signIn.title')} isLoading={isRunning} onPress={submit} />
       <Button variant="link" label={t('signIn.forgotPassword')} onPress={resetAction.onPress} />
     </AuthLayout>

@@ -9,8 +9,8 @@ import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthPrompt } from '@/components/auth/AuthPrompt';
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { LegalLinks } from '@/components/legal/LegalLinks';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Text } from '@/components/ui/Text';
 import { signUpSchema } from '@/domain/schemas/credentialSchemas';
 import { useSignIn } from '@/hooks/useSignIn';
@@ -38,7 +38,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
       <AppleSignIn />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <PasswordField isNew control={control} name="password" onSubmitEditing={submit} />
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button label={t('signUp.submit')} isLoading={isRunning} onPress={submit} />
       <View>
         <Text variant="caption" color="textSecondary" align="center">

@@ -39,7 +39,7 @@ describe('checkout', () => {
 
     await enterText('Find or add a person', 'Mina');
     await pressButton('Add “Mina”');
-    await enterText('Contact (optional)', 'Room 4');
+    await enterText('Contact', 'Room 4');
     await pressButton('Add and check out');
 
     await expectSentHandovers(launched, ['out 50mm Mina']);
@@ -63,7 +63,7 @@ describe('checkout', () => {
     await pressButton('Add a person');
     await enterText('Name', ' dana');
 
-    expect(await screen.findByText(/Dana is already in this event/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Someone called “Dana” is already here/)).toBeOnTheScreen();
   });
 
   it('finds a person in a large group by search', async () => {

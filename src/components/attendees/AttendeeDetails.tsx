@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getSyncFlags } from '@/components/sync/SyncChips';
 import { getRowPosition } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitList } from '@/components/ui/SplitList';
@@ -48,9 +49,7 @@ export function AttendeeDetails({
         heldSince={heldSince}
         displayName={getItemDisplayName(view, item.id)}
         nowMs={nowMs}
-        isPending={view.pendingIds.has(item.id)}
-        isRefused={refusedIds.has(item.id)}
-        hasConflict={view.conflictsByItemId.has(item.id)}
+        {...getSyncFlags(view, item.id, refusedIds)}
         actions={actions}
       />
     );
@@ -80,8 +79,7 @@ export function AttendeeDetails({
           <AttendeeSummary
             attendee={attendee}
             loanCount={rows.length}
-            isPending={view.pendingIds.has(attendee.id)}
-            isRefused={refusedIds.has(attendee.id)}
+            {...getSyncFlags(view, attendee.id, refusedIds)}
           />
         </>
       }

@@ -5,19 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { DuplicateNameWarning } from '@/components/ui/DuplicateNameWarning';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { AttendeeFields } from '@/domain/schemas/attendeeSchema';
+import type { ControlSize } from '@/styles/tokens/layout';
 import type { Attendee } from '@/types/models';
 
 interface AttendeeFormFieldsProps {
   form: UseFormReturn<AttendeeFields>;
   otherAttendees: readonly Attendee[];
-  isNew: boolean;
+  autoFocus: boolean;
+  size?: ControlSize;
   onSubmit: () => void;
 }
 
 export function AttendeeFormFields({
   form: { control, setFocus },
   otherAttendees,
-  isNew,
+  autoFocus,
+  size,
   onSubmit,
 }: AttendeeFormFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +30,8 @@ export function AttendeeFormFields({
         control={control}
         name="name"
         label={t('people.editor.name')}
-        autoFocus={isNew}
+        size={size}
+        autoFocus={autoFocus}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -45,6 +49,7 @@ export function AttendeeFormFields({
         label={t('people.editor.contact')}
         placeholder={t('common.optional')}
         hint={t('people.editor.contactHint')}
+        size={size}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PendingChip } from '@/components/sync/PendingChip';
-import { RefusedChip } from '@/components/sync/RefusedChip';
+import { SyncChips, type SyncFlags } from '@/components/sync/SyncChips';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -13,19 +12,16 @@ import { SPACING } from '@/styles/tokens/layout';
 import { HEADER_TITLE_LENGTH } from '@/styles/tokens/typography';
 import type { Attendee } from '@/types/models';
 
-interface AttendeeSummaryProps {
+interface AttendeeSummaryProps extends SyncFlags {
   attendee: Attendee;
   loanCount: number;
-  isPending: boolean;
-  isRefused: boolean;
 }
 
 /** Shows the contact note in full and selectable, which a header's subtitle cannot. */
 export function AttendeeSummary({
   attendee: { name, contact, deletedAt },
   loanCount,
-  isPending,
-  isRefused,
+  ...syncFlags
 }: AttendeeSummaryProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -45,10 +41,9 @@ export function AttendeeSummary({
         </Text>
         <ChipRow>
           {deletedAt !== null && (
-            <Chip label={t('item.deletedChip')} tone="neutral" icon="trash-outline" />
+            <Chip label={t('common.deleted')} tone="neutral" icon="trash-outline" />
           )}
-          {isPending && <PendingChip />}
-          {isRefused && <RefusedChip />}
+          <SyncChips {...syncFlags} />
         </ChipRow>
       </View>
     </Card>

@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatPeriod } from '@/components/items/formatPeriod';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
-import { ConflictChip } from '@/components/sync/ConflictChip';
-import { PendingChip } from '@/components/sync/PendingChip';
-import { RefusedChip } from '@/components/sync/RefusedChip';
+import { SyncChips, type SyncFlags } from '@/components/sync/SyncChips';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -25,12 +23,9 @@ export interface HolderActions {
   swapItems: (items: readonly Item[]) => void;
 }
 
-interface HeldItemCardProps extends HeldItem {
+interface HeldItemCardProps extends HeldItem, SyncFlags {
   displayName: string;
   nowMs: number;
-  isPending: boolean;
-  isRefused: boolean;
-  hasConflict: boolean;
   /** Omitted in a closed event. */
   actions?: HolderActions;
 }
@@ -45,10 +40,8 @@ export const HeldItemCard = memo(function HeldItemCard({
   heldSince,
   displayName,
   nowMs,
-  isPending,
-  isRefused,
-  hasConflict,
   actions,
+  ...syncFlags
 }: HeldItemCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -66,9 +59,7 @@ export const HeldItemCard = memo(function HeldItemCard({
           leading={<ItemThumbnail item={item} />}
         >
           <ChipRow>
-            {hasConflict && <ConflictChip />}
-            {isPending && <PendingChip />}
-            {isRefused && <RefusedChip />}
+            <SyncChips {...syncFlags} />
           </ChipRow>
         </RowContent>
       </Touchable>
@@ -77,14 +68,14 @@ export const HeldItemCard = memo(function HeldItemCard({
           <Button
             icon="arrow-down"
             label={t('loans.checkIn')}
-            aria-label={t('person.checkInItem', { name: displayName })}
+            aria-label={t('loans.checkInItem', { name: displayName })}
             onPress={() => actions.checkInItems([item])}
             {...buttonProps}
           />
           <Button
             icon="swap-horizontal"
             label={t('loans.swap')}
-            aria-label={t('person.swapItem', { name: displayName })}
+            aria-label={t('loans.swapItem', { name: displayName })}
             onPress={() => actions.swapItems([item])}
             {...buttonProps}
           />

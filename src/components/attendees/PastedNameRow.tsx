@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { CheckMark } from '@/components/ui/CheckMark';
+import { CheckableRow } from '@/components/ui/CheckableRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconTile } from '@/components/ui/IconTile';
@@ -39,13 +39,11 @@ export const PastedNameRow = memo(function PastedNameRow({
     );
   }
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
+    <CheckableRow
+      isChecked={isSelected}
       title={name}
       subtitle={contact}
       leading={<Avatar name={name} />}
-      trailing={<CheckMark isChecked={isSelected} />}
       isHighlighted={isSelected}
       onPress={() => onToggle(key)}
       {...position}
@@ -55,6 +53,6 @@ export const PastedNameRow = memo(function PastedNameRow({
           <Chip tone="warning" label={t(`people.paste.reasons.${warning}`)} />
         </ChipRow>
       )}
-    </ListRow>
+    </CheckableRow>
   );
 });

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSignIn } from '@/hooks/useSignIn';
@@ -32,7 +32,7 @@ export function AppleSignIn(): ReactElement | null {
       ) : (
         <AppleButton onPress={signIn} />
       )}
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Text variant="detail" color="textSecondary" align="center">
         {t('auth.or')}
       </Text>

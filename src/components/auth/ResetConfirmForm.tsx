@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useSession } from '@/contexts/SessionContext';
 import { resetConfirmSchema } from '@/domain/schemas/credentialSchemas';
@@ -51,9 +52,9 @@ export function ResetConfirmForm({ email }: { email: string }): ReactElement {
         label={t('auth.reset.newPassword')}
         onSubmitEditing={submit}
       />
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button label={t('auth.reset.submit')} isLoading={isRunning} onPress={submit} />
-      {resend.errorMessage ? <Banner tone="danger" message={resend.errorMessage} /> : null}
+      <ErrorBanner message={resend.errorMessage} />
       <Button
         variant="link"
         label={t('auth.reset.resend')}

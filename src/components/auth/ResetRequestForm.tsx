@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useSession } from '@/contexts/SessionContext';
 import { resetRequestSchema } from '@/domain/schemas/credentialSchemas';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -42,7 +42,7 @@ export function ResetRequestForm({
         returnKeyType="send"
         onSubmitEditing={submit}
       />
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button label={t('auth.reset.send')} isLoading={isRunning} onPress={submit} />
       <Button
         variant="link"

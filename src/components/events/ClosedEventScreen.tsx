@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,28 +8,32 @@ import type { EventView } from '@/domain/eventView';
 
 import { EventBanners } from './EventBanners';
 
-/** Replaces a scanning screen while its event is closed. The banner offers Reopen. */
+interface ClosedEventScreenProps extends Omit<ComponentProps<typeof Screen>, 'children'> {
+  view: EventView;
+  /** What the user can do after reopening. */
+  message: string;
+}
+
+/** Replaces a screen that changes an event while that event is closed. The banner offers Reopen. */
 export function ClosedEventScreen({
   view,
-  title,
-}: {
-  view: EventView;
-  title: string;
-}): ReactElement {
+  message,
+  ...screenProps
+}: ClosedEventScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen
-      title={title}
       subtitle={view.event.name}
       exit="close"
       banner={<EventBanners view={view} />}
+      {...screenProps}
     >
       <ScrollContent>
         <EmptyState
           icon="lock-closed-outline"
           tone="neutral"
-          title={t('scanner.closed.title')}
-          message={t('scanner.closed.message')}
+          title={t('common.closedEvent.heading')}
+          message={message}
         />
       </ScrollContent>
     </Screen>

@@ -36,7 +36,7 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
   }
 
   function showFailure(error: unknown): void {
-    showToast({ tone: 'danger', title: t('loans.toast.notSaved'), detail: describeError(error) });
+    showToast({ tone: 'danger', title: t('common.notSaved'), detail: describeError(error) });
   }
 
   if (openSheet === 'close') return <CloseEventSheet view={view} onClose={closeSheet} />;
@@ -47,33 +47,33 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
   const actions: (MenuAction & { requiredStatus?: typeof event.status })[] = [
     {
       icon: 'document-text-outline',
-      label: t('event.report'),
+      label: t('report.title'),
       onPress: () => navigate('Report', { eventId }),
     },
     {
       icon: 'checkmark-done-outline',
-      label: t('event.menu.gearCheck'),
+      label: t('gearCheck.title'),
       requiredStatus: 'active',
       onPress: () => navigate('GearCheck', { eventId }),
     },
     {
       group: 'transfer',
       icon: 'albums-outline',
-      label: t('gear.addFromMyGear'),
+      label: t('myGear.title'),
       requiredStatus: 'active',
       onPress: () => navigate('MyGear', { eventId }),
     },
     {
       group: 'transfer',
       icon: 'download-outline',
-      label: t('event.menu.importGear'),
+      label: t('imports.items.title'),
       requiredStatus: 'active',
       onPress: () => navigate('Import', { eventId, kind: 'items' }),
     },
     {
       group: 'transfer',
       icon: 'people-outline',
-      label: t('event.menu.importPeople'),
+      label: t('imports.attendees.title'),
       requiredStatus: 'active',
       onPress: () => navigate('Import', { eventId, kind: 'attendees' }),
     },

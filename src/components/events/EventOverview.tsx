@@ -30,17 +30,17 @@ export function EventOverview({ view }: { view: EventView }): ReactElement {
 
   const scanAction: HeaderAction = {
     icon: 'scan',
-    label: t('event.scan'),
+    label: t('scanner.title'),
     onPress: () => navigation.navigate('Scanner', { eventId }),
   };
   const reportAction: HeaderAction = {
     icon: 'document-text-outline',
-    label: t('event.report'),
+    label: t('report.title'),
     onPress: () => navigation.navigate('Report', { eventId }),
   };
   const printAction: HeaderAction = {
     icon: 'print-outline',
-    label: t('gear.printLabels'),
+    label: t('labels.title'),
     onPress: () => navigation.navigate('LabelSheet', { eventId }),
   };
   const menuAction: HeaderAction = {
@@ -57,7 +57,7 @@ export function EventOverview({ view }: { view: EventView }): ReactElement {
     counts: [
       {
         value: onLoanCount,
-        label: isActive ? t('common.itemState.on_loan') : t('event.outstanding'),
+        label: isActive ? t('common.itemState.on_loan') : t('report.counts.outstanding'),
         isHighlighted: true,
       },
       { value: availableCount, label: t('common.itemState.available') },

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { ActivityTab } from '@/components/activityTab/ActivityTab';
 import { GearTab } from '@/components/gearTab/GearTab';
@@ -8,6 +7,7 @@ import { PeopleTab } from '@/components/peopleTab/PeopleTab';
 import { HiddenWhileCovered } from '@/components/ui/HiddenWhileCovered';
 import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
 import type { EventView } from '@/domain/eventView';
+import { capabilities } from '@/platform/capabilities/capabilities';
 import type { EventTabParamList } from '@/types/navigation';
 
 import { EventTabBar } from './EventTabBar';
@@ -30,7 +30,7 @@ export function EventTabs({ view, banner }: EventTabsProps): ReactElement {
   return (
     <Tab.Navigator
       // A browser's Back steps through the tabs, whereas Android's leaves the event.
-      backBehavior={Platform.OS === 'web' ? 'history' : 'none'}
+      backBehavior={capabilities.hasBrowserHistory ? 'history' : 'none'}
       screenOptions={{ headerShown: false, tabBarPosition: 'top', title: view.event.name }}
       tabBar={(tabBarProps) => (
         <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
+import { CheckableRow } from '@/components/ui/CheckableRow';
 import { ListRow, type RowPosition } from '@/components/ui/ListRow';
 import type { Item } from '@/types/models';
 
@@ -35,18 +35,16 @@ export const GearCheckRow = memo(function GearCheckRow({
         variant="tonal"
         size="small"
         label={t('loans.checkIn')}
-        aria-label={t('gearCheck.checkInItem', { name: rowProps.title })}
+        aria-label={t('loans.checkInItem', { name: rowProps.title })}
         onPress={() => onCheckIn(item)}
       />
     );
     return <ListRow leading={thumbnail} trailing={checkInButton} {...rowProps} />;
   }
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSeen}
+    <CheckableRow
+      isChecked={isSeen}
       leading={thumbnail}
-      trailing={<CheckMark isChecked={isSeen} />}
       onPress={() => onSeenChange(item.id, !isSeen)}
       {...rowProps}
     />

@@ -33,7 +33,7 @@ export const GearButtons = memo(function GearButtons({
         <Button
           variant="tonal"
           icon="print-outline"
-          label={t('gear.printLabels')}
+          label={t('labels.title')}
           onPress={() => navigate('LabelSheet', { eventId })}
         />
       )}

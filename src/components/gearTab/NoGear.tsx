@@ -33,7 +33,7 @@ export function NoGear({ event }: { event: Event }): ReactElement {
       {hasInventory && (
         <Button
           icon="albums-outline"
-          label={t('gear.addFromMyGear')}
+          label={t('myGear.title')}
           onPress={() => navigate('MyGear', { eventId })}
         />
       )}

@@ -1,4 +1,4 @@
-import type { SyncFlags } from '@/components/sync/SyncChips';
+import { getSyncFlags, type SyncFlags } from '@/components/sync/SyncChips';
 import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import type { Item } from '@/types/models';
@@ -19,8 +19,6 @@ export function getGearRowProps(
     item,
     displayName: getItemDisplayName(view, item.id),
     holderName: getAttendeeDisplayName(view, item.holderId),
-    isPending: view.pendingIds.has(item.id),
-    isRefused: refusedIds.has(item.id),
-    hasConflict: view.conflictsByItemId.has(item.id),
+    ...getSyncFlags(view, item.id, refusedIds),
   };
 }

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CheckMark } from '@/components/ui/CheckMark';
-import { ListRow } from '@/components/ui/ListRow';
+import { CheckableRow } from '@/components/ui/CheckableRow';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SettingRow } from '@/components/ui/SettingRow';
@@ -51,7 +50,7 @@ export function ColumnSettings({
   }
 
   const toggleAction = {
-    label: t(isExpanded ? 'imports.columns.showFewer' : 'imports.columns.showAll'),
+    label: t(isExpanded ? 'common.showFewer' : 'imports.columns.showAll'),
     onPress: () => setIsExpanded(!isExpanded),
   };
 
@@ -80,12 +79,10 @@ export function ColumnSettings({
         />
       ))}
       {hasHeaderRow && (
-        <ListRow
+        <CheckableRow
           isLast
-          role="checkbox"
-          aria-checked={hasHeader}
+          isChecked={hasHeader}
           title={t('imports.columns.hasHeader')}
-          trailing={<CheckMark isChecked={hasHeader} />}
           onPress={() => onChange({ worksheet, hasHeader: !hasHeader })}
         />
       )}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { getRowPosition, ListRow } from '@/components/ui/ListRow';
+import { CheckableRow } from '@/components/ui/CheckableRow';
+import { getRowPosition } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useSelection } from '@/hooks/useSelection';
@@ -37,14 +37,12 @@ export function ColumnSheet({
   function renderRow(column: ImportColumn, position: number): ReactElement {
     const isChecked = selectedIds.has(String(column.index));
     return (
-      <ListRow
+      <CheckableRow
         isCompact
-        role="checkbox"
-        aria-checked={isChecked}
+        isChecked={isChecked}
         disabled={!isChecked && selectedIds.size >= MAX_COLUMNS_PER_FIELD}
         title={getColumnName(column)}
         subtitle={joinDetails(...column.samples) || t('imports.columns.empty')}
-        trailing={<CheckMark isChecked={isChecked} />}
         isHighlighted={isChecked}
         onPress={() => toggleId(String(column.index))}
         {...getRowPosition(position, columns.length)}

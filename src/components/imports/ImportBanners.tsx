@@ -15,7 +15,7 @@ export function ImportBanners({ view }: { view: EventView }): ReactElement {
     <Banner
       isFullWidth
       icon="cloud-offline-outline"
-      title={t('imports.offlineTitle')}
+      title={t('syncStatus.banner.offline')}
       message={t('imports.offlineMessage')}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ItemStatusChip } from '@/components/items/ItemStatusChip';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { Avatar } from '@/components/ui/Avatar';
-import { CheckMark } from '@/components/ui/CheckMark';
+import { CheckableRow } from '@/components/ui/CheckableRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ListRow, type RowPosition } from '@/components/ui/ListRow';
@@ -79,17 +79,15 @@ export const PlannedListRow = memo(function PlannedListRow({
     );
   }
   return (
-    <ListRow
+    <CheckableRow
       {...getRowContent(row)}
       {...position}
-      role="checkbox"
-      aria-checked={isChecked}
-      trailing={<CheckMark isChecked={isChecked} />}
+      isChecked={isChecked}
       onPress={() => onToggle(String(row.rowNumber))}
     >
       <ChipRow>
         <AdditionChips row={row} reuseWarnings={reuseWarnings} />
       </ChipRow>
-    </ListRow>
+    </CheckableRow>
   );
 });

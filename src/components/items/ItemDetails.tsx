@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '@/components/ui/Avatar';
 import { IconTile } from '@/components/ui/IconTile';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -12,7 +14,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import type { Item } from '@/types/models';
 
-import { ItemHistoryRow } from './ItemHistoryRow';
+import { HoldingPeriodRow } from './HoldingPeriodRow';
 import { ItemSummary } from './ItemSummary';
 
 interface ItemDetailsProps {
@@ -31,6 +33,7 @@ export function ItemDetails({
   editControls,
 }: ItemDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { isWide } = useLayout();
   const nowMs = useNow();
   const entries = view.entriesByItemId.get(item.id);
@@ -68,11 +71,12 @@ export function ItemDetails({
         const holder = view.attendeesById.get(period.holderId);
         if (!holder) return null;
         return (
-          <ItemHistoryRow
+          <HoldingPeriodRow
             period={period}
-            holder={holder}
-            displayName={getAttendeeDisplayName(view, holder.id)}
+            title={getAttendeeDisplayName(view, holder.id)}
             nowMs={nowMs}
+            leading={<Avatar name={holder.name} />}
+            onPress={() => navigate('Person', { eventId: item.eventId, attendeeId: holder.id })}
             {...getRowPosition(index, rows.length)}
           />
         );

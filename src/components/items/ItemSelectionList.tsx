@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CheckMark } from '@/components/ui/CheckMark';
+import { CheckableRow } from '@/components/ui/CheckableRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { getRowPosition, ListRow } from '@/components/ui/ListRow';
+import { getRowPosition } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
@@ -82,19 +82,17 @@ export function ItemSelectionList({
         />
       }
       renderItem={({ item, index }) => (
-        <ListRow
-          role="checkbox"
-          aria-checked={selectedIds.has(item.id)}
+        <CheckableRow
+          isChecked={selectedIds.has(item.id)}
           title={item.name}
           subtitle={formatModelAndCode(item)}
           leading={<ItemThumbnail item={item} />}
-          trailing={<CheckMark isChecked={selectedIds.has(item.id)} />}
           isHighlighted={selectedIds.has(item.id)}
           onPress={() => toggleId(item.id)}
           {...getRowPosition(index, matches.length)}
         >
           {renderDetail?.(item)}
-        </ListRow>
+        </CheckableRow>
       )}
     />
   );

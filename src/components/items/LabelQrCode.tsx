@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { QR_MODULE_COUNT, QUIET_ZONE_MODULE_COUNT } from '@/documents/labels/qrPath';
 import { formatLabelPayload } from '@/domain/labelCodes';
+import { PAPER_COLOR } from '@/styles/tokens/colors';
 import { RADIUS } from '@/styles/tokens/layout';
-
-/** A label's payload fits QR version 1, and the standard asks for a margin of four modules. */
-const MODULE_COUNT = 21;
-const QUIET_ZONE_MODULE_COUNT = 4;
 
 interface LabelQrCodeProps {
   labelCode: string;
@@ -28,11 +26,11 @@ export const LabelQrCode = memo(function LabelQrCode({
       aria-label={t('item.qrCode', { labelCode })}
       style={[styles.quietZone, { padding: QUIET_ZONE_MODULE_COUNT * moduleSize }]}
     >
-      <QRCode value={formatLabelPayload(labelCode)} ecl="Q" size={MODULE_COUNT * moduleSize} />
+      <QRCode value={formatLabelPayload(labelCode)} ecl="Q" size={QR_MODULE_COUNT * moduleSize} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  quietZone: { borderRadius: RADIUS.input, backgroundColor: 'white' },
+  quietZone: { borderRadius: RADIUS.input, backgroundColor: PAPER_COLOR },
 });

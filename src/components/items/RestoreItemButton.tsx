@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { getItemDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -24,7 +24,7 @@ export function RestoreItemButton({ view, item }: { view: EventView; item: Item 
 
   return (
     <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button icon="refresh" label={t('item.restore.action')} onPress={runAction} />
     </>
   );

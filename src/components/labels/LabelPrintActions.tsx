@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { buildLabelSheetDocument } from '@/documents/labels/labelSheetDocument';
 import { getCellCount, LABEL_STOCKS, type LabelStock } from '@/documents/labels/labelStocks';
@@ -51,7 +52,7 @@ export function LabelPrintActions({
 
   return (
     <>
-      {errorMessage && <Banner tone="danger" title={t('labels.failure')} message={errorMessage} />}
+      <ErrorBanner title={t('labels.failure')} message={errorMessage} />
       {items.length === 0 && <Banner message={t('labels.noSelection')} />}
       {suggestion?.stock === stock && (
         <Banner

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CheckMark } from '@/components/ui/CheckMark';
-import { getRowPosition, ListRow, type RowPosition } from '@/components/ui/ListRow';
+import { CheckableRow } from '@/components/ui/CheckableRow';
+import { getRowPosition, type RowPosition } from '@/components/ui/ListRow';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { LABEL_STOCKS, type LabelStock } from '@/documents/labels/labelStocks';
@@ -43,18 +43,15 @@ export function PaperRow({
         <Sheet title={t('labels.paper.title')} onClose={() => setIsSheetOpen(false)}>
           <View role="radiogroup" aria-label={t('labels.paper.title')}>
             {stocks.map((stock, index) => (
-              <ListRow
+              <CheckableRow
                 key={stock.paper}
                 role="radio"
-                aria-checked={stock.paper === preferences.paper}
+                isChecked={stock.paper === preferences.paper}
                 title={describeStock(stock)}
                 subtitle={t('labels.paper.labelDimensions', {
                   width: stock.labelWidth,
                   height: stock.labelHeight,
                 })}
-                trailing={
-                  <CheckMark shape="circle" isChecked={stock.paper === preferences.paper} />
-                }
                 isHighlighted={stock.paper === preferences.paper}
                 onPress={() => selectStock(stock)}
                 {...getRowPosition(index, stocks.length)}

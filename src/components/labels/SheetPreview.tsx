@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { LABEL_STOCKS, splitIntoSheets } from '@/documents/labels/labelStocks';
 import { PAPER_SIZES } from '@/documents/paper';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
-import { lightColors } from '@/styles/tokens/colors';
+import { PAPER_COLOR } from '@/styles/tokens/colors';
 import { SHADOWS, SPACING } from '@/styles/tokens/layout';
 import type { Item } from '@/types/models';
 
@@ -82,5 +82,5 @@ export function SheetPreview({
 
 const styles = StyleSheet.create({
   preview: { alignItems: 'center', gap: SPACING.md },
-  paper: { borderRadius: 2, backgroundColor: lightColors.card, boxShadow: SHADOWS.paper },
+  paper: { borderRadius: 2, backgroundColor: PAPER_COLOR, boxShadow: SHADOWS.paper },
 });

@@ -3,12 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { AttendeeFormFields } from '@/components/attendees/AttendeeFormFields';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { DuplicateNameWarning } from '@/components/ui/DuplicateNameWarning';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { FormTextField } from '@/components/ui/FormTextField';
 import type { Borrower } from '@/domain/attendeeChoices';
 import type { EventView } from '@/domain/eventView';
 import { type AttendeeFields, attendeeSchema } from '@/domain/schemas/attendeeSchema';
@@ -37,7 +36,7 @@ export function NewAttendeeSheet({
 }: NewAttendeeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { addAttendees } = useCommands();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(attendeeSchema),
     defaultValues: { name: initialName, contact: '' },
   });
@@ -46,11 +45,11 @@ export function NewAttendeeSheet({
     const [id] = await addAttendees(view.event.id, [fields]);
     if (id) await onAdded({ id, name: fields.name });
   });
-  const submitForm = handleSubmit((fields) => runAction(fields));
+  const submitForm = form.handleSubmit((fields) => runAction(fields));
 
   const footer = (
     <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <ButtonRow>
         {onBack && (
           <Button variant="outline" size="large" label={t('common.back')} onPress={onBack} />
@@ -62,40 +61,18 @@ export function NewAttendeeSheet({
 
   return (
     <FormSheet
-      hasUnsavedEdits={formState.isDirty}
+      hasUnsavedEdits={form.formState.isDirty}
       title={t('loans.picker.addPerson')}
       header={header}
       footer={footer}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('loans.picker.name')}
-        size="large"
+      <AttendeeFormFields
+        form={form}
+        otherAttendees={view.attendees}
         autoFocus={!initialName}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('contact')}
-      />
-      <DuplicateNameWarning
-        control={control}
-        otherRecords={view.attendees}
-        getMessage={(name) => t('loans.picker.duplicateName', { name })}
-      />
-      <FormTextField
-        control={control}
-        name="contact"
-        label={t('loans.picker.contact')}
-        placeholder={t('loans.picker.contactPlaceholder')}
         size="large"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
     </FormSheet>
   );

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CheckMark } from '@/components/ui/CheckMark';
+import { CheckableRow } from '@/components/ui/CheckableRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { getRowPosition, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
@@ -38,10 +38,9 @@ export function GearSourcePicker({
 
   function renderRow({ id, ...text }: (typeof options)[number], index: number): ReactElement {
     return (
-      <ListRow
+      <CheckableRow
         role="radio"
-        aria-checked={id === selectedId}
-        trailing={<CheckMark shape="circle" isChecked={id === selectedId} />}
+        isChecked={id === selectedId}
         isHighlighted={id === selectedId}
         onPress={() => {
           setIsOpen(false);

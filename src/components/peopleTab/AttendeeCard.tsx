@@ -27,7 +27,7 @@ export const AttendeeCard = memo(function AttendeeCard({
   const { navigate } = useNavigation();
   const count = itemNames.length;
   const lines = itemNames.slice(0, MAX_LISTED_ITEMS);
-  if (count === 0) lines.push(t('event.people.nothingOnLoan'));
+  if (count === 0) lines.push(t('person.nothingOnLoan'));
   if (count > MAX_LISTED_ITEMS) {
     lines.push(t('event.people.moreItems', { total: count - MAX_LISTED_ITEMS }));
   }

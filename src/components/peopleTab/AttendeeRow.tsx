@@ -24,7 +24,7 @@ export const AttendeeRow = memo(function AttendeeRow({
   return (
     <ListRow
       title={displayName}
-      subtitle={count > 0 ? itemNames.join(', ') : t('event.people.nothingOnLoan')}
+      subtitle={count > 0 ? itemNames.join(', ') : t('person.nothingOnLoan')}
       leading={<Avatar name={attendee.name} />}
       trailing={count > 0 && <Chip tone="warning" label={t('common.itemCount', { count })} />}
       isFirst={isFirst}

@@ -30,7 +30,7 @@ export const PeopleButtons = memo(function PeopleButtons({
       <Button
         variant="tonal"
         icon="clipboard-outline"
-        label={t('event.people.pasteNames')}
+        label={t('people.paste.title')}
         onPress={() => navigate('PasteNames', { eventId })}
       />
       {(isFirstUse || isWide) && (

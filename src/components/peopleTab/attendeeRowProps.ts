@@ -1,4 +1,4 @@
-import type { SyncFlags } from '@/components/sync/SyncChips';
+import { getSyncFlags, type SyncFlags } from '@/components/sync/SyncChips';
 import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
 import { type EventView, getHeldItems } from '@/domain/eventView';
 import type { Attendee } from '@/types/models';
@@ -25,8 +25,7 @@ export function getAttendeeRowProps(
     attendee,
     displayName: getAttendeeDisplayName(view, attendee.id),
     itemNames: getHeldItemNames(view, attendee),
-    isPending: view.pendingIds.has(attendee.id),
-    isRefused: refusedIds.has(attendee.id),
+    ...getSyncFlags(view, attendee.id, refusedIds),
   };
 }
 

@@ -34,7 +34,7 @@ export function AttendeeReportRow({
       title={getAttendeeDisplayName(view, attendee.id)}
       subtitle={joinDetails(
         t('report.borrowedCount', { count: borrowedItemCount }),
-        attendee.deletedAt && t('report.deleted'),
+        attendee.deletedAt && t('common.deleted'),
       )}
       leading={<Avatar name={attendee.name} />}
       trailing={statusChip}

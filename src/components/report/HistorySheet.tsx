@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatPeriod } from '@/components/items/formatPeriod';
-import { LoanNotes } from '@/components/items/LoanNotes';
-import { getRowPosition, ListRow } from '@/components/ui/ListRow';
+import { HoldingPeriodRow } from '@/components/items/HoldingPeriodRow';
+import { getRowPosition } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
-import { Text } from '@/components/ui/Text';
 import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
 import type { EventReport, ReportPeriod } from '@/domain/report';
-import { formatDuration } from '@/i18n/formatDuration';
 
 interface HistorySheetProps {
   report: EventReport;
@@ -24,23 +21,17 @@ export function HistorySheet({ report, recordId, onClose }: HistorySheetProps): 
 
   function renderRow(period: ReportPeriod, index: number): ReactElement {
     return (
-      <ListRow
+      <HoldingPeriodRow
+        period={period}
+        nowMs={report.generatedAtMs}
         title={
           itemReport
             ? getAttendeeDisplayName(view, period.holderId)
             : getItemDisplayName(view, period.itemId)
         }
-        subtitle={formatPeriod(period)}
-        trailing={
-          <Text variant="detail" color="textSecondary">
-            {formatDuration(period.durationMs)}
-          </Text>
-        }
-        isHighlighted={period.endedAt === null}
+
         {...getRowPosition(index, periods.length)}
-      >
-        <LoanNotes notes={period.notes} />
-      </ListRow>
+      />
     );
   }
 

@@ -53,7 +53,7 @@ export function ItemReportRow({
           {isWithdrawn && (
             <Chip
               tone="neutral"
-              label={t(item.deletedAt ? 'report.deleted' : 'common.itemState.retired')}
+              label={t(item.deletedAt ? 'common.deleted' : 'common.itemState.retired')}
             />
           )}
           {hasConflict && <ConflictChip />}

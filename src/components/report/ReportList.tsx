@@ -47,7 +47,7 @@ export function ReportList({
             variant="link"
             label={
               expandedSections.has(row.section)
-                ? t('report.showFewer')
+                ? t('common.showFewer')
                 : t('report.showAll', { count: row.rowCount })
             }
             onPress={() => toggleSection(row.section)}

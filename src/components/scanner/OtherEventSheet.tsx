@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import type { EventView } from '@/domain/eventView';
@@ -53,7 +54,7 @@ export function OtherEventSheet({
 
   const footer = (
     <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       {view.event.status === 'active' && (
         <Button
           size="large"

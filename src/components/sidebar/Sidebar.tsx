@@ -57,7 +57,7 @@ export function Sidebar({ currentEventId }: { currentEventId: string | undefined
       <View style={styles.footer}>
         <SidebarLink
           icon="settings-outline"
-          title={t('events.settings')}
+          title={t('settings.title')}
           subtitle={user.email}
           subtitleLineCount={1}
           onPress={() => navigation.navigate('Settings')}

@@ -5,5 +5,5 @@ import { Chip } from '@/components/ui/Chip';
 
 export function RefusedChip(): ReactElement {
   const { t } = useTranslation();
-  return <Chip label={t('syncStatus.notSaved')} tone="danger" icon="alert-circle" />;
+  return <Chip label={t('common.notSaved')} tone="danger" icon="alert-circle" />;
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSyncControls } from '@/hooks/useSyncControls';
 import { SPACING } from '@/styles/tokens/layout';
@@ -21,7 +21,7 @@ export function ResendButton({ eventId, shouldReopen }: ResendButtonProps): Reac
   );
   return (
     <View style={styles.container}>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button
         icon="refresh"
         label={t(`syncStatus.${shouldReopen ? 'reopenAndResend' : 'resend'}`)}

@@ -18,7 +18,7 @@ export function SyncBadge(): ReactElement {
   const isLive = useSyncSelector((client) => client.getStatus().isLive);
   const { icon, tone } = SYNC_STATE_STYLES[state];
   const label = {
-    refused: t('syncStatus.notSaved'),
+    refused: t('common.notSaved'),
     offline: t('syncStatus.badge.offline'),
     pending: t('common.pendingSync'),
     saved: t(`syncStatus.badge.${isLive ? 'live' : 'saved'}`),

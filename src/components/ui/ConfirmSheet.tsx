@@ -1,12 +1,12 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { ControlSize } from '@/styles/tokens/layout';
 
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { ErrorBanner } from './ErrorBanner';
 import { Sheet } from './Sheet/Sheet';
 import type { SheetProps } from './Sheet/types';
 import { Text } from './Text';
@@ -44,7 +44,7 @@ export function ConfirmSheet<Row>({
 
   const footer = (
     <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <ButtonRow>
         <Button
           variant="outline"

@@ -14,11 +14,11 @@ export interface RowPosition {
   isLast?: boolean;
 }
 
-interface ListRowProps
+export interface ListRowProps
   extends
     RowContentProps,
     RowPosition,
-    Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled'> {
+    Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
   onPress?: () => void;
   isHighlighted?: boolean;
   hasChevron?: boolean;

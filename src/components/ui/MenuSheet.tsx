@@ -11,7 +11,6 @@ import { Sheet } from './Sheet/Sheet';
 export interface MenuAction {
   icon: IconName;
   label: string;
-  detail?: string;
   isDestructive?: boolean;
   /** Actions of the same group share a card. */
   group?: string;
@@ -33,12 +32,12 @@ export function MenuSheet({ title, actions, onClose, children }: MenuSheetProps)
       {children}
       {[...groupBy(actions, ({ group }) => group ?? '')].map(([group, groupActions]) => (
         <View key={group}>
-          {groupActions.map(({ icon, label, detail, isDestructive, onPress }, index) => (
+          {groupActions.map(({ icon, label, isDestructive, onPress }, index) => (
             <ListRow
               key={label}
               isCompact
               title={label}
-              subtitle={detail}
+
               leading={
                 <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={36} />
               }

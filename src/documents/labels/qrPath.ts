@@ -4,6 +4,7 @@ import { formatLabelPayload } from '@/domain/labelCodes';
 
 /** The side length of a version 1 QR code. */
 export const QR_MODULE_COUNT = 21;
+/** The margin that the QR standard requires. */
 export const QUIET_ZONE_MODULE_COUNT = 4;
 
 /** Returns SVG path data for the label's QR code, in units of one module. */

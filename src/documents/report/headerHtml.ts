@@ -41,7 +41,7 @@ export function renderSummary(report: EventReport, formatters: ReportFormatters)
 <h1><bdi>${escapeHtml(event.name)}</bdi></h1>
 <dl class="facts">
   ${renderField(i18n.t('report.document.dates'), formatEventDates(event, formatters))}
-  ${renderField(i18n.t('report.document.status'), i18n.t(`report.eventStatus.${event.status}`))}
+  ${renderField(i18n.t('report.document.status'), i18n.t(`events.status.${event.status}`))}
   ${renderField(i18n.t('report.document.exportedAt'), formatters.formatDateTime(report.generatedAtMs))}
   ${renderField(i18n.t('report.document.timeZone'), formatters.timeZone)}
 </dl>

@@ -69,7 +69,7 @@ function formatAttendeeSummary(
 ): string {
   const { attendee, borrowedItemCount, heldItemCount } = attendeeReport;
   return joinDetails(
-    attendee.deletedAt && formatters.getText('report.deleted'),
+    attendee.deletedAt && formatters.getText('common.deleted'),
     formatters.formatCount('report.borrowedCount', borrowedItemCount),
     heldItemCount > 0
       ? formatters.formatCount('report.heldCount', heldItemCount)

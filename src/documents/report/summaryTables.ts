@@ -13,7 +13,7 @@ function buildItemCell(item: Item): TableCell {
 function buildStatusCell({ state, deletedAt }: Item, formatters: ReportFormatters): TableCell {
   return {
     text: deletedAt
-      ? formatters.getText('report.deleted')
+      ? formatters.getText('common.deleted')
       : formatters.getText(`common.itemState.${state}`),
     emphasis: state === 'on_loan' ? 'danger' : undefined,
   };

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { PAPER_COLOR } from '@/styles/tokens/colors';
 import { MAX_UPLOAD_BYTES } from '@/types/upload';
 
 import { PhotoPickerError } from './photoPickerError';
@@ -31,7 +32,7 @@ async function resizePhoto(file: File): Promise<Blob> {
   const context = new OffscreenCanvas(width, height).getContext('2d');
   if (!context) throw new Error(`No 2D context for a canvas of ${width}x${height}`);
   // JPEG would turn a transparent background black.
-  context.fillStyle = 'white';
+  context.fillStyle = PAPER_COLOR;
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, width, height);

@@ -37,6 +37,8 @@ export const lightColors = {
   hover: '#F3F4F6',
   backdrop: 'rgba(7, 11, 24, 0.5)',
 
+  // Apple's guidelines allow only black or white.
+  appleButton: '#000000',
   camera: '#22252B',
   cameraControl: 'rgba(0, 0, 0, 0.68)',
   onCamera: '#FFFFFF',
@@ -44,6 +46,9 @@ export const lightColors = {
   warningOnCamera: '#FB9A1E',
   dangerOnCamera: '#F87171',
 };
+
+/** The background of labels, QR codes and photos, in both themes. */
+export const PAPER_COLOR = '#FFFFFF';
 
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
@@ -81,6 +86,7 @@ export const darkColors: Colors = {
 
   hover: '#1B2238',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  appleButton: '#FFFFFF',
 };
 
 /** A text colour with a matching background, named `${tone}Tint`. */

@@ -20,8 +20,7 @@ export function AppleButton({ onPress }: { onPress: () => void }): ReactElement 
   );
 }
 
-const createStyles = ({ isDark }: Theme) =>
+const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    // Apple's guidelines allow only black or white.
-    button: { backgroundColor: isDark ? 'white' : 'black' },
+    button: { backgroundColor: colors.appleButton },
   });

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActiveToastPlacement } from '@/contexts/ToastPlacementContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { capabilities } from '@/platform/capabilities/capabilities';
 import type { ToastMessage } from '@/platform/feedback';
 import { SPACING } from '@/styles/tokens/layout';
 
@@ -28,6 +29,9 @@ const PHONE_VIEWPORT_PROPS = Platform.select({
 // An accessible item would hide its action button from VoiceOver.
 const PHONE_ITEM_PROPS = Platform.select({ native: { accessible: false, tabIndex: -1 } });
 
+// In the web app, the animation would compete with the next scan for the main thread.
+const WEB_ROOT_PROPS = Platform.select({ web: { reducedMotion: true } });
+
 // Tamagui supplies only the toasts' behaviour; their look comes from Kitroll's tokens.
 const tamaguiConfig = createTamagui({
   animations: createAnimations({ quick: { type: 'timing', duration: 180 } }),
@@ -47,12 +51,12 @@ export function ToastHost(): ReactElement {
 
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
-      <Toast position={`${edge}-center`} visibleToasts={1}>
+      <Toast position={`${edge}-center`} visibleToasts={1} {...WEB_ROOT_PROPS}>
         <Toast.Viewport
           label={t('common.notifications')}
           offset={{ [edge]: offset, left: sideOffset, right: sideOffset }}
           // The web app's dialogs are portals, and a toast must be above them.
-          portalToRoot={Platform.OS === 'web'}
+          portalToRoot={capabilities.hasDialogPortals}
           width={width}
           {...{ [edge]: edgeInset }}
           {...PHONE_VIEWPORT_PROPS}

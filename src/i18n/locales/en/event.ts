@@ -1,16 +1,10 @@
 export const event = {
   title: 'Event',
-  scan: 'Scan',
-  report: 'Report',
   import: 'Import',
   tabs: { Gear: 'Gear', People: 'People', Activity: 'Activity' },
-  outstanding: 'Outstanding',
   availableCount: '{{total, number}} available',
   menu: {
     open: 'Event menu',
-    gearCheck: 'Gear check',
-    importGear: 'Import gear',
-    importPeople: 'Import people',
     close: 'Close event',
     reopen: 'Reopen event',
     delete: 'Delete event',
@@ -36,9 +30,7 @@ export const event = {
   },
   people: {
     add: 'Add attendee',
-    pasteNames: 'Paste names',
     search: 'Search people',
-    nothingOnLoan: 'Nothing on loan',
     moreItems: 'and {{total, number}} more',
     empty: {
       title: 'Who’s coming?',

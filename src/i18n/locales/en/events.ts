@@ -2,7 +2,6 @@ export const events = {
   title: 'Events',
   allEvents: 'Kitroll: all events',
   newEvent: 'New event',
-  settings: 'Settings',
   section: { active: 'Active', closed: 'Past' },
   status: { active: 'Active', closed: 'Closed' },
   itemsOnLoan_one: '{{count, number}} item on loan',

@@ -1,7 +1,5 @@
 export const gear = {
   addItem: 'Add item',
-  addFromMyGear: 'Add from my gear',
-  printLabels: 'Print labels',
   search: 'Search name, code or holder',
   shortSearch: 'Search gear',
   filter: 'Filter by status',

@@ -9,7 +9,6 @@ export const gearCheck = {
   returnedAt: 'back {{time}}',
   neverLent: 'Not lent at this event',
   holder: 'With {{name}}',
-  checkInItem: 'Check in {{name}}',
   hideCamera: 'Hide camera',
   showCamera: 'Scan labels',
   notSaved: 'Your ticks weren’t saved',

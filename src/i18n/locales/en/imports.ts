@@ -7,8 +7,6 @@ export const imports = {
     confirm_zero: 'No one to add',
     confirm_one: 'Add {{count, number}} person',
     confirm_other: 'Add {{count, number}} people',
-    added_one: '{{count, number}} person added',
-    added_other: '{{count, number}} people added',
     overLimit:
       'An event holds up to {{limit, number}} people, so there is room for {{remainingCount, number}} more.',
   },
@@ -20,8 +18,6 @@ export const imports = {
     confirm_zero: 'Nothing to add',
     confirm_one: 'Add {{count, number}} item',
     confirm_other: 'Add {{count, number}} items',
-    added_one: '{{count, number}} item added',
-    added_other: '{{count, number}} items added',
     overLimit:
       'An event holds up to {{limit, number}} items, so there is room for {{remainingCount, number}} more.',
   },
@@ -31,7 +27,6 @@ export const imports = {
   changeFileLabel: 'Change file',
   dropHint: 'or drop it anywhere on this page',
   reading: 'Reading…',
-  offlineTitle: 'Offline.',
   offlineMessage: 'Reading a file needs a connection.',
   tips: {
     columns: {
@@ -50,7 +45,6 @@ export const imports = {
   columns: {
     title: 'Columns',
     showAll: 'Show all',
-    showFewer: 'Show fewer',
     unused: 'Not imported',
     unnamed: 'Column {{number}}',
     empty: 'Empty',

@@ -5,7 +5,6 @@ export const item = {
   printLabel: 'Print label',
   details: 'Details',
   notSet: 'Not set',
-  deletedChip: 'Deleted',
   fields: {
     name: 'Name',
     category: 'Category',
@@ -44,10 +43,6 @@ export const item = {
     done: '{{name}} deleted',
   },
   onLoan: { title: 'This item is on loan', confirm: 'Check it in' },
-  closedEvent: {
-    title: 'This event is closed',
-    message: 'Reopen it to change its gear, people or loans.',
-  },
   editor: {
     newTitle: 'New item',
     namePlaceholder: 'For example, 50mm f/1.8',

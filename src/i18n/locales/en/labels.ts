@@ -54,6 +54,5 @@ export const labels = {
   empty: {
     title: 'No gear to label yet',
     message: 'Every item you add gets its own QR label, ready to print here.',
-    action: 'Add item',
   },
 };

@@ -3,8 +3,6 @@ export const myGear = {
   addItems_zero: 'Add items',
   addItems_one: 'Add {{count, number}} item',
   addItems_other: 'Add {{count, number}} items',
-  added_one: '{{count, number}} item added',
-  added_other: '{{count, number}} items added',
   labelsKept: 'Same labels, nothing to reprint',
   source: {
     title: 'Take gear from',

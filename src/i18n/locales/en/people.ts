@@ -22,8 +22,6 @@ export const people = {
     confirm_zero: 'Add people',
     confirm_one: 'Add {{count, number}} person',
     confirm_other: 'Add {{count, number}} people',
-    added_one: '{{count, number}} person added',
-    added_other: '{{count, number}} people added',
     tooMany: 'That list is too long. An event holds up to {{limit, number}} people.',
     errorCount_one: '{{count, number}} name needs fixing before it can be added',
     errorCount_other: '{{count, number}} names need fixing before they can be added',

@@ -13,8 +13,6 @@ export const person = {
   neverBorrowed: 'Gear they borrow is listed here.',
   earlier: 'Earlier',
   swapAll: 'Swap all',
-  checkInItem: 'Check in {{name}}',
-  swapItem: 'Swap {{name}}',
   passedTo: 'passed to {{name}}',
   delete: {
     action: 'Delete attendee',
@@ -32,7 +30,6 @@ export const person = {
     confirm_zero: 'Check out',
     confirm_one: 'Check out {{count, number}} item',
     confirm_other: 'Check out {{count, number}} items',
-    addItem: 'Add item',
     noGear: {
       title: 'No gear yet',
       message: 'Add an item, then lend it from here.',

@@ -39,7 +39,6 @@ export const scanner = {
       action: 'Try again',
     },
   },
-  closed: { title: 'This event is closed', message: 'Reopen it to scan gear out and in again.' },
   standard: {
     title: 'Ready to scan',
     counts: '{{onLoanCount, number}} on loan · {{availableCount, number}} available',

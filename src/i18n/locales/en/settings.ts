@@ -22,7 +22,6 @@ export const settings = {
   },
   theme: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   more: 'More',
-  syncStatus: 'Sync status',
   version: 'Kitroll {{version}}',
   signOut: {
     action: 'Sign out',
