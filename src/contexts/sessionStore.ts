@@ -1,3 +1,4 @@
+import { dismissToast } from '@/platform/feedback';
 import {
   readStoredSession,
   SESSION_KEY,
@@ -13,7 +14,7 @@ interface SessionState {
   isNewSignIn: boolean;
 }
 
-export interface SessionStore {
+interface SessionStore {
   /** Undefined until the secret store has been read. */
   getState(): SessionState | undefined;
   subscribe(listener: () => void): () => void;
@@ -33,6 +34,8 @@ export function createSessionStore(
   let state: SessionState | undefined;
 
   function setState(stored: StoredSession | null, isNewSignIn = false): void {
+    // A toast names the user's records, and its action needs their session.
+    if (stored?.token !== state?.stored?.token) dismissToast();
     state = { stored, isNewSignIn };
     changes.emit();
   }

@@ -1,6 +1,5 @@
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { dismissToast } from '@/platform/feedback';
 import { clearFileCache } from '@/platform/fileCache/fileCache';
 import { getUserKeyPrefix } from '@/sync/storageKeys';
 
@@ -15,7 +14,6 @@ export function useDeviceCleanup(): (userId: string) => Promise<void> {
   }
 
   return async (userId) => {
-    dismissToast();
     // A file that cannot be deleted must not keep the user signed in.
     await deleteCachedFiles().catch(crashReporter.reportError);
     await storage.removeItems(await storage.listKeys(getUserKeyPrefix(userId)));

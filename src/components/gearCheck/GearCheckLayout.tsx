@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { CameraButton } from '@/components/scanner/CameraButton';
 import { CameraSplitView } from '@/components/scanner/CameraSplitView';
-import { ToastOffset } from '@/components/scanner/ToastOffset';
+import { ToastOffset } from '@/components/ui/Toast/ToastOffset';
 import { Viewfinder } from '@/components/scanner/Viewfinder';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import type { CameraAccess } from '@/hooks/useCameraAccess';

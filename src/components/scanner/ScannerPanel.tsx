@@ -9,7 +9,7 @@ import { RADIUS, SPACING } from '@/styles/tokens/layout';
 
 import { getLoanedListProps } from './loanedList';
 import { ModeSummary } from './ModeSummary';
-import { ToastOffset } from './ToastOffset';
+import { ToastOffset } from '@/components/ui/Toast/ToastOffset';
 import type { ScannerLayoutProps } from './types';
 
 /** The panel under a full-screen viewfinder. */
