@@ -13,7 +13,9 @@ export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
   const { syncNow, discardWrite } = useSyncControls();
   const { runAction, isRunning } = useAsyncAction(syncNow);
-  const [writeToDiscard, setWriteToDiscard] = useState<QueuedWrite | null>(null);
+  const [writesToDiscard, setWritesToDiscard] = useState<readonly QueuedWrite[]>([]);
+  const [firstWrite] = writesToDiscard;
+  const count = writesToDiscard.length;
 
   const syncAction = {
     variant: 'tonal',
@@ -25,18 +27,21 @@ export function SyncStatusScreen(): ReactElement {
 
   return (
     <Screen title={t('syncStatus.title')} contentWidth="form" mainAction={syncAction}>
-      <QueuedWriteList onDiscard={setWriteToDiscard} />
-      {writeToDiscard && (
+      <QueuedWriteList onDiscard={setWritesToDiscard} />
+      {firstWrite && (
         <ConfirmSheet
-          title={t('syncStatus.discard.title')}
-          message={t('syncStatus.discard.message', { description: describeWrite(writeToDiscard) })}
+          title={t('syncStatus.discard.title', { count })}
+          message={t('syncStatus.discard.message', {
+            count,
+            description: describeWrite(firstWrite),
+          })}
           confirmLabel={t('syncStatus.discard.confirm')}
           isDestructive
           onConfirm={async () => {
-            await discardWrite(writeToDiscard.id);
-            setWriteToDiscard(null);
+            await Promise.all(writesToDiscard.map(({ id }) => discardWrite(id)));
+            setWritesToDiscard([]);
           }}
-          onClose={() => setWriteToDiscard(null)}
+          onClose={() => setWritesToDiscard([])}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getChanges, updateEvent } from '@/services/eventService';
+import { deleteEvent, getChanges, updateEvent } from '@/services/eventService';
 import { pressButton } from '@tests/support/interactions';
 import { launchInEvent } from '@tests/support/phone';
 import { seedHandover } from '@tests/support/seed';
@@ -109,11 +109,56 @@ describe('refused writes', () => {
     await waitFor(async () => expect((await getServerItem(workshop)).state).toBe('available'));
   });
 
+  it('stops saying that the event is closed after Reopen', async () => {
+    await checkInAfterRemoteClose();
+
+    await pressButton('Reopen');
+
+    expect(await screen.findByText(/open again/)).toBeOnTheScreen();
+  });
+
+  it('stores the write after a separate Reopen, then Resend', async () => {
+    const workshop = await checkInAfterRemoteClose();
+    await pressButton('Reopen');
+
+    await pressButton('Review');
+    await pressButton('Resend');
+
+    await waitFor(async () => expect((await getServerItem(workshop)).state).toBe('available'));
+  });
+
   it('clears the refusal when its write is discarded', async () => {
     await checkInAfterRemoteClose();
     await pressButton('Review');
 
     await pressButton(`Discard: ${LENS_NAME} checked in`);
+    await pressButton('Discard');
+
+    expect(await screen.findByText('All changes saved')).toBeOnTheScreen();
+  });
+});
+
+describe('writes to an event that another device deleted', () => {
+  async function refuseTwoWrites() {
+    const { phone, event } = await checkInOffline();
+    await pressButton('Undo');
+    await deleteEvent(phone.client, event.id);
+    await phone.setOnline(true);
+    await pressButton('Go to Events');
+    await pressButton('Review');
+    await screen.findByRole('button', { name: 'Discard all 2' });
+  }
+
+  it('cannot be resent', async () => {
+    await refuseTwoWrites();
+
+    expect(screen.queryByRole('button', { name: /resend/i })).toBeNull();
+  });
+
+  it('are discarded together', async () => {
+    await refuseTwoWrites();
+
+    await pressButton('Discard all 2');
     await pressButton('Discard');
 
     expect(await screen.findByText('All changes saved')).toBeOnTheScreen();

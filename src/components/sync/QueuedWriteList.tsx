@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { getRowPosition, type RowPosition } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { QueuedWrite } from '@/domain/writes';
 import { useQueuedWrites } from '@/hooks/useQueuedWrites';
+import { useRefusalReason } from '@/hooks/useRefusalReason';
 import { groupBy } from '@/utils/collections';
 
 import { QueuedWriteRow } from './QueuedWriteRow';
@@ -15,7 +17,8 @@ import { SyncSummary } from './SyncSummary';
 interface Row {
   write: QueuedWrite;
   section: 'refused' | 'pending';
-  /** The position among the event's writes in `section`. */
+  /** The event's writes in `section`. */
+  group: readonly QueuedWrite[];
   position: RowPosition;
 }
 
@@ -24,6 +27,7 @@ function buildRows(writes: readonly QueuedWrite[], section: Row['section']): Row
     group.map((write, index) => ({
       write,
       section,
+      group,
       position: getRowPosition(index, group.length),
     })),
   );
@@ -32,33 +36,39 @@ function buildRows(writes: readonly QueuedWrite[], section: Row['section']): Row
 export function QueuedWriteList({
   onDiscard,
 }: {
-  onDiscard: (write: QueuedWrite) => void;
+  onDiscard: (writes: readonly QueuedWrite[]) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const { pending, refused } = useQueuedWrites();
-  const closedEventIds = new Set(
-    refused.filter(({ refusal }) => refusal.code === 'event_closed').map(({ eventId }) => eventId),
-  );
+  const getRefusalReason = useRefusalReason();
+
+  function renderResendButton(eventId: string): ReactElement | null {
+    const reasons = refused.filter((write) => write.eventId === eventId).map(getRefusalReason);
+    if (reasons.every((reason) => reason === 'event_deleted')) return null;
+    return <ResendButton eventId={eventId} shouldReopen={reasons.includes('event_closed')} />;
+  }
 
   return (
     <VirtualList
       data={[...buildRows(refused, 'refused'), ...buildRows(pending, 'pending')]}
       keyExtractor={(row) => row.write.id}
       ListHeaderComponent={SyncSummary}
-      renderItem={({ item: { write, section, position } }) => (
+      renderItem={({ item: { write, section, group, position } }) => (
         <>
           {position.isFirst && (
             <SectionHeader
               title={t(`syncStatus.${section}Section`, { eventName: write.eventName })}
             />
           )}
-          {position.isFirst && section === 'refused' && (
-            <ResendButton
-              eventId={write.eventId}
-              shouldReopen={closedEventIds.has(write.eventId)}
+          {position.isFirst && section === 'refused' && renderResendButton(write.eventId)}
+          <QueuedWriteRow write={write} onDiscard={() => onDiscard([write])} {...position} />
+          {position.isLast && section === 'refused' && group.length > 1 && (
+            <Button
+              variant="link"
+              label={t('syncStatus.discard.all', { count: group.length })}
+              onPress={() => onDiscard(group)}
             />
           )}
-          <QueuedWriteRow write={write} onDiscard={onDiscard} {...position} />
         </>
       )}
     />

@@ -7,6 +7,7 @@ import { ListRow, type RowPosition } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { describeWrite } from '@/domain/describeWrite';
 import type { QueuedWrite, RefusedWrite } from '@/domain/writes';
+import { useRefusalReason } from '@/hooks/useRefusalReason';
 import { describeErrorCode } from '@/i18n/describeErrorCode';
 import { formatDateTime } from '@/i18n/formatDate';
 
@@ -23,13 +24,14 @@ export function QueuedWriteRow({
   ...position
 }: QueuedWriteRowProps): ReactElement {
   const { t } = useTranslation();
+  const getRefusalReason = useRefusalReason();
   const description = describeWrite(write);
-  const refusal = 'refusal' in write ? write.refusal : undefined;
+  const refusalReason = 'refusal' in write ? getRefusalReason(write) : undefined;
   return (
     <ListRow
       title={description}
       subtitle={formatDateTime(write.queuedAt)}
-      leading={<IconTile {...SYNC_STATE_STYLES[refusal ? 'refused' : 'pending']} />}
+      leading={<IconTile {...SYNC_STATE_STYLES[refusalReason ? 'refused' : 'pending']} />}
       trailing={
         <IconButton
           icon="trash-outline"
@@ -39,9 +41,9 @@ export function QueuedWriteRow({
       }
       {...position}
     >
-      {refusal && (
+      {refusalReason && (
         <Text variant="detail" color="danger">
-          {describeErrorCode(refusal.code)}
+          {describeErrorCode(refusalReason)}
         </Text>
       )}
     </ListRow>

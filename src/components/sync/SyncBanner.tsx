@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useQueuedWrites } from '@/hooks/useQueuedWrites';
+import { useRefusalReason } from '@/hooks/useRefusalReason';
 import { type SyncState, useSyncState } from '@/hooks/useSyncState';
 import { describeErrorCode } from '@/i18n/describeErrorCode';
 
@@ -19,6 +20,7 @@ function UnsyncedBanner({ state }: { state: SyncState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pending, refused } = useQueuedWrites();
+  const getRefusalReason = useRefusalReason();
   const openSyncStatus = (): void => navigation.navigate('SyncStatus');
 
   if (refused[0]) {
@@ -27,7 +29,7 @@ function UnsyncedBanner({ state }: { state: SyncState }): ReactElement {
         isFullWidth
         tone="danger"
         title={t('syncStatus.banner.refused', { count: refused.length })}
-        message={describeErrorCode(refused[0].refusal.code)}
+        message={describeErrorCode(getRefusalReason(refused[0]))}
         action={{ label: t('syncStatus.review'), onPress: openSyncStatus }}
       />
     );

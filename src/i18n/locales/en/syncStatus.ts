@@ -3,7 +3,6 @@ export const syncStatus = {
   syncNow: 'Sync now',
   details: 'Details',
   review: 'Review',
-  notSaved: 'Not saved',
   badge: { live: 'Live', saved: 'Saved', offline: 'Offline', label: 'Sync status: {{status}}' },
   banner: {
     offline: 'Offline.',
@@ -30,8 +29,11 @@ export const syncStatus = {
   reopenAndResend: 'Reopen and resend',
   discard: {
     label: 'Discard: {{description}}',
-    title: 'Discard this change?',
-    message: '“{{description}}” exists only on this device. Discarding it can’t be undone.',
+    all: 'Discard all {{count, number}}',
+    title_one: 'Discard this change?',
+    title_other: 'Discard {{count, number}} changes?',
+    message_other: 'They exist only on this device. Discarding them can’t be undone.',
+    message_one: '“{{description}}” exists only on this device. Discarding it can’t be undone.',
     confirm: 'Discard',
   },
   write: {
