@@ -4,9 +4,10 @@ import { createApiClient } from '@/services/apiClient';
 import { logIn } from '@/services/authService';
 
 import { grantSubscription } from './accounts';
+import { getButton } from './pages';
 
 export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 function fillField(page, name, text) {

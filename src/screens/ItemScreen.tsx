@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventBanners } from '@/components/events/EventBanners';
 import { EventLoader } from '@/components/events/EventLoader';
 import { ItemDetails } from '@/components/items/ItemDetails';
-import { ItemLoanButtons } from '@/components/items/ItemLoanButtons';
+import { ItemLoanButtons, type LoanSheetName } from '@/components/items/ItemLoanButtons';
 import { ItemRemovalActions } from '@/components/items/ItemRemovalActions';
+import { type ItemRemoval, ItemRemovalSheet } from '@/components/items/ItemRemovalSheet';
 import { RestoreItemButton } from '@/components/items/RestoreItemButton';
+import { CheckInNoteSheet } from '@/components/loans/CheckInNoteSheet';
+import { LendSheet } from '@/components/loans/LendSheet';
 import type { HeaderAction } from '@/components/ui/Header/types';
 import { Screen } from '@/components/ui/Screen';
 import type { EventView } from '@/domain/eventView';
@@ -34,8 +37,17 @@ function ItemContent({ view, item }: { view: EventView; item: Item }): ReactElem
   const navigation = useNavigation();
   const { isDesktop } = useLayout();
   const isEditable = view.event.status === 'active' && !item.deletedAt;
-  const MainButtons = item.state === 'retired' ? RestoreItemButton : ItemLoanButtons;
-  const mainButtons = isEditable && <MainButtons view={view} item={item} />;
+  // The buttons remount when the layout changes, so a sheet of theirs would lose its typed text.
+  const [sheetName, setSheetName] = useState<LoanSheetName | ItemRemoval | null>(null);
+  const visibleSheetName = isEditable ? sheetName : null;
+  const sheetProps = { view, onClose: () => setSheetName(null) };
+  const mainButtons =
+    isEditable &&
+    (item.state === 'retired' ? (
+      <RestoreItemButton view={view} item={item} />
+    ) : (
+      <ItemLoanButtons view={view} item={item} onOpenSheet={setSheetName} />
+    ));
   const editAction: HeaderAction = {
     icon: 'create-outline',
     label: t('item.edit'),
@@ -55,8 +67,13 @@ function ItemContent({ view, item }: { view: EventView; item: Item }): ReactElem
         view={view}
         item={item}
         mainButtons={isDesktop && mainButtons}
-        editControls={isEditable && <ItemRemovalActions view={view} item={item} />}
+        editControls={isEditable && <ItemRemovalActions item={item} onOpenSheet={setSheetName} />}
       />
+      {visibleSheetName === 'lend' && <LendSheet items={[item]} {...sheetProps} />}
+      {visibleSheetName === 'note' && <CheckInNoteSheet item={item} {...sheetProps} />}
+      {(visibleSheetName === 'retire' || visibleSheetName === 'delete') && (
+        <ItemRemovalSheet item={item} removal={visibleSheetName} {...sheetProps} />
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CheckInNoteSheet } from '@/components/loans/CheckInNoteSheet';
-import { LendSheet } from '@/components/loans/LendSheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { EventView } from '@/domain/eventView';
@@ -13,17 +11,21 @@ import { SPACING } from '@/styles/tokens/layout';
 import type { Item } from '@/types/models';
 import { isHandlingSecondTap } from '@/utils/doubleTap';
 
-type SheetName = 'lend' | 'note';
+export type LoanSheetName = 'lend' | 'note';
 
-export function ItemLoanButtons({ view, item }: { view: EventView; item: Item }): ReactElement {
+interface ItemLoanButtonsProps {
+  view: EventView;
+  item: Item;
+  onOpenSheet: (sheetName: LoanSheetName) => void;
+}
+
+export function ItemLoanButtons({ view, item, onOpenSheet }: ItemLoanButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { checkInItems } = useLoanActions(view);
   const requireEntitlement = useLoanGate();
-  const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const closeSheet = (): void => setSheetName(null);
 
-  function openSheet(name: SheetName): void {
-    if (!isHandlingSecondTap() && requireEntitlement()) setSheetName(name);
+  function openSheet(name: LoanSheetName): void {
+    if (!isHandlingSecondTap() && requireEntitlement()) onOpenSheet(name);
   }
 
   return (
@@ -54,8 +56,6 @@ export function ItemLoanButtons({ view, item }: { view: EventView; item: Item })
           />
         </>
       )}
-      {sheetName === 'lend' && <LendSheet view={view} items={[item]} onClose={closeSheet} />}
-      {sheetName === 'note' && <CheckInNoteSheet view={view} item={item} onClose={closeSheet} />}
     </>
   );
 }

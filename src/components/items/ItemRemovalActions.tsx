@@ -1,44 +1,37 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import type { EventView } from '@/domain/eventView';
 import type { Item } from '@/types/models';
 
-import { type ItemRemoval, ItemRemovalSheet } from './ItemRemovalSheet';
+import type { ItemRemoval } from './ItemRemovalSheet';
 
-export function ItemRemovalActions({ view, item }: { view: EventView; item: Item }): ReactElement {
+interface ItemRemovalActionsProps {
+  item: Item;
+  onOpenSheet: (removal: ItemRemoval) => void;
+}
+
+export function ItemRemovalActions({ item, onOpenSheet }: ItemRemovalActionsProps): ReactElement {
   const { t } = useTranslation();
-  const [removal, setRemoval] = useState<ItemRemoval | null>(null);
   return (
-    <>
-      <ButtonRow>
-        {item.state !== 'retired' && (
-          <Button
-            variant="tonal"
-            size="small"
-            icon="archive-outline"
-            label={t('item.retire.action')}
-            onPress={() => setRemoval('retire')}
-          />
-        )}
+    <ButtonRow>
+      {item.state !== 'retired' && (
         <Button
-          variant="danger"
+          variant="tonal"
           size="small"
-          icon="trash-outline"
-          label={t('item.delete.action')}
-          onPress={() => setRemoval('delete')}
-        />
-      </ButtonRow>
-      {removal && (
-        <ItemRemovalSheet
-          view={view}
-          item={item}
-          removal={removal}
-          onClose={() => setRemoval(null)}
+          icon="archive-outline"
+          label={t('item.retire.action')}
+          onPress={() => onOpenSheet('retire')}
         />
       )}
-    </>
+      <Button
+        variant="danger"
+        size="small"
+        icon="trash-outline"
+        label={t('item.delete.action')}
+        onPress={() => onOpenSheet('delete')}
+      />
+    </ButtonRow>
   );
 }

@@ -4,10 +4,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
+import { CheckableRow } from '@/components/ui/CheckableRow';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { ListRow } from '@/components/ui/ListRow';
 import type { EventView } from '@/domain/eventView';
 import { damageSchema } from '@/domain/schemas/damageSchema';
 import { useHandoverSheet } from '@/hooks/useHandoverSheet';
@@ -67,13 +66,12 @@ export function CheckInNoteSheet({ view, item, onClose }: CheckInNoteSheetProps)
         placeholder={t('loans.note.placeholder')}
         hint={t('loans.note.hint')}
         multiline
+        autoFocus
       />
-      <ListRow
-        role="checkbox"
-        aria-checked={shouldRetire}
+      <CheckableRow
+        isChecked={shouldRetire}
         title={t('loans.note.retire')}
         subtitle={t('loans.note.retireDetail')}
-        trailing={<CheckMark isChecked={shouldRetire} />}
         isHighlighted={shouldRetire}
         isFirst
         isLast

@@ -1,5 +1,7 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
+
+import { useExitGuard } from '@/hooks/useExitGuard';
 
 import { DiscardSheet } from './DiscardSheet';
 
@@ -12,7 +14,7 @@ export function DiscardGuard({
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedEdits, ({ data }) => setBlockedAction(data.action));
+  useExitGuard(hasUnsavedEdits, setBlockedAction);
 
   // A save can navigate before the form has rendered as saved; that navigation is resumed here.
   useEffect(() => {

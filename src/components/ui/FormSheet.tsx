@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { useExitGuard } from '@/hooks/useExitGuard';
+
 import { DiscardSheet } from './DiscardSheet';
 import { Sheet } from './Sheet/Sheet';
 import type { SheetProps } from './Sheet/types';
@@ -15,6 +17,7 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  useExitGuard(hasUnsavedEdits, () => setIsConfirming(true));
   if (isConfirming)
     return <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirming(false)} />;
   return (
