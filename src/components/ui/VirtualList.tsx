@@ -9,9 +9,14 @@ import { SPACING } from '@/styles/tokens/layout';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
+import { LIST_FOCUS_PROPS } from './listFocusProps';
 
 // FlashList anchors on the first visible row by default, which hides rows added above it.
 const SCROLL_ANCHORING = { disabled: true };
+// By default the first screen is filled two rows at a time, with a layout pass after each pair.
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+// FlashList's default on a phone. Its default in the web app renders twice as many hidden rows.
+const DRAW_DISTANCE = 250;
 
 interface VirtualListProps<Row> extends FlashListProps<Row> {
   hasFloatingButton?: boolean;
@@ -36,7 +41,10 @@ export function VirtualList<Row>({
       <FlashList
         ref={listRef}
         {...KEYBOARD_SCROLL_PROPS}
+        {...LIST_FOCUS_PROPS}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        overrideProps={FIRST_RENDER_OPTIONS}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={[padding, contentContainerStyle]}
         {...listProps}
       />

@@ -12,6 +12,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/styles/tokens/layout';
 import { IconButton } from '../IconButton';
 import { SHEET_MAX_WIDTH, SheetBody } from './SheetBody';
 import type { SheetProps } from './types';
+import { useFocusReturn } from './useFocusReturn';
 
 /** A dialog that traps focus and closes on Escape. A narrow window docks it at the bottom. */
 export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement | null {
@@ -19,6 +20,7 @@ export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEle
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { isWide } = useLayout();
+  useFocusReturn();
   if (!useIsScreenVisible()) return null;
 
   return (
