@@ -80,7 +80,8 @@ test('prints labels for items selected across searches', async ({ page, account 
   await page.getByRole('button', { name: 'Print labels (2)' }).click();
 
   await expect(page).toHaveURL(
-    (url) => url.searchParams.get('itemIds') === `${items.Body.id},${items.Tripod.id}`,
+    (url) =>
+      url.searchParams.get('labelCodes') === `${items.Body.labelCode}-${items.Tripod.labelCode}`,
   );
 });
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { useSyncClient } from '@/contexts/SyncContext';
 import type { EventView } from '@/domain/eventView';
 import { pickChangedFields } from '@/domain/fields';
 import { buildCopies, buildCopyNames } from '@/domain/itemCopies';
@@ -44,6 +45,7 @@ function announceAddedItems(names: string[], printLabels: () => void): void {
 export function useItemForm({ view, item, labelCode }: ItemFormOptions): ItemForm {
   const navigation = useNavigation<ScreenProps<'ItemEditor'>['navigation']>();
   const commands = useCommands();
+  const { views } = useSyncClient();
   const eventId = view.event.id;
   const [initialValues] = useState(() => toItemFormValues(item));
   const form = useForm({ resolver: zodResolver(itemSchema), defaultValues: initialValues });
@@ -75,7 +77,9 @@ export function useItemForm({ view, item, labelCode }: ItemFormOptions): ItemFor
       navigation.replace('Item', { eventId, itemId });
       return;
     }
-    announceAddedItems(names, () => navigation.navigate('LabelSheet', { eventId, itemIds }));
+    const itemsById = views.getEventView(eventId)?.itemsById;
+    const labelCodes = itemIds.flatMap((id) => itemsById?.get(id)?.labelCode ?? []);
+    announceAddedItems(names, () => navigation.navigate('LabelSheet', { eventId, labelCodes }));
     if (shouldAddAnother) {
       navigation.setParams({ labelCode: undefined });
       form.setFocus('name');

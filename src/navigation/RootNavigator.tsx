@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { EntitlementProvider } from '@/contexts/EntitlementContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -6,15 +6,15 @@ import { SyncProvider } from '@/contexts/SyncContext';
 import { useStartsOnPaywall } from '@/hooks/useStartsOnPaywall';
 
 import { DesktopShell } from './DesktopShell';
-import { signedInLinking, signedOutLinking } from './linking';
+import { buildInitialState, signedInLinking, signedOutLinking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
-
-const PAYWALL_STATE = { index: 1, routes: [{ name: 'Events' }, { name: 'Paywall' }] };
+import { useLinkedPath } from './useLinkedPath';
 
 export function RootNavigator(): ReactElement {
   const { session } = useSession();
+  const linkedPath = useLinkedPath(session !== null);
   if (!session) {
     return (
       <NavigationRoot linking={signedOutLinking}>
@@ -25,19 +25,17 @@ export function RootNavigator(): ReactElement {
   return (
     <SyncProvider key={session.user.id}>
       <EntitlementProvider>
-        <SignedInRoot />
+        <SignedInRoot linkedPath={linkedPath} />
       </EntitlementProvider>
     </SyncProvider>
   );
 }
 
-function SignedInRoot(): ReactElement {
+function SignedInRoot({ linkedPath }: { linkedPath: string | null }): ReactElement {
   const startsOnPaywall = useStartsOnPaywall();
+  const [initialState] = useState(() => buildInitialState(linkedPath, startsOnPaywall));
   return (
-    <NavigationRoot
-      linking={signedInLinking}
-      initialState={startsOnPaywall ? PAYWALL_STATE : undefined}
-    >
+    <NavigationRoot linking={signedInLinking} initialState={initialState}>
       <DesktopShell>
         <SignedInNavigator />
       </DesktopShell>

@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
 
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -11,8 +11,13 @@ const EVENT_PATHS = {
   screens: { Gear: 'gear', People: 'people', Activity: 'activity' },
 };
 
+/** An unknown path leads to the first screen. A browser's Back reaches one after signing in or out. */
+const getStateOrFirstScreen: typeof getStateFromPath = (path, options) =>
+  getStateFromPath(path, options) ?? { routes: [{ name: String(options?.initialRouteName) }] };
+
 export const signedOutLinking: Linking = {
   prefixes: PREFIXES,
+  getStateFromPath: getStateOrFirstScreen,
   config: {
     initialRouteName: 'SignIn',
     screens: {
@@ -30,7 +35,7 @@ export function getEventId(route: { params?: object } | undefined): string | und
 
 /** Puts the Event screen under a linked screen of that event, so that Back leads to it. */
 const getStateWithEventRoute: typeof getStateFromPath = (path, options) => {
-  const state = getStateFromPath(path, options);
+  const state = getStateOrFirstScreen(path, options);
   const [homeRoute, linkedRoute] = state?.routes ?? [];
   const eventId = getEventId(linkedRoute);
   if (!homeRoute || !linkedRoute || !eventId || linkedRoute.name === 'Event') return state;
@@ -58,8 +63,9 @@ export const signedInLinking: Linking = {
       GearCheck: 'events/:eventId/gear-check',
       LabelSheet: {
         path: 'events/:eventId/labels',
-        parse: { itemIds: (text) => text.split(',') },
-        stringify: { itemIds: (itemIds) => itemIds?.join(',') ?? '' },
+        // Codes with a separator that needs no escaping keep the URL of 500 labels under 5 kB.
+        parse: { labelCodes: (text) => text.split('-') },
+        stringify: { labelCodes: (labelCodes) => labelCodes?.join('-') ?? '' },
       },
       Report: 'events/:eventId/report',
       Paywall: 'subscribe',
@@ -69,3 +75,16 @@ export const signedInLinking: Linking = {
     },
   },
 };
+
+/** Returns undefined when the navigator should take its state from the current URL. */
+export function buildInitialState(
+  linkedPath: string | null,
+  startsOnPaywall: boolean,
+): InitialState | undefined {
+  const linkedState = linkedPath
+    ? getStateWithEventRoute(linkedPath, signedInLinking.config)
+    : undefined;
+  if (!startsOnPaywall) return linkedState;
+  const linkedRoutes = linkedState?.routes.filter(({ name }) => name !== 'Paywall');
+  return { routes: [...(linkedRoutes ?? [{ name: 'Events' }]), { name: 'Paywall' }] };
+}

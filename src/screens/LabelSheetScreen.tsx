@@ -21,15 +21,16 @@ import { usePrintPreferences } from '@/hooks/usePrintPreferences';
 import { useSelection } from '@/hooks/useSelection';
 import type { Event } from '@/types/models';
 import type { ScreenProps } from '@/types/navigation';
+import { getIds } from '@/utils/collections';
 
 export function LabelSheetScreen({ route }: ScreenProps<'LabelSheet'>): ReactElement {
   const { t } = useTranslation();
-  const { eventId, itemIds } = route.params;
+  const { eventId, labelCodes } = route.params;
   return (
     <EventLoader eventId={eventId} title={t('labels.title')}>
       {(view) =>
         view.items.length > 0 ? (
-          <LabelSheet key={`${eventId}/${itemIds}`} view={view} itemIds={itemIds} />
+          <LabelSheet key={`${eventId}/${labelCodes}`} view={view} labelCodes={labelCodes} />
         ) : (
           <EmptyLabelSheet event={view.event} />
         )
@@ -38,14 +39,22 @@ export function LabelSheetScreen({ route }: ScreenProps<'LabelSheet'>): ReactEle
   );
 }
 
-function LabelSheet({ view, itemIds }: { view: EventView; itemIds?: string[] }): ReactElement {
+function LabelSheet({
+  view,
+  labelCodes,
+}: {
+  view: EventView;
+  labelCodes?: string[];
+}): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { event, items } = view;
   const preferencesState = usePrintPreferences();
-  const selection = useSelection(
-    itemIds ?? items.filter((item) => item.state !== 'retired').map((item) => item.id),
+  const linkedCodes = labelCodes && new Set(labelCodes);
+  const initialItems = items.filter((item) =>
+    linkedCodes ? linkedCodes.has(item.labelCode) : item.state !== 'retired',
   );
+  const selection = useSelection(getIds(initialItems));
   const selectedItems = items.filter((item) => selection.selectedIds.has(item.id));
   const [isChoosingItems, setIsChoosingItems] = useState(false);
   usePreventRemove(isChoosingItems, () => setIsChoosingItems(false));
@@ -111,7 +120,7 @@ function EmptyLabelSheet({ event }: { event: Event }): ReactElement {
           {event.status === 'active' && (
             <Button
               icon="add"
-              label={t('labels.empty.action')}
+              label={t('gear.addItem')}
               onPress={() => navigation.navigate('ItemEditor', { eventId: event.id })}
             />
           )}

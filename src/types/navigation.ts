@@ -1,5 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { ImportKind } from './imports';
+
 export type EventTabParamList = {
   Gear: undefined;
   People: undefined;
@@ -27,10 +29,10 @@ export type RootStackParamList = {
   AttendeeEditor: { eventId: string; attendeeId?: string };
   PasteNames: { eventId: string };
   AssignItems: { eventId: string; attendeeId: string };
-  Import: { eventId: string; kind: 'items' | 'attendees' };
+  Import: { eventId: string; kind: ImportKind };
   Scanner: { eventId: string };
   GearCheck: { eventId: string };
-  LabelSheet: { eventId: string; itemIds?: string[] };
+  LabelSheet: { eventId: string; labelCodes?: string[] };
   Report: { eventId: string };
 };
 

@@ -75,6 +75,17 @@ describe('setting up a second event', () => {
 });
 
 describe('Add from my gear', () => {
+  it('returns to the Gear tab when it was opened from another tab', async () => {
+    await launchAfterEvents({ items: ['Tripod'] });
+    await pressControl('tab', 'People');
+    await pressButton('Event menu');
+    await pressButton('Add from my gear');
+
+    await pressButton('Add 1 item');
+
+    expect(await screen.findByRole('tab', { name: 'Gear', selected: true })).toBeOnTheScreen();
+  });
+
   it('leaves the past event unchanged', async () => {
     const items = [{ name: 'Body A', holder: 'Lee' }, { name: 'Flash', isRetired: true }, 'Macro'];
     const workshop = await launchAfterEvents({ items, attendees: ['Lee'] });

@@ -46,6 +46,15 @@ describe('importing a file', () => {
     );
   });
 
+  it('returns to the tab that lists the added rows', async () => {
+    await openImport(buildAttendeePreview(PEOPLE));
+    await chooseFile();
+
+    await pressButton('Add 2 people');
+
+    expect(await screen.findByRole('tab', { name: 'People', selected: true })).toBeOnTheScreen();
+  });
+
   it('restores the label and retired state of exported gear', async () => {
     const item = { name: 'Z8', labelCode: '7KQ2M9XD' };
     const { getStoredRecords } = await openImport(buildItemPreview([{ ...item, isRetired: true }]));

@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ConflictChip } from '@/components/sync/ConflictChip';
-import { PendingChip } from '@/components/sync/PendingChip';
-import { RefusedChip } from '@/components/sync/RefusedChip';
+import { getSyncFlags, SyncChips } from '@/components/sync/SyncChips';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -35,16 +33,14 @@ export function ItemLabelCard({ view, item }: { view: EventView; item: Item }): 
       <View style={[styles.summary, { flexBasis: 120 * fontScale }]}>
         <ChipRow>
           {item.deletedAt ? (
-            <Chip label={t('item.deletedChip')} tone="neutral" icon="trash-outline" />
+            <Chip label={t('common.deleted')} tone="neutral" icon="trash-outline" />
           ) : (
             <ItemStatusChip
               state={item.state}
               holderName={getAttendeeDisplayName(view, item.holderId)}
             />
           )}
-          {view.conflictsByItemId.has(id) && <ConflictChip />}
-          {view.pendingIds.has(id) && <PendingChip />}
-          {refusedIds.has(id) && <RefusedChip />}
+          <SyncChips {...getSyncFlags(view, id, refusedIds)} />
         </ChipRow>
         <Text selectable variant="heading" isMonospace>
           {labelCode}
@@ -55,7 +51,7 @@ export function ItemLabelCard({ view, item }: { view: EventView; item: Item }): 
             size="small"
             icon="print-outline"
             label={t('item.printLabel')}
-            onPress={() => navigation.navigate('LabelSheet', { eventId, itemIds: [id] })}
+            onPress={() => navigation.navigate('LabelSheet', { eventId, labelCodes: [labelCode] })}
             style={styles.printButton}
           />
         )}

@@ -50,11 +50,14 @@ export function SelectionBar({
         variant="tonal"
         size="small"
         label={t('gear.table.selectionAction', {
-          action: t('gear.printLabels'),
+          action: t('labels.title'),
           total: selectedItems.length,
         })}
         onPress={() =>
-          navigate('LabelSheet', { eventId: event.id, itemIds: selectedItems.map(({ id }) => id) })
+          navigate('LabelSheet', {
+            eventId: event.id,
+            labelCodes: selectedItems.map(({ labelCode }) => labelCode),
+          })
         }
       />
       {loanActions.map(({ action, items, onPress }) => (
