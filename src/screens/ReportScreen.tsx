@@ -5,7 +5,6 @@ import { EventLoader } from '@/components/events/EventLoader';
 import { ReportColumns } from '@/components/report/ReportColumns';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -87,11 +86,7 @@ function Report({ view }: { view: EventView }): ReactElement {
         },
       ]}
       banner={<SyncBanner />}
-      actionError={
-        pdfExport.errorMessage
-          ? { title: t('report.failure'), message: pdfExport.errorMessage }
-          : undefined
-      }
+      actionError={{ title: t('report.failure'), message: pdfExport.errorMessage }}
       mainAction={{
         icon: 'share-outline',
         label: t(pdfExport.isRunning ? 'report.exportingPdf' : 'report.exportPdf'),

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -78,8 +77,8 @@ export function EventForm({
 
   const screenProps = { title, contentWidth: 'form', footer, children } as const;
   return view ? (
-    <EventFormScreen view={view} {...screenProps} />
+    <EventFormScreen view={view} errorMessage={errorMessage} {...screenProps} />
   ) : (
-    <Screen exit="close" {...screenProps} />
+    <Screen exit="close" actionError={{ message: errorMessage }} {...screenProps} />
   );
 }

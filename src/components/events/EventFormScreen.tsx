@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import type { EventView } from '@/domain/eventView';
 
@@ -19,6 +18,7 @@ export function EventFormScreen({
   view,
   errorMessage,
   footer,
+  mainAction,
   children,
   ...screenProps
 }: EventFormScreenProps): ReactElement {
@@ -33,7 +33,9 @@ export function EventFormScreen({
       exit="close"
       subtitle={view.event.name}
       banner={<SyncBanner />}
-      footer={footerWithError}
+      footer={footer}
+      mainAction={mainAction}
+      actionError={{ message: errorMessage }}
       {...screenProps}
     >
       {children}

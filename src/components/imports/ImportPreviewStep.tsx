@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { EventView } from '@/domain/eventView';
@@ -70,9 +68,10 @@ export function ImportPreviewStep({
       exit="close"
       contentWidth={isDesktop ? 'wide' : 'regular'}
       banner={<ImportBanners view={view} />}
-      actionError={
-        errorMessage === null ? undefined : { message: errorMessage, action: retryAction }
-      }
+      actionError={{
+        message: errorMessage,
+        action: failure?.retry && { label: t('common.retry'), onPress: failure.retry },
+      }}
       mainAction={{
         icon: kind === 'items' ? 'add' : 'person-add-outline',
         label: t(`imports.${kind}.confirm`, { count: additionCount }),

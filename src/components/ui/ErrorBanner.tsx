@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, type BannerProps } from './Banner';
 
-interface ErrorBannerProps extends Omit<BannerProps, 'message' | 'tone'> {
+export interface ErrorBannerProps extends Omit<BannerProps, 'message' | 'tone'> {
   /** Nothing is shown while this is null. */
   message: string | null | undefined;
 }

@@ -19,8 +19,8 @@ import {
   SPACING,
 } from '@/styles/tokens/layout';
 
-import { Banner, type BannerProps } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner, type ErrorBannerProps } from './ErrorBanner';
 import { DesktopHeader } from './Header/DesktopHeader';
 import { PhoneHeader } from './Header/PhoneHeader';
 import type { HeaderAction, HeaderProps } from './Header/types';
@@ -35,7 +35,7 @@ interface ScreenProps extends Omit<HeaderProps, 'leadingAction'> {
   /** The main actions. They stay in view, above the keyboard and the home indicator. */
   footer?: ReactNode;
   /** Why an action failed. Shown in the footer, or under the header if there is none. */
-  actionError?: Pick<BannerProps, 'title' | 'message' | 'action'>;
+  actionError?: ErrorBannerProps;
   /** Usually a `ScrollContent` or a `VirtualList`. */
   children: ReactNode;
 }
@@ -87,7 +87,7 @@ export function Screen({
         <View style={[styles.column, { maxWidth }]}>
           <DesktopHeader leadingAction={leadingAction} {...headerProps} />
           {banner}
-          {actionError && !footer ? <Banner isFullWidth tone="danger" {...actionError} /> : null}
+          {actionError && !footer ? <ErrorBanner isFullWidth {...actionError} /> : null}
         </View>
       ) : (
         <View>
@@ -108,7 +108,7 @@ export function Screen({
             <View
               style={[styles.column, styles.footerActions, { maxWidth, paddingHorizontal: gutter }]}
             >
-              {actionError && <Banner tone="danger" {...actionError} />}
+              {actionError && <ErrorBanner {...actionError} />}
               <View style={[styles.footerActions, isDesktop && styles.desktopFooterActions]}>
                 {footer}
               </View>
