@@ -25,7 +25,10 @@ export function AttendeeReportRow({
   const hasBorrowed = borrowedItemCount > 0;
   const statusChip =
     heldItemCount > 0 ? (
-      <Chip tone="danger" label={t('report.heldCount', { count: heldItemCount })} />
+      <Chip
+        tone={view.event.status === 'closed' ? 'danger' : 'warning'}
+        label={t('report.heldCount', { count: heldItemCount })}
+      />
     ) : (
       hasBorrowed && <Chip tone="success" label={t('report.allReturned')} />
     );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { ConflictChip } from '@/components/sync/ConflictChip';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -29,9 +30,11 @@ export function OutstandingCard({
 }: OutstandingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // A loan is normal while the event runs, and a problem once it is closed.
+  const isClosed = view.event.status === 'closed';
   return (
     <Card
-      variant="dangerEdge"
+      variant={isClosed ? 'dangerEdge' : 'goldEdge'}
       onPress={() => navigation.navigate('Item', { eventId: item.eventId, itemId: item.id })}
       style={[styles.card, !isLast && styles.spaced]}
     >
@@ -41,7 +44,13 @@ export function OutstandingCard({
           getAttendeeDisplayName(view, item.holderId),
           heldSince && t('report.heldSince', { time: formatDateTime(heldSince) }),
         )}
-        leading={<IconTile icon="alert-circle-outline" tone="danger" />}
+        leading={
+          isClosed ? (
+            <IconTile icon="alert-circle-outline" tone="danger" />
+          ) : (
+            <ItemThumbnail item={item} />
+          )
+        }
         trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
       >
         {view.conflictsByItemId.has(item.id) && (

@@ -9,13 +9,11 @@ import {
 } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { SPACING } from '@/styles/tokens/layout';
+import { COMPACT_WINDOW_HEIGHT, SPACING } from '@/styles/tokens/layout';
 import { MAX_HEADER_FONT_SCALE } from '@/styles/tokens/typography';
 
 import { BrandMark } from './BrandMark';
 import { Text } from './Text';
-
-const COMPACT_WINDOW_HEIGHT = 760;
 
 interface BrandHeroProps {
   title: string;

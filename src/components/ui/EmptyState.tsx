@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import type { Tone } from '@/styles/tokens/colors';
-import { SPACING } from '@/styles/tokens/layout';
+import { COMPACT_WINDOW_HEIGHT, SPACING } from '@/styles/tokens/layout';
 
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -31,9 +31,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <Card style={[styles.card, isFirstUse && styles.dashed]}>
-      <IconTile icon={icon} tone={tone} size={72} isRound />
+    <Card style={[styles.card, isCompact && styles.compactCard, isFirstUse && styles.dashed]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 72} isRound />
       <Text role="heading" variant="heading" align="center" style={styles.text}>
         {title}
       </Text>
@@ -48,7 +49,8 @@ export function EmptyState({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
+    compactCard: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
     dashed: { borderStyle: 'dashed', borderColor: colors.inputBorder },
     text: { width: '100%', maxWidth: 420 },
-    actions: { gap: SPACING.sm, maxWidth: '100%', marginTop: SPACING.xs },
+    actions: { gap: SPACING.sm, minWidth: 160, maxWidth: '100%', marginTop: SPACING.xs },
   });

@@ -35,6 +35,8 @@ export const lightColors = {
   dangerTint: '#FEE2E2',
 
   hover: '#F3F4F6',
+  toast: '#FFFFFF',
+  toastBorder: '#E5E7EB',
   backdrop: 'rgba(7, 11, 24, 0.5)',
 
   // Apple's guidelines allow only black or white.
@@ -85,6 +87,9 @@ export const darkColors: Colors = {
   dangerTint: '#3B1416',
 
   hover: '#1B2238',
+  // A shadow is invisible on a dark page, so a toast is lighter than the cards under it.
+  toast: '#222B47',
+  toastBorder: '#66709A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   appleButton: '#FFFFFF',
 };

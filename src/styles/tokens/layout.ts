@@ -11,6 +11,9 @@ export const DESKTOP_ACTION_WIDTH = 140;
 
 export const BREAKPOINTS = { tablet: 768, desktop: 1024, largeDesktop: 1260 } as const;
 
+/** Below this window height, illustrations shrink to leave room for text and buttons. */
+export const COMPACT_WINDOW_HEIGHT = 760;
+
 /** Maximum widths of a screen's content, gutters included. */
 export const CONTENT_WIDTH = { form: 680, regular: 880, wide: 1480 } as const;
 export type ContentWidth = keyof typeof CONTENT_WIDTH;

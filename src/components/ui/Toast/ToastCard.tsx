@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useStyles } from '@/hooks/useStyles';
 import type { ToastMessage } from '@/platform/feedback';
+import type { Theme } from '@/styles/theme';
 import { SHADOWS, SPACING } from '@/styles/tokens/layout';
 
 import { Button } from '../Button';
@@ -16,6 +18,7 @@ interface ToastCardProps {
 }
 
 export function ToastCard({ message, onClose }: ToastCardProps): ReactElement {
+  const styles = useStyles(createStyles);
   const { tone, title, detail, action } = message;
 
   function handleActionPress(): void {
@@ -39,12 +42,15 @@ export function ToastCard({ message, onClose }: ToastCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    justifyContent: 'center',
-    minHeight: 66,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    boxShadow: SHADOWS.floating,
-  },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: {
+      justifyContent: 'center',
+      minHeight: 66,
+      paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.xs,
+      borderColor: colors.toastBorder,
+      backgroundColor: colors.toast,
+      boxShadow: SHADOWS.floating,
+    },
+  });

@@ -11,7 +11,7 @@ export const errors = {
     email_taken: 'An account with this email already exists',
     event_reopened: 'The event was closed at the time. It’s open again, so you can resend.',
     event_deleted: 'This event has been deleted.',
-    event_closed: 'This event is closed. Reopen it to make changes.',
+    event_closed: 'The event is closed. Reopen it to make changes.',
     holder_changed: 'This item has just changed hands. Check who has it now.',
     internal_error: 'Something went wrong on our side. Try again in a moment.',
     invalid_apple_token: 'Apple couldn’t confirm who you are. Try again.',
