@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { deleteEvent, getChanges, updateEvent } from '@/services/eventService';
+import { deleteEvent, updateEvent } from '@/services/eventService';
 import { pressButton } from '@tests/support/interactions';
 import { launchInEvent } from '@tests/support/phone';
 import { seedHandover } from '@tests/support/seed';
+import { getServerRecords } from '@tests/support/serverRecords';
 
 const LENS_NAME = '50mm f/1.8';
 const WORKSHOP = { attendees: ['Dana', 'Lee'], items: [{ name: LENS_NAME, holder: 'Dana' }] };
@@ -42,7 +43,7 @@ async function createHolderConflict() {
 }
 
 async function getServerItem({ phone, event }) {
-  const { items } = await getChanges(phone.client, event.id, 0);
+  const { items } = await getServerRecords({ phone, event });
   return items[0];
 }
 
@@ -97,7 +98,7 @@ describe('refused writes', () => {
 
     await phone.restartApp();
 
-    expect(await screen.findByText(/This event is closed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/The event is closed/)).toBeOnTheScreen();
   });
 
   it('stores the write after Reopen and resend', async () => {

@@ -1,0 +1,67 @@
+import { logOut } from '@/services/authService';
+import { buildCredentials } from '@tests/support/accounts';
+
+import { signInToDemoAccount, signInToNewAccount } from './seedSteps';
+import { closeSheet, fillField, openPath, pressButton, setBillingState } from './steps';
+import type { SceneGroups } from './types';
+
+export const ACCOUNT_SCENES: SceneGroups = {
+  auth: [
+    { name: 'sign-in', steps: [openPath('/')], text: 'Forgot password?' },
+    {
+      name: 'sign-in-refused',
+      steps: [
+        fillField('Email', buildCredentials().email),
+        fillField('Password', 'wrong password'),
+        pressButton('Sign in'),
+      ],
+      text: 'Email or password incorrect',
+    },
+    { name: 'reset', steps: [pressButton('Forgot password?')], text: 'Send code' },
+    {
+      name: 'reset-code-invalid',
+      steps: [pressButton('I already have a code'), pressButton('Save and sign in')],
+      text: 'digits from the email',
+    },
+    {
+      name: 'sign-up',
+      steps: [pressButton('Back'), pressButton('Create an account')],
+      text: 'At least',
+    },
+    { name: 'terms', steps: [pressButton('Terms')], text: 'Terms of' },
+  ],
+  paywall: [
+    {
+      name: 'plans',
+      steps: [signInToNewAccount({ isSubscribed: false }), openPath('/subscribe')],
+      text: 'Subscribe for',
+    },
+    {
+      name: 'lapsed',
+      steps: [setBillingState('expired'), pressButton('Restore')],
+      text: 'No active subscription',
+    },
+    {
+      name: 'unreachable',
+      steps: [setBillingState('unreachable')],
+      text: 'Plans aren’t available',
+    },
+    {
+      name: 'session-expired',
+      steps: [({ client }) => logOut(client), openPath('/')],
+      text: 'You were signed out',
+    },
+    { name: 'remove-data', steps: [pressButton(/Remove my data/)], text: 'Remove your data' },
+  ],
+  settings: [
+    { name: 'overview', steps: [signInToDemoAccount(), openPath('/settings')], text: 'Paid until' },
+    { name: 'sign-out', steps: [pressButton('Sign out')], text: 'Sign out?' },
+    {
+      name: 'delete-account',
+      steps: [closeSheet, pressButton('Delete account')],
+      text: 'Delete your account?',
+    },
+    { name: 'privacy', steps: [closeSheet, pressButton('Privacy policy')], text: 'Privacy policy' },
+    { name: 'crash', steps: [corruptEntitlement, openPath('/settings')], text: 'Restart Kitroll' },
+  ],
+};

@@ -1,0 +1,74 @@
+import { formatLabelPayload } from '@/domain/labelCodes';
+
+import { API_URL } from '../support/environment';
+import { chooseFile } from '../support/fileChooser';
+import type { Step } from './types';
+
+export function pressControl(role, name): Step {
+  // A dialog is last in the document, so its control wins over a namesake on the screen below.
+  return ({ page }) => page.getByRole(role, { name, exact: true }).last().click();
+}
+
+export function pressButton(name): Step {
+  return pressControl('button', name);
+}
+
+export function chooseMenuOption(name): Step {
+  return async (context) => {
+    await pressButton('Event menu')(context);
+    await pressButton(name)(context);
+  };
+}
+
+export function fillField(label, text): Step {
+  return ({ page }) => page.getByLabel(label, { exact: true }).last().fill(text);
+}
+
+export const closeSheet: Step = ({ page }) => page.keyboard.press('Escape');
+
+export function openPath(path): Step {
+  return ({ page }) => page.goto(path);
+}
+
+export function openEventPath(subpath): Step {
+  return ({ page, event }) => page.goto(`/events/${event.id}/${subpath}`);
+}
+
+export function waitForText(text): Step {
+  return ({ page }) => page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export function setOffline(isOffline): Step {
+  return ({ page }) => page.context().setOffline(isOffline);
+}
+
+/** Passes the API's event requests to a Playwright route handler instead of the server. */
+export function interceptEventRequests(handleRoute): Step {
+  return ({ page }) => page.route((url) => url.href.startsWith(`${API_URL}/events`), handleRoute);
+}
+
+export function showLabel(labelCode): Step {
+  return ({ camera }) => camera.showLabel(labelCode);
+}
+
+export const hideLabel: Step = ({ camera }) => camera.clearFrame();
+
+/** Types a label's payload, as a USB scanner does. */
+export function typeLabel(labelCode): Step {
+  return ({ page }) => page.keyboard.type(`${formatLabelPayload(labelCode)}\n`);
+}
+
+export function uploadCsv(name, lines): Step {
+  const file = { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
+  return ({ page }) => chooseFile(page, /^Choose a(nother)? file/, file);
+}
+
+export function setBillingState(state): Step {
+  return async ({ page }) => {
+    await page.keyboard.press('Control+Alt+K');
+    const options = page.getByRole('radiogroup', { name: 'Billing' });
+    await options.getByRole('radio', { name: state, exact: true }).click();
+    await options.getByRole('radio', { name: state, exact: true, checked: true }).waitFor();
+    await page.getByRole('button', { name: 'Close dev menu' }).click();
+  };
+}

@@ -1,0 +1,68 @@
+import { type Page, test, type ViewportSize } from '@playwright/test';
+
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/environment';
+import { waitForText } from './steps';
+import type { Scene, SceneContext, Step } from './types';
+
+const IDLE_FRAME_COUNT = 5;
+
+interface SceneVariant {
+  sceneName: string;
+  width: number;
+  colorScheme: 'light' | 'dark';
+}
+
+/** Waits until the document stops changing: lists measure their rows over several frames. */
+export function waitForStableLayout(page: Page) {
+  return page.evaluate(async (requiredFrameCount) => {
+    await document.fonts.ready;
+    let idleFrameCount = 0;
+    const observer = new MutationObserver(() => (idleFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (idleFrameCount++ < requiredFrameCount) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  }, IDLE_FRAME_COUNT);
+}
+
+async function reachScene(context: SceneContext, steps: Step[], text: Scene['text']) {
+  for (const runStep of steps) {
+    await waitForStableLayout(context.page);
+    await runStep(context);
+  }
+  await waitForText(text)(context);
+  // Leaves no control in its hover state.
+  await context.page.mouse.move(0, 0);
+}
+
+/** Reaches each scene once, then calls `inspectVariant` at each viewport in both colour schemes. */
+export async function visitScenes(
+  context: SceneContext,
+  scenes: Scene[],
+  viewports: ViewportSize[],
+  inspectVariant: (variant: SceneVariant) => Promise<unknown>,
+) {
+  const { page } = context;
+  const colorSchemes: SceneVariant['colorScheme'][] = ['light', 'dark'];
+  // Accepts the browser's prompt when a step leaves a page that has unsaved edits.
+  page.on('dialog', (dialog) => dialog.accept());
+
+  for (const scene of scenes) {
+    await test.step(scene.name, async () => {
+      await page.setViewportSize(PHONE_VIEWPORT);
+      await reachScene(context, scene.steps, scene.text);
+      for (const viewport of viewports) {
+        await page.setViewportSize(viewport);
+        if (viewport === DESKTOP_VIEWPORT && scene.desktopStep) {
+          await reachScene(context, [scene.desktopStep], scene.text);
+        }
+        for (const colorScheme of colorSchemes) {
+          await page.emulateMedia({ colorScheme });
+          await waitForStableLayout(page);
+          await inspectVariant({ sceneName: scene.name, width: viewport.width, colorScheme });
+        }
+        // The next viewport starts in the current scheme, which halves the theme changes.
+        colorSchemes.reverse();
+      }
+    });
+  }
+}
