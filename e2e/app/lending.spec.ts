@@ -1,4 +1,5 @@
-import { buildCredentials } from '../support/accounts';
+import { buildCredentials } from '@tests/support/accounts';
+
 import { createApiBlocker } from '../support/apiBlocker';
 import { test } from '../support/cameraFixtures';
 import { API_URL } from '../support/environment';

@@ -1,7 +1,8 @@
 import { getChanges } from '@/services/eventService';
+import { buildCredentials } from '@tests/support/accounts';
 import { seedEvent, seedHandover } from '@tests/support/seed';
 
-import { buildCredentials, createAccount, storeSession } from '../support/accounts';
+import { createAccount, storeSession } from '../support/accounts';
 import { test as cameraTest } from '../support/cameraFixtures';
 import { startDeployment } from '../support/deployment';
 import { DESKTOP_VIEWPORT } from '../support/environment';

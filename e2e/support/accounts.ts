@@ -1,16 +1,10 @@
 import { addYears } from 'date-fns/addYears';
-import { randomUUID } from 'node:crypto';
 
 import { SESSION_KEY } from '@/platform/secrets/storedSession';
 import { updateEntitlement } from '@/services/accountService';
-import { createApiClient } from '@/services/apiClient';
-import { signUp } from '@/services/authService';
+import { signUpAccount } from '@tests/support/accounts';
 
 import { API_URL } from './environment';
-
-export function buildCredentials() {
-  return { email: `alex.${randomUUID().slice(0, 8)}@example.com`, password: 'correct horse' };
-}
 
 /** Copies an entitlement to the account, as the phone does after a purchase. */
 export function grantSubscription(client) {
@@ -19,11 +13,9 @@ export function grantSubscription(client) {
 }
 
 export async function createAccount({ apiUrl = API_URL, isSubscribed = true } = {}) {
-  const credentials = buildCredentials();
-  const session = await signUp(createApiClient({ baseUrl: apiUrl }), credentials);
-  const client = createApiClient({ baseUrl: apiUrl, token: session.token });
+  const { api: client, credentials, token, user } = await signUpAccount(apiUrl);
   if (isSubscribed) await grantSubscription(client);
-  return { credentials, session, client };
+  return { credentials, session: { token, user }, client };
 }
 
 /** Signs a browser profile in before its first page loads. A later sign-out is not reverted. */

@@ -24,7 +24,7 @@ async function renderEventView(phone, eventId, expectedStatus) {
   return { result, renders: useObservedView.mock.calls };
 }
 
-test('does not re-render an event when only the sync status changes', async () => {
+it('does not re-render an event when only the sync status changes', async () => {
   const phone = await createPhone();
   const { event } = await seedEvent(phone.client);
   const { renders } = await renderEventView(phone, event.id, 'ready');
@@ -37,7 +37,7 @@ test('does not re-render an event when only the sync status changes', async () =
   expect(renders).toHaveLength(renderCount);
 });
 
-test('loads an uncached event by itself after reconnecting', async () => {
+it('loads an uncached event by itself after reconnecting', async () => {
   const phone = await createPhone();
   const { event } = await seedEvent(phone.client);
   await updateEvent(phone.client, event.id, { status: 'closed' });
@@ -49,7 +49,7 @@ test('loads an uncached event by itself after reconnecting', async () => {
   await waitFor(() => expect(result.current.status).toBe('ready'));
 });
 
-test('reports an event that the server does not have as not found', async () => {
+it('reports an event that the server does not have as not found', async () => {
   const phone = await createPhone();
 
   const { result } = await renderEventView(phone, buildId(), 'not_found');

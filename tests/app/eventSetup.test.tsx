@@ -1,10 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getChanges, listEvents } from '@/services/eventService';
-import { enterText, pressButton, pressControl } from '@tests/support/interactions';
+import {
+  chooseMenuAction,
+  enterText,
+  pressButton,
+  pressControl,
+} from '@tests/support/interactions';
 import { createPhone, launchInEvent } from '@tests/support/phone';
 import { seedEvent } from '@tests/support/seed';
-import { waitForServerChange } from '@tests/support/serverRecords';
+import { getServerRecords, waitForServerChange } from '@tests/support/serverRecords';
 
 /** A long press on the focused field, and Paste in the system's menu. */
 const PASTE_TAP_COUNT = 2;
@@ -68,7 +73,7 @@ describe('setting up a second event', () => {
       expect(newEvent).toMatchObject({ itemCount: 40, attendeeCount: 12 });
       return newEvent;
     });
-    const { items } = await getChanges(phone.client, event.id, 0);
+    const { items } = await getServerRecords({ phone, event });
     expect(getLabelCodes(items)).toEqual(getLabelCodes(Object.values(past.items)));
     expect(pressSpy.mock.calls.length + PASTE_TAP_COUNT).toBe(10);
   });
@@ -78,8 +83,7 @@ describe('Add from my gear', () => {
   it('returns to the Gear tab when it was opened from another tab', async () => {
     await launchAfterEvents({ items: ['Tripod'] });
     await pressControl('tab', 'People');
-    await pressButton('Event menu');
-    await pressButton('Add from my gear');
+    await chooseMenuAction('Add from my gear');
 
     await pressButton('Add 1 item');
 
@@ -164,8 +168,7 @@ describe('Add from my gear', () => {
   it('explains itself in a first event', async () => {
     await launchInEvent();
 
-    await pressButton('Event menu');
-    await pressButton('Add from my gear');
+    await chooseMenuAction('Add from my gear');
 
     expect(await screen.findByText('No earlier gear yet')).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
-import { deleteEvent, getChanges, listEvents } from '@/services/eventService';
-import { enterText, pressButton, pressControl } from '@tests/support/interactions';
+import { deleteEvent, listEvents } from '@/services/eventService';
+import { confirmCheckout, enterText, pressButton, pressControl } from '@tests/support/interactions';
 import { createPhone, launchInEvent } from '@tests/support/phone';
 import { seedEvent, seedHandover } from '@tests/support/seed';
+import { getServerRecords } from '@tests/support/serverRecords';
 
 const WORKSHOP = {
   attendees: ['Dana', 'Lee'],
@@ -24,8 +25,7 @@ async function findRow(name) {
 
 async function checkOutToDana() {
   await pressButton('Check out');
-  await pressControl('radio', /Dana/);
-  await pressButton('Check out to Dana');
+  await confirmCheckout('Dana');
   await pressButton('Back');
 }
 
@@ -104,7 +104,7 @@ describe('Gear tab', () => {
     expect(await screen.findByRole('button', { name: 'Add from my gear' })).toBeOnTheScreen();
   });
 
-  it('gives way to Not found when another device deletes the event', async () => {
+  it('shows Not found when another device deletes the event', async () => {
     const { phone, event } = await launchInEvent(WORKSHOP);
 
     await act(() => deleteEvent(phone.client, event.id));
@@ -207,7 +207,7 @@ describe('offline', () => {
     await phone.setOnline(true);
 
     await waitFor(() => expect(screen.queryByText('Pending sync')).toBeNull());
-    expect((await getChanges(phone.client, event.id, 0)).items).toContainEqual(
+    expect((await getServerRecords({ phone, event })).items).toContainEqual(
       expect.objectContaining({ name: 'Tripod', holderId: attendees.Dana.id }),
     );
   });

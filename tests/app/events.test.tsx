@@ -2,7 +2,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { listEvents, updateEvent } from '@/services/eventService';
-import { enterText, pressButton } from '@tests/support/interactions';
+import { chooseMenuAction, enterText, pressButton } from '@tests/support/interactions';
 import { createPhone, launchInEvent } from '@tests/support/phone';
 import { seedEvent, seedHandover } from '@tests/support/seed';
 
@@ -17,11 +17,6 @@ async function launchWithEvents(...events) {
   for (const event of events) await seedEvent(phone.client, event);
   await phone.launchApp();
   return phone;
-}
-
-async function chooseMenuAction(label) {
-  await pressButton('Event menu');
-  await pressButton(label);
 }
 
 async function findEventCard(name) {

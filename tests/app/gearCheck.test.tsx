@@ -2,20 +2,24 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getUserKeyPrefix } from '@/sync/storageKeys';
 import { queryCamera, showLabels } from '@tests/support/camera';
-import { pressButton, pressControl } from '@tests/support/interactions';
+import {
+  chooseMenuAction,
+  openEvent,
+  pressButton,
+  pressControl,
+} from '@tests/support/interactions';
 import { launchInEvent } from '@tests/support/phone';
 import { expectSentHandovers, WORKSHOP } from '@tests/support/scanning';
 import { seedHandover } from '@tests/support/seed';
 
 async function openGearCheck() {
-  await pressButton('Event menu');
-  await pressButton(/Gear check/);
+  await chooseMenuAction(/Gear check/);
 }
 
 async function launchInGearCheck() {
-  const launched = await launchInEvent({ ...WORKSHOP, items: [...WORKSHOP.items, 'Flash'] });
+  const workshop = await launchInEvent({ ...WORKSHOP, items: [...WORKSHOP.items, 'Flash'] });
   await openGearCheck();
-  return launched;
+  return workshop;
 }
 
 function findRow(name) {
@@ -48,14 +52,14 @@ it('removes a tick on a second press', async () => {
 });
 
 it('checks in a loaned item that is scanned, also offline', async () => {
-  const launched = await launchInGearCheck();
-  await launched.phone.setOnline(false);
+  const workshop = await launchInGearCheck();
+  await workshop.phone.setOnline(false);
 
-  await showLabels(launched.items.Tripod);
+  await showLabels(workshop.items.Tripod);
 
   expect(await findRow(/Tripod/)).toBeChecked();
-  await launched.phone.setOnline(true);
-  await expectSentHandovers(launched, ['in Tripod']);
+  await workshop.phone.setOnline(true);
+  await expectSentHandovers(workshop, ['in Tripod']);
 });
 
 it('checks in a loaned item from its row', async () => {
@@ -81,7 +85,7 @@ it('keeps its progress across a restart', async () => {
   await pressControl('checkbox', /Flash/);
 
   await phone.restartApp();
-  await pressButton(new RegExp(event.name));
+  await openEvent(event);
   await openGearCheck();
 
   expect(await findRow(/Flash/)).toBeChecked();

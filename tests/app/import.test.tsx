@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { getChanges } from '@/services/eventService';
 import { createErrorReply, createJsonReply } from '@dev/httpReplies';
 import { buildAttendeePreview, buildItemPreview } from '@tests/support/importPreviews';
-import { pressButton, pressControl } from '@tests/support/interactions';
+import { chooseMenuAction, pressButton, pressControl } from '@tests/support/interactions';
 import { launchInEvent } from '@tests/support/phone';
+import { getServerRecords } from '@tests/support/serverRecords';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -14,9 +14,8 @@ const PEOPLE = [{ name: 'Ana Lima' }, { name: 'Bo Chen' }];
 async function openImport(preview, eventOptions) {
   const { phone, event } = await launchInEvent(eventOptions);
   phone.replyToUpload.mockReturnValue(createJsonReply(preview));
-  await pressButton('Event menu');
-  await pressButton(preview.kind === 'items' ? /Import gear/ : /Import people/);
-  return { phone, getStoredRecords: () => getChanges(phone.client, event.id, 0) };
+  await chooseMenuAction(preview.kind === 'items' ? /Import gear/ : /Import people/);
+  return { phone, getStoredRecords: () => getServerRecords({ phone, event }) };
 }
 
 async function chooseFile(size = 100) {
@@ -141,8 +140,7 @@ describe('exporting CSV', () => {
     const { phone } = await launchInEvent({ name: 'Night Sky', items: ['Wide'] });
     await phone.setOnline(false);
 
-    await pressButton('Event menu');
-    await pressButton(/Export gear as CSV/);
+    await chooseMenuAction(/Export gear as CSV/);
 
     expect(phone.printer.shareTextFile).toHaveBeenCalledWith({
       fileName: expect.stringMatching(/^Night-Sky-gear-[\d-]+\.csv$/),
@@ -155,8 +153,7 @@ describe('exporting CSV', () => {
     const { phone } = await launchInEvent({ items: ['Wide'] });
     phone.printer.shareTextFile.mockRejectedValue(new Error('ENOSPC'));
 
-    await pressButton('Event menu');
-    await pressButton(/Export gear as CSV/);
+    await chooseMenuAction(/Export gear as CSV/);
 
     expect(await screen.findByText('Couldn’t export the file')).toBeOnTheScreen();
   });

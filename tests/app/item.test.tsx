@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { launchAtPath } from '@tests/support/deepLinks';
-import { enterText, pressButton, pressControl } from '@tests/support/interactions';
+import { confirmCheckout, enterText, pressButton } from '@tests/support/interactions';
 import { createPhone, launchInEvent } from '@tests/support/phone';
 import { seedEvent, seedHandover } from '@tests/support/seed';
 import { waitForServerChange } from '@tests/support/serverRecords';
@@ -20,8 +20,7 @@ describe('lending from the Item screen', () => {
     await openItem();
 
     await pressButton('Check out');
-    await pressControl('radio', /Dana/);
-    await pressButton('Check out to Dana');
+    await confirmCheckout('Dana');
 
     expect(await screen.findByText('On loan – Dana')).toBeOnTheScreen();
   });

@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getChanges } from '@/services/eventService';
 import { updateItem } from '@/services/itemService';
 import { launchAtPath } from '@tests/support/deepLinks';
-import { enterText, pressButton, pressControl } from '@tests/support/interactions';
+import { enterText, openEvent, pressButton, pressControl } from '@tests/support/interactions';
 import { createPhone, launchInEvent } from '@tests/support/phone';
 import { seedEvent } from '@tests/support/seed';
-import { waitForServerChange } from '@tests/support/serverRecords';
+import { getServerRecords, waitForServerChange } from '@tests/support/serverRecords';
 
 async function openEditorWithName(name, eventOptions = {}) {
   const workshop = await launchInEvent(eventOptions);
@@ -70,7 +69,7 @@ describe('adding an item', () => {
     await screen.findByLabelText(/QR code for label/);
 
     await phone.restartApp();
-    await pressButton(new RegExp(event.name));
+    await openEvent(event);
     await pressButton(/Body A/);
 
     await screen.findByLabelText(/QR code for label/);
@@ -174,7 +173,7 @@ describe('editing an item', () => {
     await pressButton('Save');
 
     await waitFor(async () => {
-      const stored = await getChanges(phone.client, event.id, 0);
+      const stored = await getServerRecords({ phone, event });
       expect(stored.items).toMatchObject([{ name: 'Body B', serial: '0042' }]);
     });
   });

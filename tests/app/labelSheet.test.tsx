@@ -7,10 +7,10 @@ import { launchInEvent } from '@tests/support/phone';
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 async function openLabelSheet(items = ['Body A', 'Carbon tripod']) {
-  const context = await launchInEvent({ items });
+  const workshop = await launchInEvent({ items });
   await pressButton('Print labels');
   await screen.findByRole('radio', { name: /Small/ });
-  return context;
+  return workshop;
 }
 
 async function printLabels(phone, buttonName = /^Print \d+ label/) {

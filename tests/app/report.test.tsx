@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteItem } from '@/services/itemService';
-import { pressButton } from '@tests/support/interactions';
+import { chooseMenuAction, pressButton } from '@tests/support/interactions';
 import { launchInEvent } from '@tests/support/phone';
 import { seedHandover } from '@tests/support/seed';
 
@@ -11,8 +11,7 @@ const EVENT = {
 };
 
 async function openReport() {
-  await pressButton('Event menu');
-  await pressButton(/^Report/);
+  await chooseMenuAction(/^Report/);
   await screen.findByRole('heading', { name: 'Report' });
 }
 
@@ -33,8 +32,7 @@ async function launchWithTripodLoan(note) {
 describe('Report', () => {
   it('exports a PDF that lists an item still out at closing under Outstanding', async () => {
     const { phone } = await launchInEvent(EVENT);
-    await pressButton('Event menu');
-    await pressButton('Close event');
+    await chooseMenuAction('Close event');
     await pressButton('Close anyway');
     await openReport();
 

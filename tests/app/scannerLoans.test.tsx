@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getChanges } from '@/services/eventService';
+import { findPaywall } from '@tests/support/accountFlows';
 import { showLabels } from '@tests/support/camera';
 import { enterText, pressButton, pressControl } from '@tests/support/interactions';
 import {
@@ -12,6 +12,7 @@ import {
   WORKSHOP,
 } from '@tests/support/scanning';
 import { seedHandover } from '@tests/support/seed';
+import { getServerRecords } from '@tests/support/serverRecords';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -34,16 +35,16 @@ describe('checkout', () => {
   });
 
   it('adds a person inline and lends to them', async () => {
-    const launched = await launchInScanner();
-    await showLabels(launched.items['50mm']);
+    const workshop = await launchInScanner();
+    await showLabels(workshop.items['50mm']);
 
     await enterText('Find or add a person', 'Mina');
     await pressButton('Add “Mina”');
     await enterText('Contact', 'Room 4');
     await pressButton('Add and check out');
 
-    await expectSentHandovers(launched, ['out 50mm Mina']);
-    const { attendees } = await getChanges(launched.phone.client, launched.event.id, 0);
+    await expectSentHandovers(workshop, ['out 50mm Mina']);
+    const { attendees } = await getServerRecords(workshop);
     expect(attendees).toContainEqual(expect.objectContaining({ name: 'Mina', contact: 'Room 4' }));
   });
 
@@ -78,24 +79,24 @@ describe('checkout', () => {
   });
 
   it('keeps the sheet open for a retry when storage is full', async () => {
-    const launched = await launchInScanner();
-    launched.phone.storage.setCapacity(0);
-    await checkOut(launched.items['50mm'], 'Lee');
+    const workshop = await launchInScanner();
+    workshop.phone.storage.setCapacity(0);
+    await checkOut(workshop.items['50mm'], 'Lee');
     await findToastAboveSheet('Not saved');
 
-    launched.phone.storage.setCapacity(Infinity);
+    workshop.phone.storage.setCapacity(Infinity);
     await pressButton('Check out to Lee');
 
-    await expectSentHandovers(launched, ['out 50mm Lee']);
+    await expectSentHandovers(workshop, ['out 50mm Lee']);
   });
 
   it('opens the Paywall instead when the subscription has lapsed', async () => {
-    const launched = await launchInScanner(WORKSHOP, { billingState: 'expired' });
+    const workshop = await launchInScanner(WORKSHOP, { billingState: 'expired' });
 
-    await showLabels(launched.items['50mm']);
+    await showLabels(workshop.items['50mm']);
 
-    expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
-    await expectSentHandovers(launched, []);
+    expect(await findPaywall()).toBeOnTheScreen();
+    await expectSentHandovers(workshop, []);
   });
 });
 
@@ -116,12 +117,12 @@ describe('an item on loan', () => {
   });
 
   it('is swapped with one tap', async () => {
-    const launched = await launchInScanner();
+    const workshop = await launchInScanner();
 
-    await showLabels(launched.items.Tripod);
+    await showLabels(workshop.items.Tripod);
     await pressButton('Swap to Lee');
 
-    await expectSentHandovers(launched, ['swap Tripod Lee']);
+    await expectSentHandovers(workshop, ['swap Tripod Lee']);
   });
 
   it('is swapped through the picker, and Activity records both names', async () => {
@@ -138,8 +139,8 @@ describe('an item on loan', () => {
   });
 
   it('is checked in with a damage note and retired in the same step', async () => {
-    const launched = await launchInScanner();
-    await showLabels(launched.items.Tripod);
+    const workshop = await launchInScanner();
+    await showLabels(workshop.items.Tripod);
 
     await pressButton('Add a note');
     await enterText('Note', 'Bent leg');
@@ -175,17 +176,17 @@ describe('an item on loan', () => {
 });
 
 it('reverts a handover with Undo on its toast', async () => {
-  const launched = await launchInScanner();
-  await checkOut(launched.items['50mm'], 'Lee');
+  const workshop = await launchInScanner();
+  await checkOut(workshop.items['50mm'], 'Lee');
 
   await pressButton('Undo');
 
-  await expectSentHandovers(launched, ['out 50mm Lee', 'in 50mm']);
+  await expectSentHandovers(workshop, ['out 50mm Lee', 'in 50mm']);
 });
 
 it('lends, swaps and returns offline, and sends the entries after reconnecting', async () => {
-  const launched = await launchInScanner();
-  const { phone, items } = launched;
+  const workshop = await launchInScanner();
+  const { phone, items } = workshop;
   const advanceClock = freezeMonotonicClock();
   await phone.setOnline(false);
 
@@ -198,7 +199,7 @@ it('lends, swaps and returns offline, and sends the entries after reconnecting',
   expect(await screen.findByText(/3 changes are saved/)).toBeOnTheScreen();
   await phone.setOnline(true);
 
-  await expectSentHandovers(launched, ['out 50mm Dana', 'swap Tripod Lee', 'in Tripod']);
+  await expectSentHandovers(workshop, ['out 50mm Dana', 'swap Tripod Lee', 'in Tripod']);
 });
 
 describe('a double tap', () => {
@@ -210,8 +211,8 @@ describe('a double tap', () => {
   }
 
   it('writes one entry when both taps land on the same button', async () => {
-    const launched = await launchInScanner();
-    await showLabels(launched.items.Tripod);
+    const workshop = await launchInScanner();
+    await showLabels(workshop.items.Tripod);
     const button = await screen.findByRole('button', { name: 'Check in' });
 
     await act(async () => {
@@ -219,29 +220,29 @@ describe('a double tap', () => {
       fireEvent.press(button, { nativeEvent: {} });
     });
 
-    await expectSentHandovers(launched, ['in Tripod']);
+    await expectSentHandovers(workshop, ['in Tripod']);
     expect(screen.queryByText('Not saved')).toBeNull();
   });
 
   it('does not undo when its second tap lands on the toast', async () => {
-    const launched = await launchInScanner();
-    await showLabels(launched.items.Tripod);
+    const workshop = await launchInScanner();
+    await showLabels(workshop.items.Tripod);
 
     await tapAt('Check in', 700);
     await tapAt('Undo', 700);
 
     expect(screen.getByText('0 on loan · 2 available')).toBeOnTheScreen();
-    await expectSentHandovers(launched, ['in Tripod']);
+    await expectSentHandovers(workshop, ['in Tripod']);
   });
 
   it('does not swap when its second tap lands on a person in the picker', async () => {
-    const launched = await launchInScanner();
-    await showLabels(launched.items.Tripod);
+    const workshop = await launchInScanner();
+    await showLabels(workshop.items.Tripod);
 
     await tapAt('Swap to…', 500);
     await tapAt(/Lee/, 500);
 
     expect(screen.getByText('On loan – Dana')).toBeOnTheScreen();
-    await expectSentHandovers(launched, []);
+    await expectSentHandovers(workshop, []);
   });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { findPaywall } from '@tests/support/accountFlows';
 import { showLabels } from '@tests/support/camera';
 import { pressButton, pressControl } from '@tests/support/interactions';
 import {
@@ -13,41 +14,41 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('Quick lend', () => {
   async function startLendingTo(name) {
-    const launched = await launchInScanner({ ...WORKSHOP, items: [...WORKSHOP.items, 'Flash'] });
+    const workshop = await launchInScanner({ ...WORKSHOP, items: [...WORKSHOP.items, 'Flash'] });
     await pressControl('radio', 'Quick lend');
     await pressButton(new RegExp(name));
-    return launched;
+    return workshop;
   }
 
   it('checks each scanned item out to the borrower with no tap', async () => {
-    const launched = await startLendingTo('Lee');
+    const workshop = await startLendingTo('Lee');
 
-    await showLabels(launched.items['50mm'], launched.items.Flash);
+    await showLabels(workshop.items['50mm'], workshop.items.Flash);
 
     expect(screen.getByRole('heading', { name: 'Lee' })).toBeOnTheScreen();
-    await expectSentHandovers(launched, ['out 50mm Lee', 'out Flash Lee']);
+    await expectSentHandovers(workshop, ['out 50mm Lee', 'out Flash Lee']);
   });
 
   it('lends to another borrower after Next person', async () => {
-    const launched = await startLendingTo('Lee');
+    const workshop = await startLendingTo('Lee');
 
     await pressButton('Next person');
-    await showLabels(launched.items.Flash);
+    await showLabels(workshop.items.Flash);
     await pressButton(/Dana/);
-    await showLabels(launched.items.Flash);
+    await showLabels(workshop.items.Flash);
 
-    await expectSentHandovers(launched, ['out Flash Dana']);
+    await expectSentHandovers(workshop, ['out Flash Dana']);
   });
 
   it('asks before taking an item that someone else holds', async () => {
-    const launched = await startLendingTo('Lee');
+    const workshop = await startLendingTo('Lee');
 
-    await showLabels(launched.items.Tripod);
+    await showLabels(workshop.items.Tripod);
     await screen.findByText('Dana has this');
-    await expectSentHandovers(launched, []);
+    await expectSentHandovers(workshop, []);
     await pressButton('Swap to Lee');
 
-    await expectSentHandovers(launched, ['swap Tripod Lee']);
+    await expectSentHandovers(workshop, ['swap Tripod Lee']);
   });
 
   it('opens the Paywall when the subscription has lapsed', async () => {
@@ -55,29 +56,29 @@ describe('Quick lend', () => {
 
     await pressControl('radio', 'Quick lend');
 
-    expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+    expect(await findPaywall()).toBeOnTheScreen();
   });
 });
 
 describe('Quick check-in', () => {
   async function startCheckingIn() {
-    const launched = await launchInScanner({
+    const workshop = await launchInScanner({
       ...WORKSHOP,
       items: [...WORKSHOP.items, { name: 'Flash', holder: 'Lee' }],
     });
     await pressControl('radio', 'Quick check-in');
-    return launched;
+    return workshop;
   }
 
   it('returns a scanned item with no tap, and counts down what is still out', async () => {
-    const launched = await startCheckingIn();
+    const workshop = await startCheckingIn();
 
-    await showLabels(launched.items.Tripod);
+    await showLabels(workshop.items.Tripod);
 
     expect(await screen.findByText('1 still out')).toBeOnTheScreen();
     expect(screen.getByText('1 of 2 back')).toBeOnTheScreen();
     expect(screen.getByText('Flash')).toBeOnTheScreen();
-    await expectSentHandovers(launched, ['in Tripod']);
+    await expectSentHandovers(workshop, ['in Tripod']);
   });
 
   it('says when everything is back, also offline', async () => {
@@ -90,15 +91,15 @@ describe('Quick check-in', () => {
   });
 
   it('does not repeat an undone check-in while the label stays in view', async () => {
-    const launched = await startCheckingIn();
+    const workshop = await startCheckingIn();
     freezeMonotonicClock();
-    await showLabels(launched.items.Tripod);
+    await showLabels(workshop.items.Tripod);
 
     await pressButton('Undo');
-    await showLabels(launched.items.Tripod);
+    await showLabels(workshop.items.Tripod);
 
     expect(screen.getByText('2 still out')).toBeOnTheScreen();
-    await expectSentHandovers(launched, ['in Tripod', 'out Tripod Dana']);
+    await expectSentHandovers(workshop, ['in Tripod', 'out Tripod Dana']);
   });
 
   it('reads a label again after 2 seconds out of view', async () => {

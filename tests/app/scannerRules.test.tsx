@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, Linking } from 'react-native';
 
-import { getChanges, updateEvent } from '@/services/eventService';
+import { updateEvent } from '@/services/eventService';
 import {
   findCamera,
   queryCamera,
@@ -10,7 +10,13 @@ import {
   showLabels,
   showPayloads,
 } from '@tests/support/camera';
-import { enterText, pressButton, pressControl } from '@tests/support/interactions';
+import {
+  confirmCheckout,
+  enterText,
+  openEvent,
+  pressButton,
+  pressControl,
+} from '@tests/support/interactions';
 import { createPhone } from '@tests/support/phone';
 import {
   dismissSheet,
@@ -20,6 +26,7 @@ import {
   launchInScanner,
 } from '@tests/support/scanning';
 import { seedEvent } from '@tests/support/seed';
+import { getServerRecords } from '@tests/support/serverRecords';
 
 beforeEach(() => setCameraPermission('granted'));
 afterEach(() => jest.restoreAllMocks());
@@ -44,7 +51,7 @@ describe('a scan', () => {
 
     expect(await screen.findByText('Not a gear label')).toBeOnTheScreen();
     expect(notificationAsync).toHaveBeenCalledWith('error');
-    expect((await getChanges(phone.client, event.id, 0)).event.revision).toBe(event.revision);
+    expect((await getServerRecords({ phone, event })).event.revision).toBe(event.revision);
   });
 
   it('of a retired item offers no checkout', async () => {
@@ -109,7 +116,7 @@ describe('another event’s label', () => {
     });
     const { event } = await seedEvent(phone.client, { items: ['50mm'], attendees: ['Dana'] });
     await phone.launchApp();
-    await pressButton(new RegExp(event.name));
+    await openEvent(event);
     await pressButton('Scan');
     await showLabels(items.Fisheye);
     return { phone, event };
@@ -124,15 +131,14 @@ describe('another event’s label', () => {
   });
 
   it('goes straight on to checkout once added, also offline', async () => {
-    const launched = await scanOtherEventItem();
-    await launched.phone.setOnline(false);
+    const workshop = await scanOtherEventItem();
+    await workshop.phone.setOnline(false);
 
     await pressButton('Add to this event');
-    await pressControl('radio', /Dana/);
-    await pressButton('Check out to Dana');
-    await launched.phone.setOnline(true);
+    await confirmCheckout('Dana');
+    await workshop.phone.setOnline(true);
 
-    await expectSentHandovers(launched, ['out Fisheye Dana']);
+    await expectSentHandovers(workshop, ['out Fisheye Dana']);
   });
 
   it.each([
@@ -206,7 +212,7 @@ describe('the camera', () => {
     expect(await findCamera()).toBeOnTheScreen();
   });
 
-  it('gives way to manual entry when it cannot start', async () => {
+  it('falls back to manual entry when it cannot start', async () => {
     await launchInScanner();
 
     fireEvent(await findCamera(), 'mountError', { message: 'No camera device' });

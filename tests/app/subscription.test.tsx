@@ -12,7 +12,12 @@ import {
   launchPhone,
   submitCredentials,
 } from '@tests/support/accountFlows';
-import { pressButton, pressControl } from '@tests/support/interactions';
+import {
+  chooseMenuAction,
+  openEvent,
+  pressButton,
+  pressControl,
+} from '@tests/support/interactions';
 import { launchInEvent } from '@tests/support/phone';
 
 const EVENT = {
@@ -151,10 +156,9 @@ describe('a lapsed subscription', () => {
     expect((await getChanges(phone.client, event.id, event.revision)).loans).toEqual([]);
   });
 
-  it('still shows and exports the report', async () => {
+  it('still exports the report', async () => {
     const { phone } = await launchInEvent(EVENT, { billingState: 'expired' });
-    await pressButton('Event menu');
-    await pressButton('Report');
+    await chooseMenuAction('Report');
 
     await pressButton('Export PDF');
 
@@ -180,7 +184,7 @@ describe('an unreachable store', () => {
       JSON.stringify(buildEntitlement(remainingDays)),
     );
     await phone.restartApp();
-    await pressButton(new RegExp(event.name));
+    await openEvent(event);
   }
 
   it('allows loans 2 days after the cached expiry', async () => {
@@ -216,19 +220,19 @@ describe('an unreachable store', () => {
   });
 });
 
-describe("an event's dates", () => {
+describe('the renewal warning', () => {
   const dates = {
     startDate: formatCalendarDate(new Date()),
     endDate: formatCalendarDate(addDays(Date.now(), 7)),
   };
 
-  it('bring a warning when the entitlement expires within them', async () => {
+  it('appears when the entitlement expires during the event', async () => {
     await launchInEvent(dates, { billingState: 'expiring' });
 
     expect(screen.getByText(/during this event/)).toBeOnTheScreen();
   });
 
-  it('bring no warning when the entitlement outlasts them', async () => {
+  it('is absent when the entitlement expires after the event', async () => {
     await launchInEvent(dates);
 
     expect(screen.queryByText(/during this event/)).not.toBeOnTheScreen();

@@ -9,15 +9,9 @@ import {
 } from '@/services/authService';
 import { listEvents } from '@/services/eventService';
 import { createFakeAppleAuthentication } from '@dev/fakeAppleAuthentication';
+import { buildCredentials } from '@tests/support/accounts';
 
-import {
-  type Backend,
-  BACKENDS,
-  buildCredentials,
-  expectRefusal,
-  expectUnauthorized,
-  signUpUser,
-} from './backends';
+import { type Backend, BACKENDS, expectRefusal, expectUnauthorized } from './backends';
 import { createEmptyEvent } from './requests';
 
 describe.each(BACKENDS)('%s', (_name, startBackend) => {
@@ -44,7 +38,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
 
   describe('sign-up and login', () => {
     it('logs in with the email in another letter case', async () => {
-      const { user, credentials } = await signUpUser(backend);
+      const { user, credentials } = await backend.signUpAccount();
 
       const session = await logIn(anonymousApi, {
         ...credentials,
@@ -55,7 +49,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('refuses a second account with the same email', async () => {
-      const { credentials } = await signUpUser(backend);
+      const { credentials } = await backend.signUpAccount();
 
       await expectRefusal(signUp(anonymousApi, credentials), 'email_taken');
     });
@@ -69,7 +63,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('refuses a wrong password', async () => {
-      const { credentials } = await signUpUser(backend);
+      const { credentials } = await backend.signUpAccount();
 
       await expectRefusal(
         logIn(anonymousApi, { ...credentials, password: 'wrong' }),
@@ -89,7 +83,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('refuses the correct password during a lockout', async () => {
-      const { credentials } = await signUpUser(backend);
+      const { credentials } = await backend.signUpAccount();
       await failLogins(credentials.email, 5);
 
       await expectRefusal(logIn(anonymousApi, credentials), 'account_locked');
@@ -100,7 +94,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('revokes the token at logout', async () => {
-      const { api } = await signUpUser(backend);
+      const { api } = await backend.signUpAccount();
 
       await logOut(api);
 
@@ -116,7 +110,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('ends a lockout', async () => {
-      const { user } = await signUpUser(backend);
+      const { user } = await backend.signUpAccount();
       await failLogins(user.email, 5);
       const { code, ...credentials } = await buildResetConfirmation(user.email);
 
@@ -126,7 +120,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('revokes earlier sessions', async () => {
-      const { api, user } = await signUpUser(backend);
+      const { api, user } = await backend.signUpAccount();
 
       await confirmPasswordReset(anonymousApi, await buildResetConfirmation(user.email));
 
@@ -134,7 +128,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('refuses a code that was already used', async () => {
-      const { user } = await signUpUser(backend);
+      const { user } = await backend.signUpAccount();
       const confirmation = await buildResetConfirmation(user.email);
       await confirmPasswordReset(anonymousApi, confirmation);
 
@@ -162,7 +156,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
 
   describe('account', () => {
     it('starts without an entitlement', async () => {
-      const { api, user } = await signUpUser(backend);
+      const { api, user } = await backend.signUpAccount();
 
       const account = await getAccount(api);
 
@@ -173,7 +167,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('keeps the entitlement that expires later', async () => {
-      const { api } = await signUpUser(backend);
+      const { api } = await backend.signUpAccount();
       await updateEntitlement(api, {
         active: true,
         plan: 'annual',
@@ -190,7 +184,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('revokes the session at deletion', async () => {
-      const { api } = await signUpUser(backend);
+      const { api } = await backend.signUpAccount();
 
       await deleteAccount(api);
 
@@ -198,7 +192,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('gives an empty account to an email that was deleted', async () => {
-      const { api, credentials } = await signUpUser(backend);
+      const { api, credentials } = await backend.signUpAccount();
       await createEmptyEvent(api);
       await deleteAccount(api);
 

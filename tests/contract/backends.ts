@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { type ApiClient, createApiClient } from '@/services/apiClient';
-import { signUp } from '@/services/authService';
 import { createInMemoryApi } from '@dev/inMemoryApi/inMemoryApi';
+import { signUpAccount, type TestAccount } from '@tests/support/accounts';
 import { startRealServer, waitForResetCode } from '@tests/support/realServer';
 
 export interface Backend {
   createClient(token?: string): ApiClient;
+  signUpAccount(): Promise<TestAccount>;
   getResetCode(email: string): Promise<string>;
   stop(): Promise<void>;
 }
@@ -15,6 +14,7 @@ async function startInMemoryBackend(): Promise<Backend> {
   const { adapter, getResetCode } = createInMemoryApi();
   return {
     createClient: (token) => createApiClient({ baseUrl: '', adapter, token }),
+    signUpAccount: () => signUpAccount('', adapter),
     getResetCode: async (email) => getResetCode(email) ?? '',
     stop: async () => {},
   };
@@ -24,6 +24,7 @@ async function startRealBackend(options?: { runsWorker: boolean }): Promise<Back
   const server = await startRealServer(options);
   return {
     createClient: (token) => createApiClient({ baseUrl: server.url, token }),
+    signUpAccount: () => signUpAccount(server.url),
     getResetCode: (email) => waitForResetCode(server.url, email),
     stop: () => server.stop(),
   };
@@ -34,14 +35,14 @@ export const BACKENDS: [string, typeof startRealBackend][] = [
   ['real server', startRealBackend],
 ];
 
-export function buildCredentials() {
-  return { email: `${randomUUID()}@kitroll.example`, password: 'correct horse' };
-}
-
-export async function signUpUser(backend: Backend) {
-  const credentials = buildCredentials();
-  const { token, user } = await signUp(backend.createClient(), credentials);
-  return { api: backend.createClient(token), token, user, credentials };
+/** Runs a backend for the enclosing `describe`, and returns a function that signs up on it. */
+export function setUpBackend(startBackend: typeof startRealBackend) {
+  let backend: Backend;
+  beforeAll(async () => {
+    backend = await startBackend();
+  });
+  afterAll(() => backend.stop());
+  return async () => (await backend.signUpAccount()).api;
 }
 
 export function expectRefusal(request: Promise<unknown>, code: string, recordId?: string) {

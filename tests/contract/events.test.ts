@@ -9,18 +9,16 @@ import {
 import { createLoanEntries } from '@/services/loanService';
 import { buildId } from '@tests/support/factories';
 
-import { type Backend, BACKENDS, expectRefusal, signUpUser } from './backends';
+import { BACKENDS, expectRefusal, setUpBackend } from './backends';
 import { createEmptyEvent, createPopulatedEvent } from './requests';
 
 describe.each(BACKENDS)('%s', (_name, startBackend) => {
-  let backend: Backend;
+  const createOwnerApi = setUpBackend(startBackend);
   let api;
 
   beforeAll(async () => {
-    backend = await startBackend();
-    ({ api } = await signUpUser(backend));
+    api = await createOwnerApi();
   });
-  afterAll(() => backend.stop());
 
   describe('events', () => {
     it('creates an active event at revision 1, with a trimmed name', async () => {
@@ -103,9 +101,9 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
 
     it("hides another owner's event", async () => {
       const eventId = await createEmptyEvent(api);
-      const otherOwner = await signUpUser(backend);
+      const otherOwnerApi = await createOwnerApi();
 
-      await expectRefusal(getChanges(otherOwner.api, eventId, 0), 'not_found');
+      await expectRefusal(getChanges(otherOwnerApi, eventId, 0), 'not_found');
     });
 
     it('returns only the records newer than a revision', async () => {

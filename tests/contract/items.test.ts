@@ -3,18 +3,16 @@ import { createItems, deleteItem, getInventory, updateItem } from '@/services/it
 import { createLoanEntries } from '@/services/loanService';
 import { buildId } from '@tests/support/factories';
 
-import { type Backend, BACKENDS, expectRefusal, signUpUser } from './backends';
+import { BACKENDS, expectRefusal, setUpBackend } from './backends';
 import { buildItemRequest, createEmptyEvent, createPopulatedEvent } from './requests';
 
 describe.each(BACKENDS)('%s', (_name, startBackend) => {
-  let backend: Backend;
+  const createOwnerApi = setUpBackend(startBackend);
   let api;
 
   beforeAll(async () => {
-    backend = await startBackend();
-    ({ api } = await signUpUser(backend));
+    api = await createOwnerApi();
   });
-  afterAll(() => backend.stop());
 
   it('stores a list of available items under one revision', async () => {
     const eventId = await createEmptyEvent(api);

@@ -4,18 +4,16 @@ import { deleteItem, updateItem } from '@/services/itemService';
 import { createLoanEntries } from '@/services/loanService';
 import { buildId } from '@tests/support/factories';
 
-import { type Backend, BACKENDS, expectRefusal, signUpUser } from './backends';
+import { BACKENDS, expectRefusal, setUpBackend } from './backends';
 import { buildLoanRequest, createPopulatedEvent } from './requests';
 
 describe.each(BACKENDS)('%s', (_name, startBackend) => {
-  let backend: Backend;
+  const createOwnerApi = setUpBackend(startBackend);
   let api;
 
   beforeAll(async () => {
-    backend = await startBackend();
-    ({ api } = await signUpUser(backend));
+    api = await createOwnerApi();
   });
-  afterAll(() => backend.stop());
 
   it('returns a checkout together with its item', async () => {
     const { eventId, dana, checkout } = await createPopulatedEvent(api);

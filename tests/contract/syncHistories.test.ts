@@ -1,7 +1,7 @@
 import axios from 'axios';
 
+import { signUpAccount } from '@tests/support/accounts';
 import { type RealServer, startRealServer } from '@tests/support/realServer';
-import { createAccount } from '@tests/support/sync/account';
 import { checkHistories, HISTORIES_TIMEOUT_MS } from '@tests/support/sync/histories';
 
 let server: RealServer;
@@ -12,8 +12,8 @@ beforeAll(async () => {
 
 afterAll(() => server?.stop());
 
-test(
-  'three devices lose no confirmed action and converge on the real server, whatever fails',
-  () => checkHistories(() => createAccount(server.url, axios.getAdapter('http')), 3),
+it(
+  'loses no confirmed action and converges on three devices with the real server, whatever fails',
+  () => checkHistories(() => signUpAccount(server.url, axios.getAdapter('http')), 3),
   HISTORIES_TIMEOUT_MS,
 );

@@ -8,6 +8,7 @@ import type { Attendee, Event, Item, LoanEntry } from '@/types/models';
 export const OWNER_ID = '00000000-0000-4000-8000-00000000aaaa';
 export const EVENT_ID = '00000000-0000-4000-8000-00000000eeee';
 
+export const DELETED_AT = '2026-04-11T08:00:00.000Z';
 const CREATED_AT = '2026-04-10T08:00:00.000Z';
 
 let sequence = 0;

@@ -14,3 +14,19 @@ export async function enterText(label, text) {
   const inputs = await screen.findAllByLabelText(label);
   await act(async () => fireEvent.changeText(inputs.at(-1), text));
 }
+
+/** Expects the Events screen. */
+export function openEvent({ name }) {
+  return pressButton(new RegExp(name));
+}
+
+export async function chooseMenuAction(name) {
+  await pressButton('Event menu');
+  await pressButton(name);
+}
+
+/** Answers the checkout sheet. */
+export async function confirmCheckout(attendeeName) {
+  await pressControl('radio', new RegExp(attendeeName));
+  await pressButton(`Check out to ${attendeeName}`);
+}

@@ -15,7 +15,7 @@ import { createInMemoryApi } from '@dev/inMemoryApi/inMemoryApi';
 import { createMemorySecretStore } from '@dev/memorySecretStore';
 import { createMemoryStorage } from '@dev/memoryStorage';
 
-import { pressButton } from './interactions';
+import { openEvent } from './interactions';
 import { seedEvent } from './seed';
 
 const API_URL = 'http://localhost';
@@ -99,7 +99,7 @@ export async function launchInEvent(eventOptions, phoneOptions) {
   const phone = await createPhone(phoneOptions);
   const seeded = await seedEvent(phone.client, eventOptions);
   await phone.launchApp();
-  await pressButton(new RegExp(seeded.event.name));
+  await openEvent(seeded.event);
   await screen.findByRole('tab', { name: 'Gear' });
   return { phone, ...seeded };
 }

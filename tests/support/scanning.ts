@@ -1,9 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getChanges } from '@/services/eventService';
-
 import { pressButton } from './interactions';
 import { launchInEvent } from './phone';
+import { getServerRecords } from './serverRecords';
 
 /** "50mm" is available, and Dana holds "Tripod". */
 export const WORKSHOP = {
@@ -12,14 +11,14 @@ export const WORKSHOP = {
 };
 
 export async function launchInScanner(eventOptions = WORKSHOP, phoneOptions) {
-  const launched = await launchInEvent(eventOptions, phoneOptions);
+  const workshop = await launchInEvent(eventOptions, phoneOptions);
   await pressButton('Scan');
-  return launched;
+  return workshop;
 }
 
 /** Describes the entries that the phone has sent, such as "swap Tripod Lee". */
 async function listSentHandovers({ phone, event }) {
-  const { items, attendees, loans } = await getChanges(phone.client, event.id, 0);
+  const { items, attendees, loans } = await getServerRecords({ phone, event });
   const namesById = new Map([...items, ...attendees].map(({ id, name }) => [id, name]));
   return loans
     .filter(({ deviceId }) => deviceId !== 'other-device')
@@ -28,8 +27,8 @@ async function listSentHandovers({ phone, event }) {
     );
 }
 
-export function expectSentHandovers(launched, expectedHandovers) {
-  return waitFor(async () => expect(await listSentHandovers(launched)).toEqual(expectedHandovers));
+export function expectSentHandovers(workshop, expectedHandovers) {
+  return waitFor(async () => expect(await listSentHandovers(workshop)).toEqual(expectedHandovers));
 }
 
 /** Stops the monotonic clock until mocks are restored, and returns a function that advances it. */

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { deriveItemId } from '@/domain/ids';
@@ -6,8 +7,6 @@ import { createAttendees } from '@/services/attendeeService';
 import { createEvent, getChanges, updateEvent } from '@/services/eventService';
 import { createItems, updateItem } from '@/services/itemService';
 import { createLoanEntries } from '@/services/loanService';
-
-const HOUR_MS = 3_600_000;
 
 function toFields(nameOrFields) {
   return typeof nameOrFields === 'string' ? { name: nameOrFields } : nameOrFields;
@@ -19,15 +18,15 @@ function indexByName(records) {
 
 /** Stores a handover as another device would. `from` and `to` are attendees, or absent. */
 export async function seedHandover(client, item, { from, to, hoursAgo = 1, note }) {
-  const action = !to ? 'in' : from ? 'swap' : 'out';
+  const lendingAction = from ? 'swap' : 'out';
   await createLoanEntries(client, item.eventId, [
     {
       id: randomUUID(),
       itemId: item.id,
-      action,
+      action: to ? lendingAction : 'in',
       attendeeId: to?.id ?? null,
       fromAttendeeId: from?.id ?? null,
-      at: new Date(Date.now() - hoursAgo * HOUR_MS).toISOString(),
+      at: new Date(Date.now() - hoursAgo * millisecondsInHour).toISOString(),
       deviceId: 'other-device',
       note,
     },

@@ -9,7 +9,7 @@ import { createFakeConnectivity } from '@dev/fakeConnectivity';
 import { createFaultInjector, type FaultInjector } from '@dev/faultInjector';
 import { createMemoryStorage } from '@dev/memoryStorage';
 
-import type { TestAccount } from './account';
+import type { TestAccount } from '../accounts';
 import { AppProcess } from './appProcess';
 import { createSharedTabCoordinator } from './browserTabs';
 
@@ -90,11 +90,11 @@ export class Device {
 
   openTab() {
     const { process } = this;
-    const { apiUrl, token, userId } = this.account;
+    const { apiUrl, token, user } = this.account;
     const client = new SyncClient({
       apiUrl,
       token,
-      userId,
+      userId: user.id,
       api: createApiClient({
         baseUrl: apiUrl,
         token,

@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { getChanges, listEvents } from '@/services/eventService';
 import { getInventory } from '@/services/itemService';
 
-import type { TestAccount } from './account';
+import type { TestAccount } from '../accounts';
 import { Device } from './device';
 import {
   expectConvergence,
@@ -81,7 +81,7 @@ function createSeededBytes(seed: string) {
 }
 
 async function startUsers(account: TestAccount) {
-  const getRandomBytes = createSeededBytes(account.userId);
+  const getRandomBytes = createSeededBytes(account.user.id);
   const users = TAB_COUNTS.map(
     (tabCount) => new SimulatedUser(new Device(account, getRandomBytes), tabCount),
   );
@@ -145,10 +145,15 @@ async function runHistory(account: TestAccount, steps: Step[]) {
 }
 
 /** Checks random histories. `SYNC_HISTORY_COUNT` and `SYNC_HISTORY_SEED` override the defaults. */
-export function checkHistories(createAccount: () => Promise<TestAccount>, defaultCount: number) {
+export function checkHistories(
+  createInMemoryAccount: () => Promise<TestAccount>,
+  defaultCount: number,
+) {
   const historyArbitrary = fc.array(stepArbitrary, { maxLength: 100, size: 'max' });
   return fc.assert(
-    fc.asyncProperty(historyArbitrary, async (steps) => runHistory(await createAccount(), steps)),
+    fc.asyncProperty(historyArbitrary, async (steps) =>
+      runHistory(await createInMemoryAccount(), steps),
+    ),
     {
       numRuns: Number(process.env.SYNC_HISTORY_COUNT ?? defaultCount),
       seed: Number(process.env.SYNC_HISTORY_SEED ?? 1),

@@ -1,6 +1,7 @@
 import { getChanges } from '@/services/eventService';
+import { createInMemoryApi } from '@dev/inMemoryApi/inMemoryApi';
 
-import { createAccount, type TestAccount } from './account';
+import { signUpAccount, type TestAccount } from '../accounts';
 import { Device } from './device';
 
 /** Retries and polls run only when a test advances the clock. */
@@ -11,6 +12,11 @@ export function installFakeTimers() {
   });
 }
 
+/** Signs up on a new in-memory API. The account's `api` never has a fault injected. */
+export function createInMemoryAccount() {
+  return signUpAccount('http://127.0.0.1/api', createInMemoryApi().adapter);
+}
+
 export async function startDevice(account: TestAccount) {
   const device = new Device(account);
   await device.restart();
@@ -19,7 +25,7 @@ export async function startDevice(account: TestAccount) {
 
 /** Starts a device with a synced event that has a lens, a tripod, Dana and Lee. */
 export async function startWorkshop() {
-  const account = await createAccount();
+  const account = await createInMemoryAccount();
   const device = await startDevice(account);
   const eventId = await device.commands.createEvent({ name: 'Spring Coast Workshop' });
   const [lensId, tripodId] = await device.commands.addItems(eventId, [

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { DomainError } from '@/domain/domainError';
 import type { QueuedWrite } from '@/domain/writes';
 import type { SyncClient } from '@/sync/syncClient';
@@ -10,7 +12,6 @@ import { expectHandoversStored } from './historyInvariants';
 type StepInput = Pick<ActionInput, 'pick' | 'uniqueText'>;
 
 const API_FAULTS: ApiFault[] = ['lost_response', 'server_error', 'captive_portal', 'unauthorized'];
-const HOUR_MS = 3_600_000;
 
 const DEVICE_STEPS: Record<string, (device: Device, pick: ActionInput['pick']) => unknown> = {
   syncNow: (device, pick) => pick(device.tabs).controls.syncNow(),
@@ -25,7 +26,8 @@ const DEVICE_STEPS: Record<string, (device: Device, pick: ActionInput['pick']) =
   crashNow: (device) => device.process.exit(),
   crashDuringWrites: (device, pick) =>
     (device.process.remainingWriteCount = pick([...Array(16).keys()])),
-  shiftClock: (_, pick) => jest.setSystemTime(Date.now() + pick([-HOUR_MS, 1000, HOUR_MS])),
+  shiftClock: (_, pick) =>
+    jest.setSystemTime(Date.now() + pick([-millisecondsInHour, 1000, millisecondsInHour])),
 };
 
 /** Performs the steps of a history on one device, and records what the app confirmed. */

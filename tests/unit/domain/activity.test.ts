@@ -6,9 +6,8 @@ import {
   buildId,
   buildItem,
   buildLoanEntry,
+  DELETED_AT,
 } from '@tests/support/factories';
-
-const DELETED_AT = '2026-04-11T08:00:00Z';
 
 const itemId = buildId();
 const dana = buildAttendee({ name: 'Dana' });

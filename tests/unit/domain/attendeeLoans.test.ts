@@ -1,5 +1,11 @@
 import { getAttendeeLoans } from '@/domain/attendeeLoans';
-import { buildAttendee, buildEventView, buildItem, buildLoanEntry } from '@tests/support/factories';
+import {
+  buildAttendee,
+  buildEventView,
+  buildItem,
+  buildLoanEntry,
+  DELETED_AT,
+} from '@tests/support/factories';
 
 const dana = buildAttendee();
 
@@ -36,7 +42,7 @@ describe('getAttendeeLoans', () => {
   });
 
   it('keeps the earlier loan of a deleted item', () => {
-    const item = buildItem({ deletedAt: '2026-04-11T08:00:00.000Z' });
+    const item = buildItem({ deletedAt: DELETED_AT });
     const view = buildEventView({
       items: [item],
       attendees: [dana],

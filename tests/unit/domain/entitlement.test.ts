@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   canLend,
   expiresDuringEvent,
@@ -6,7 +8,6 @@ import {
   NO_ENTITLEMENT,
 } from '@/domain/entitlement';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const EXPIRY_MS = new Date(2026, 2, 14, 23, 30).getTime();
 const expiresAt = new Date(EXPIRY_MS).toISOString();
 const entitlement = { active: true, plan: 'annual', expiresAt } as const;
@@ -15,8 +16,8 @@ describe('a cached entitlement', () => {
   it.each([
     ['active', true, 'at its expiry', 0],
     ['grace', true, 'just after its expiry', 1],
-    ['grace', true, '3 days after its expiry', 3 * DAY_MS],
-    ['lapsed', false, 'more than 3 days after its expiry', 3 * DAY_MS + 1],
+    ['grace', true, '3 days after its expiry', 3 * millisecondsInDay],
+    ['lapsed', false, 'more than 3 days after its expiry', 3 * millisecondsInDay + 1],
   ])('is %s, with canLend %s, %s', (expectedStatus, expectedCanLend, _description, offsetMs) => {
     expect(getEntitlementStatus(entitlement, EXPIRY_MS + offsetMs)).toBe(expectedStatus);
     expect(canLend(entitlement, EXPIRY_MS + offsetMs)).toBe(expectedCanLend);

@@ -32,25 +32,25 @@ function mergeRecords(changes) {
   });
 }
 
-test('shows a queued checkout', () => {
+it('shows a queued checkout', () => {
   const { view } = projectEvent(records, [checkout], OWNER_ID);
 
   expect(view.itemsByHolderId.get(dana.id)).toMatchObject([{ id: lens.id, state: 'on_loan' }]);
 });
 
-test('marks the entry and the item of a queued checkout as pending', () => {
+it('marks the entry and the item of a queued checkout as pending', () => {
   expect(projectEvent(records, [checkout], OWNER_ID).view.pendingIds).toEqual(
     new Set([entry.id, lens.id]),
   );
 });
 
-test('keeps the higher revision when an older record arrives later', () => {
+it('keeps the higher revision when an older record arrives later', () => {
   const merged = mergeRecords({ items: [{ ...lens, name: 'Old name', revision: 0 }] });
 
   expect(merged.itemsById.get(lens.id)).toBe(lens);
 });
 
-test('does not apply an entry that the cache holds over a newer handover', () => {
+it('does not apply an entry that the cache holds over a newer handover', () => {
   const pulled = mergeRecords({
     items: [{ ...lens, state: 'on_loan', holderId: lee.id, revision: 3 }],
     loans: [entry],
@@ -61,7 +61,7 @@ test('does not apply an entry that the cache holds over a newer handover', () =>
   expect(view.itemsById.get(lens.id).holderId).toBe(lee.id);
 });
 
-test('does not lend an item that another device has retired', () => {
+it('does not lend an item that another device has retired', () => {
   const pulled = mergeRecords({ items: [{ ...lens, state: 'retired', revision: 2 }] });
 
   const { view } = projectEvent(pulled, [checkout], OWNER_ID);
@@ -69,7 +69,7 @@ test('does not lend an item that another device has retired', () => {
   expect(view.itemsById.get(lens.id)).toMatchObject({ state: 'retired', holderId: null });
 });
 
-test('restores a deleted attendee whom a queued loan names', () => {
+it('restores a deleted attendee whom a queued loan names', () => {
   const pulled = mergeRecords({ attendees: [{ ...dana, deletedAt: entry.at, revision: 2 }] });
 
   const { view } = projectEvent(pulled, [checkout], OWNER_ID);
@@ -77,13 +77,13 @@ test('restores a deleted attendee whom a queued loan names', () => {
   expect(view.attendees.map(({ name }) => name)).toEqual(['Dana', 'Lee']);
 });
 
-test('has no view of an event with a queued deletion', () => {
+it('has no view of an event with a queued deletion', () => {
   expect(
     projectEvent(records, [buildQueuedWrite({ kind: 'deleteEvent' })], OWNER_ID).view,
   ).toBeUndefined();
 });
 
-test('gives the same view whether writes are applied one by one or together', () => {
+it('gives the same view whether writes are applied one by one or together', () => {
   const writes = [
     checkout,
     buildQueuedWrite({ kind: 'updateItem', recordId: lens.id, fields: { name: 'Zoom' } }),
@@ -100,7 +100,7 @@ test('gives the same view whether writes are applied one by one or together', ()
   expect(incremental.view).toEqual(projectEvent(records, writes, OWNER_ID).view);
 });
 
-test('keeps the identity of a pending record when another record is pulled', () => {
+it('keeps the identity of a pending record when another record is pulled', () => {
   const previous = projectEvent(records, [checkout], OWNER_ID);
   const pulled = mergeRecords({ items: [{ ...tripod, serial: '0042', revision: 2 }] });
 

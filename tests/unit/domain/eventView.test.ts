@@ -1,11 +1,16 @@
 import { getAttendeeName, getItemDisplayName } from '@/domain/displayNames';
-import { buildAttendee, buildEventView, buildItem, buildLoanEntry } from '@tests/support/factories';
+import {
+  buildAttendee,
+  buildEventView,
+  buildItem,
+  buildLoanEntry,
+  DELETED_AT,
+} from '@tests/support/factories';
 
-const DELETED_AT = '2026-04-11T08:00:00Z';
 const dana = buildAttendee({ name: 'Dana' });
 const lee = buildAttendee({ name: 'Lee' });
 
-test('sorts items by name, with numbers in numeric order', () => {
+it('sorts items by name, with numbers in numeric order', () => {
   const items = ['tripod', '100mm', '24mm'].map((name) => buildItem({ name }));
 
   const view = buildEventView({ items });
@@ -13,14 +18,14 @@ test('sorts items by name, with numbers in numeric order', () => {
   expect(view.items.map(({ name }) => name)).toEqual(['24mm', '100mm', 'tripod']);
 });
 
-test('sorts entries by time, whatever the precision of the timestamps', () => {
+it('sorts entries by time, whatever the precision of the timestamps', () => {
   const later = buildLoanEntry({ at: '2026-04-10T09:00:00.500000Z' });
   const earlier = buildLoanEntry({ at: '2026-04-10T09:00:00Z' });
 
   expect(buildEventView({ entries: [later, earlier] }).entries).toEqual([earlier, later]);
 });
 
-test('counts items, loans and attendees without tombstones', () => {
+it('counts items, loans and attendees without tombstones', () => {
   const items = [
     buildItem(),
     buildItem({ holderId: dana.id }),
@@ -33,13 +38,13 @@ test('counts items, loans and attendees without tombstones', () => {
   expect(event).toMatchObject({ itemCount: 2, onLoanCount: 1, attendeeCount: 1 });
 });
 
-test('keeps the name of a deleted attendee for the history', () => {
+it('keeps the name of a deleted attendee for the history', () => {
   const view = buildEventView({ attendees: [{ ...dana, deletedAt: DELETED_AT }] });
 
   expect(getAttendeeName(view, dana.id)).toBe('Dana');
 });
 
-test('adds the code only to the names that two items share', () => {
+it('adds the code only to the names that two items share', () => {
   const items = [
     buildItem({ name: 'Flash', labelCode: 'AAAA2222' }),
     buildItem({ name: 'flash', labelCode: 'BBBB3333' }),
@@ -55,13 +60,13 @@ test('adds the code only to the names that two items share', () => {
   ]);
 });
 
-test('adds the code to names that differ only in their dashes', () => {
+it('adds the code to names that differ only in their dashes', () => {
   const items = ['70-200mm', '70–200mm'].map((name) => buildItem({ name }));
 
   expect(getItemDisplayName(buildEventView({ items }), items[0].id)).toContain(items[0].labelCode);
 });
 
-test('reports a conflict when the latest handover names another holder', () => {
+it('reports a conflict when the latest handover names another holder', () => {
   const item = buildItem({ holderId: dana.id });
   const toDana = buildLoanEntry({ itemId: item.id, attendeeId: dana.id, revision: 3 });
   const toLee = buildLoanEntry({ itemId: item.id, attendeeId: lee.id, revision: 2 });
@@ -75,7 +80,7 @@ test('reports a conflict when the latest handover names another holder', () => {
   });
 });
 
-test('reports no conflict when the latest handover names the holder', () => {
+it('reports no conflict when the latest handover names the holder', () => {
   const item = buildItem({ holderId: lee.id });
   const entries = [dana, lee].map(({ id }) => buildLoanEntry({ itemId: item.id, attendeeId: id }));
 

@@ -31,8 +31,11 @@ function findGroup(progress, entries) {
   return Object.keys(groups).find((group) => groups[group].length > 0);
 }
 
-it('counts an available item as unseen until it is marked seen', () => {
+it('counts an available item as unseen at first', () => {
   expect(findGroup(EMPTY_PROGRESS, [])).toBe('unseen');
+});
+
+it('counts an item that is marked seen as present', () => {
   expect(findGroup(buildProgressAfter([]), [])).toBe('present');
 });
 

@@ -30,7 +30,7 @@ function buildView(itemFields = {}, viewFields = {}) {
 }
 
 describe('planHandovers', () => {
-  test.each([
+  it.each([
     ['out', null, dana.id],
     ['in', dana.id, null],
     ['swap', dana.id, lee.id],
@@ -42,7 +42,7 @@ describe('planHandovers', () => {
     expect(records).toMatchObject([{ action, fromAttendeeId, attendeeId: toAttendeeId }]);
   });
 
-  test('dates an entry after the last one when the clock is behind', () => {
+  it('dates an entry after the last one when the clock is behind', () => {
     const view = buildView(
       {},
       { entries: [buildLoanEntry({ itemId, at: '2026-05-01T11:00:00Z' })] },
@@ -53,7 +53,7 @@ describe('planHandovers', () => {
     expect(records[0].at).toBe('2026-05-01T11:00:00.001Z');
   });
 
-  test.each([
+  it.each([
     ['of an item that someone else has taken', buildView({ holderId: lee.id }), 'holder_changed'],
     ['of a retired item', buildView({ state: 'retired' }), 'item_retired'],
     ['of a deleted item', buildView({ deletedAt: dana.createdAt }), 'not_found'],
@@ -67,7 +67,7 @@ describe('planHandovers', () => {
     expectDomainError(() => planHandovers(view, [checkout], context), code);
   });
 
-  test('rejects a swap to the current holder', () => {
+  it('rejects a swap to the current holder', () => {
     const swap = { ...checkout, fromAttendeeId: dana.id };
 
     expectDomainError(
@@ -76,7 +76,7 @@ describe('planHandovers', () => {
     );
   });
 
-  test('rejects the same item twice in one command', () => {
+  it('rejects the same item twice in one command', () => {
     expectDomainError(
       () => planHandovers(buildView(), [checkout, checkout], context),
       'holder_changed',
@@ -85,20 +85,20 @@ describe('planHandovers', () => {
 });
 
 describe('planUndo', () => {
-  const lent = buildLoanEntry({ itemId, attendeeId: dana.id });
-  const swapped = buildLoanEntry({ itemId, fromAttendeeId: dana.id, attendeeId: lee.id });
-  const view = buildView({ holderId: lee.id }, { entries: [lent, swapped] });
+  const checkoutEntry = buildLoanEntry({ itemId, attendeeId: dana.id });
+  const swapEntry = buildLoanEntry({ itemId, fromAttendeeId: dana.id, attendeeId: lee.id });
+  const view = buildView({ holderId: lee.id }, { entries: [checkoutEntry, swapEntry] });
 
-  test('appends the opposite entry', () => {
-    const { records } = planUndo(view, [swapped.id], context);
+  it('appends the opposite entry', () => {
+    const { records } = planUndo(view, [swapEntry.id], context);
 
     expect(records).toMatchObject([
-      { action: 'swap', fromAttendeeId: lee.id, attendeeId: dana.id, revertsId: swapped.id },
+      { action: 'swap', fromAttendeeId: lee.id, attendeeId: dana.id, revertsId: swapEntry.id },
     ]);
   });
 
-  test("rejects an entry that is not the item's last", () => {
-    expectDomainError(() => planUndo(view, [lent.id], context), 'not_last_entry');
+  it("rejects an entry that is not the item's last", () => {
+    expectDomainError(() => planUndo(view, [checkoutEntry.id], context), 'not_last_entry');
   });
 });
 
@@ -106,19 +106,19 @@ describe('planConflictResolution', () => {
   const entries = [dana, lee].map(({ id }) => buildLoanEntry({ itemId, attendeeId: id }));
   const view = buildView({ holderId: dana.id }, { entries });
 
-  test('moves the item to the holder of the later handover', () => {
+  it('moves the item to the holder of the later handover', () => {
     const { records } = planConflictResolution(view, itemId, lee.id, context);
 
     expect(records).toMatchObject([{ fromAttendeeId: dana.id, attendeeId: lee.id }]);
   });
 
-  test('confirms the recorded holder with an entry from the other one', () => {
+  it('confirms the recorded holder with an entry from the other one', () => {
     const { records } = planConflictResolution(view, itemId, dana.id, context);
 
     expect(records).toMatchObject([{ fromAttendeeId: lee.id, attendeeId: dana.id }]);
   });
 
-  test('rejects an item without a conflict', () => {
+  it('rejects an item without a conflict', () => {
     expectDomainError(
       () => planConflictResolution(buildView(), itemId, dana.id, context),
       'holder_changed',

@@ -19,11 +19,11 @@ const view = buildEventView({ items: [lens], attendees: [dana] });
 const closedView = buildEventView({ event: buildEvent({ status: 'closed' }) });
 
 describe('events', () => {
-  test('rejects an edit of a closed event', () => {
+  it('rejects an edit of a closed event', () => {
     expectDomainError(() => planEventUpdate(closedView, { name: 'Autumn' }), 'event_closed');
   });
 
-  test('reopens a closed event', () => {
+  it('reopens a closed event', () => {
     expect(planEventUpdate(closedView, { status: 'active' }).fields).toEqual({ status: 'active' });
   });
 });
@@ -31,20 +31,20 @@ describe('events', () => {
 describe('items', () => {
   const earlierItem = buildItem({ eventId: buildId() });
 
-  test('rejects a code that the event has already', () => {
+  it('rejects a code that the event has already', () => {
     const newItems = [{ ...lens, reusesLabel: true }];
 
     expectDomainError(() => planItemCreation(view, newItems, [], randomBytes), 'label_code_taken');
   });
 
-  test("rejects the code of another event's item", () => {
+  it("rejects the code of another event's item", () => {
     expectDomainError(
       () => planItemCreation(view, [earlierItem], [earlierItem], randomBytes),
       'label_code_taken',
     );
   });
 
-  test("keeps the code of another event's item when its label is reused", () => {
+  it("keeps the code of another event's item when its label is reused", () => {
     const newItems = [{ ...earlierItem, reusesLabel: true }];
 
     const { records } = planItemCreation(view, newItems, [earlierItem], randomBytes);
@@ -52,31 +52,31 @@ describe('items', () => {
     expect(records).toMatchObject([{ labelCode: earlierItem.labelCode, reusesLabel: true }]);
   });
 
-  test('sends only the fields that changed', () => {
+  it('sends only the fields that changed', () => {
     const update = { name: lens.name, serial: '0042', notes: undefined, isRetired: false };
 
     expect(planItemUpdate(view, lens.id, update).fields).toStrictEqual({ serial: '0042' });
   });
 
-  test('plans nothing when no field changed', () => {
+  it('plans nothing when no field changed', () => {
     expect(planItemUpdate(view, lens.id, { name: ` ${lens.name} ` })).toBeNull();
   });
 
-  test('rejects retiring an item on loan', () => {
+  it('rejects retiring an item on loan', () => {
     expectDomainError(() => planItemUpdate(view, lens.id, { isRetired: true }), 'item_on_loan');
   });
 
-  test('rejects deleting an item on loan', () => {
+  it('rejects deleting an item on loan', () => {
     expectDomainError(() => planItemDeletion(view, lens.id), 'item_on_loan');
   });
 });
 
 describe('attendees', () => {
-  test('rejects deleting an attendee who holds items', () => {
+  it('rejects deleting an attendee who holds items', () => {
     expectDomainError(() => planAttendeeDeletion(view, dana.id), 'attendee_holds_items');
   });
 
-  test("rejects attendees past the event's limit", () => {
+  it("rejects attendees past the event's limit", () => {
     const newAttendees = Array(EVENT_LIMITS.attendees).fill({ name: 'Lee' });
 
     expectDomainError(
@@ -85,7 +85,7 @@ describe('attendees', () => {
     );
   });
 
-  test('removes only the characters that the server cannot store', () => {
+  it('removes only the characters that the server cannot store', () => {
     const { records } = planAttendeeCreation(view, [{ name: 'Zoë\0 📷\ud83d' }], randomBytes);
 
     expect(records[0].name).toBe('Zoë 📷');

@@ -1,9 +1,15 @@
-import { buildReport } from '@/domain/report';
-import { buildAttendee, buildEventView, buildItem, buildLoanEntry } from '@tests/support/factories';
+import { millisecondsInHour } from 'date-fns/constants';
 
-const HOUR_MS = 3_600_000;
+import { buildReport } from '@/domain/report';
+import {
+  buildAttendee,
+  buildEventView,
+  buildItem,
+  buildLoanEntry,
+  DELETED_AT,
+} from '@tests/support/factories';
+
 const NOW_MS = Date.parse('2026-03-12T18:00:00Z');
-const DELETED_AT = '2026-03-12T17:00:00Z';
 
 const dana = buildAttendee({ name: 'Dana' });
 const lee = buildAttendee({ name: 'Lee' });
@@ -32,7 +38,9 @@ describe('buildReport', () => {
       holderId: lee.id,
     });
 
-    expect(report.itemReports).toMatchObject([{ loanCount: 2, totalDurationMs: 5 * HOUR_MS }]);
+    expect(report.itemReports).toMatchObject([
+      { loanCount: 2, totalDurationMs: 5 * millisecondsInHour },
+    ]);
   });
 
   it('counts a loan with a swap once', () => {
@@ -42,7 +50,7 @@ describe('buildReport', () => {
       buildHandover('11:00', lee, null),
     ]);
 
-    expect(report).toMatchObject({ loanCount: 1, totalDurationMs: 3 * HOUR_MS });
+    expect(report).toMatchObject({ loanCount: 1, totalDurationMs: 3 * millisecondsInHour });
   });
 
   it('adds no loan and no time for an undone checkout', () => {

@@ -1,8 +1,8 @@
 import { createApiClient } from '@/services/apiClient';
-import { signUp } from '@/services/authService';
 import { createEvent, deleteEvent, listEvents } from '@/services/eventService';
 import { settleRequest } from '@dev/httpReplies';
 import { createInMemoryApi } from '@dev/inMemoryApi/inMemoryApi';
+import { signUpAccount } from '@tests/support/accounts';
 import { EVENT_ID } from '@tests/support/factories';
 
 const NEW_EVENT = { id: EVENT_ID, name: 'Spring Coast Workshop' };
@@ -15,12 +15,7 @@ function createReplyingClient(status: number, body: unknown, onUnauthorized?: ()
 
 async function createSignedInClient() {
   const api = createInMemoryApi();
-  const options = { baseUrl: '', adapter: api.adapter };
-  const { token } = await signUp(createApiClient(options), {
-    email: 'alex@example.com',
-    password: 'correct horse',
-  });
-  return { api, client: createApiClient({ ...options, token }) };
+  return { api, client: (await signUpAccount('', api.adapter)).api };
 }
 
 afterEach(() => jest.useRealTimers());

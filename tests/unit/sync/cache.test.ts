@@ -18,7 +18,7 @@ async function openAfterOfflineRestart(device, eventId) {
   return device.getView(eventId);
 }
 
-test("reads neither an event's records nor the inventory at start-up", async () => {
+it("reads neither an event's records nor the inventory at start-up", async () => {
   const { device } = await startWorkshop();
   device.goOffline();
   const getItems = jest.spyOn(device.storage, 'getItems');
@@ -29,7 +29,7 @@ test("reads neither an event's records nor the inventory at start-up", async () 
   expect(getItems.mock.calls.flat(2)).toEqual([expect.stringContaining('/cache/list/events/')]);
 });
 
-test('has the running event in memory soon after start-up', async () => {
+it('has the running event in memory soon after start-up', async () => {
   const { device, eventId } = await startWorkshop();
   device.goOffline();
   await device.restart();
@@ -39,14 +39,14 @@ test('has the running event in memory soon after start-up', async () => {
   expect(device.getView(eventId).items).toHaveLength(2);
 });
 
-test('caches an active event that was never opened', async () => {
+it('caches an active event that was never opened', async () => {
   const { account, eventId } = await startWorkshop();
   const laptop = await startDevice(account);
 
   expect((await openAfterOfflineRestart(laptop, eventId)).items).toHaveLength(2);
 });
 
-test('does not download a closed event that was never opened', async () => {
+it('does not download a closed event that was never opened', async () => {
   const { account, device } = await startWorkshop();
   const closedId = await addClosedEvent(device);
   const laptop = await startDevice(account);
@@ -54,7 +54,7 @@ test('does not download a closed event that was never opened', async () => {
   expect(await openAfterOfflineRestart(laptop, closedId)).toBeUndefined();
 });
 
-test('caches a closed event once it is opened', async () => {
+it('caches a closed event once it is opened', async () => {
   const { account, device } = await startWorkshop();
   const closedId = await addClosedEvent(device);
   const laptop = await startDevice(account);
@@ -64,7 +64,7 @@ test('caches a closed event once it is opened', async () => {
   expect((await openAfterOfflineRestart(laptop, closedId)).attendees).toHaveLength(10);
 });
 
-test('evicts the least recently opened of eleven closed events', async () => {
+it('evicts the least recently opened of eleven closed events', async () => {
   const { device } = await startWorkshop();
   const closedIds = [];
   while (closedIds.length < 10) closedIds.push(await addClosedEvent(device));
@@ -76,7 +76,7 @@ test('evicts the least recently opened of eleven closed events', async () => {
   expect(await openAfterOfflineRestart(device, closedIds[1])).toBeUndefined();
 });
 
-test('rewrites only the last page of a large event for a handover', async () => {
+it('rewrites only the last page of a large event for a handover', async () => {
   const { device, eventId, danaId, recordHandover } = await startWorkshop();
   await device.commands.addAttendees(eventId, Array(410).fill({ name: 'Guest' }));
   await device.syncNow();
@@ -89,7 +89,7 @@ test('rewrites only the last page of a large event for a handover', async () => 
   expect(new Set(pageKeys).size).toBe(1);
 });
 
-test('pulls an event again when one of its pages is unreadable', async () => {
+it('pulls an event again when one of its pages is unreadable', async () => {
   const { device, eventId } = await startWorkshop();
   const pageKey = [...device.storage.values.keys()].find((key) => key.includes('/pages/'));
   device.storage.values.set(pageKey, '{"formatVersion":1,"val');
@@ -101,7 +101,7 @@ test('pulls an event again when one of its pages is unreadable', async () => {
 });
 
 describe('when storage is full', () => {
-  test('evicts another event to store a handover', async () => {
+  it('evicts another event to store a handover', async () => {
     const { device, eventId, danaId, recordHandover } = await startWorkshop();
     await addClosedEvent(device);
     device.goOffline();
@@ -112,7 +112,7 @@ describe('when storage is full', () => {
     expect((await openAfterOfflineRestart(device, eventId)).entries).toHaveLength(1);
   });
 
-  test('rejects a handover that cannot be stored, and does not show it', async () => {
+  it('rejects a handover that cannot be stored, and does not show it', async () => {
     const { device, danaId, recordHandover, getHolderId } = await startWorkshop();
     device.storage.setCapacity(0);
 
@@ -121,7 +121,7 @@ describe('when storage is full', () => {
     expect(getHolderId()).toBeNull();
   });
 
-  test('stores no part of a split command that does not fit', async () => {
+  it('stores no part of a split command that does not fit', async () => {
     const { device, eventId } = await startWorkshop();
     device.storage.setCapacity(80_000);
 
@@ -141,20 +141,20 @@ describe('when storage is full', () => {
     return workshop;
   }
 
-  test('still sends the queue and shows the result', async () => {
+  it('still sends the queue and shows the result', async () => {
     const { device, danaId, getHolderId } = await flushWithFullStorage();
 
     expect(device.queue.pending).toEqual([]);
     expect(getHolderId()).toBe(danaId);
   });
 
-  test('keeps no stored copy that lacks an acknowledged handover', async () => {
+  it('keeps no stored copy that lacks an acknowledged handover', async () => {
     const { device, eventId } = await flushWithFullStorage();
 
     expect(await openAfterOfflineRestart(device, eventId)).toBeUndefined();
   });
 
-  test('stores the event again once there is room', async () => {
+  it('stores the event again once there is room', async () => {
     const { device, eventId } = await flushWithFullStorage();
 
     device.storage.setCapacity(Infinity);
@@ -164,7 +164,7 @@ describe('when storage is full', () => {
   });
 });
 
-test('loads the events on a second attempt after storage failed at start-up', async () => {
+it('loads the events on a second attempt after storage failed at start-up', async () => {
   const { device } = await startWorkshop();
   device.storage.setFailing(true);
   await device.restart();

@@ -1,8 +1,8 @@
-import { createAccount } from '@tests/support/sync/account';
 import { checkHistories, HISTORIES_TIMEOUT_MS } from '@tests/support/sync/histories';
+import { createInMemoryAccount } from '@tests/support/sync/scenarios';
 
-test(
-  'three devices lose no confirmed action and converge, whatever fails',
-  () => checkHistories(createAccount, 50),
+it(
+  'loses no confirmed action and converges on three devices, whatever fails',
+  () => checkHistories(createInMemoryAccount, 50),
   HISTORIES_TIMEOUT_MS,
 );

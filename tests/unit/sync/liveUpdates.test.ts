@@ -15,7 +15,7 @@ async function startLiveWorkshop() {
   return { ...workshop, socket };
 }
 
-test('sends the token as the first message, not in the URL', async () => {
+it('sends the token as the first message, not in the URL', async () => {
   const { account, socket } = await startLiveWorkshop();
 
   expect(socket).toMatchObject({
@@ -24,7 +24,7 @@ test('sends the token as the first message, not in the URL', async () => {
   });
 });
 
-test('pulls only the event that a message names', async () => {
+it('pulls only the event that a message names', async () => {
   const { account, device, eventId, socket } = await startLiveWorkshop();
   const { event } = await updateEvent(account.api, eventId, { name: NEW_NAME });
 
@@ -35,7 +35,7 @@ test('pulls only the event that a message names', async () => {
   expect(device.getView(eventId).event.name).toBe(NEW_NAME);
 });
 
-test('removes an event when a message says that it was deleted', async () => {
+it('removes an event when a message says that it was deleted', async () => {
   const { account, device, eventId, socket } = await startLiveWorkshop();
   await deleteEvent(account.api, eventId);
 
@@ -45,7 +45,7 @@ test('removes an event when a message says that it was deleted', async () => {
   expect(device.client.views.getEvents()).toEqual([]);
 });
 
-test('catches up after the socket reconnects', async () => {
+it('catches up after the socket reconnects', async () => {
   const { account, device, eventId, socket } = await startLiveWorkshop();
   socket.close();
   await jest.advanceTimersByTimeAsync(1000);
@@ -57,7 +57,7 @@ test('catches up after the socket reconnects', async () => {
   expect(device.getView(eventId).event.name).toBe(NEW_NAME);
 });
 
-test('replaces the socket on foreground', async () => {
+it('replaces the socket on foreground', async () => {
   const { device } = await startLiveWorkshop();
 
   device.connectivity.enterForeground();
@@ -65,7 +65,7 @@ test('replaces the socket on foreground', async () => {
   expect(device.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
 });
 
-test('replaces a socket that never becomes ready', async () => {
+it('replaces a socket that never becomes ready', async () => {
   const { device } = await startWorkshop();
 
   await jest.advanceTimersByTimeAsync(16_000);
@@ -73,7 +73,7 @@ test('replaces a socket that never becomes ready', async () => {
   expect(device.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
 });
 
-test('polls while sockets are blocked', async () => {
+it('polls while sockets are blocked', async () => {
   const { account, device, eventId } = await startWorkshop();
   await updateEvent(account.api, eventId, { name: NEW_NAME });
 
@@ -82,7 +82,7 @@ test('polls while sockets are blocked', async () => {
   expect(device.getView(eventId).event.name).toBe(NEW_NAME);
 });
 
-test('discovers a revoked session when the socket closes', async () => {
+it('discovers a revoked session when the socket closes', async () => {
   const { device, socket } = await startLiveWorkshop();
   device.network.setFault('unauthorized');
 
@@ -92,7 +92,7 @@ test('discovers a revoked session when the socket closes', async () => {
   expect(device.isSessionExpired).toBe(true);
 });
 
-test('leaves no timer running once stopped', async () => {
+it('leaves no timer running once stopped', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.goOffline();
   await recordHandover(danaId);

@@ -1,13 +1,16 @@
 import { createAttendees } from '@/services/attendeeService';
 import { deleteEvent } from '@/services/eventService';
 import { buildId } from '@tests/support/factories';
-import { createAccount } from '@tests/support/sync/account';
 import { Device } from '@tests/support/sync/device';
-import { installFakeTimers, startWorkshop } from '@tests/support/sync/scenarios';
+import {
+  createInMemoryAccount,
+  installFakeTimers,
+  startWorkshop,
+} from '@tests/support/sync/scenarios';
 
 beforeEach(installFakeTimers);
 
-test("pulls another device's change that precedes this device's own write", async () => {
+it("pulls another device's change that precedes this device's own write", async () => {
   const { account, device, eventId, danaId, recordHandover } = await startWorkshop();
   await createAttendees(account.api, eventId, [{ id: buildId(), name: 'Sam' }]);
   await recordHandover(danaId);
@@ -17,7 +20,7 @@ test("pulls another device's change that precedes this device's own write", asyn
   expect(device.getView(eventId).attendees.map(({ name }) => name)).toContain('Sam');
 });
 
-test('requests no changes of an event whose revision is unchanged', async () => {
+it('requests no changes of an event whose revision is unchanged', async () => {
   const { device } = await startWorkshop();
 
   await device.restart();
@@ -25,7 +28,7 @@ test('requests no changes of an event whose revision is unchanged', async () => 
   expect(device.requests.map(({ route }) => route)).toEqual(['GET /events', 'GET /inventory']);
 });
 
-test('keeps the identity of the views through a sync that finds nothing new', async () => {
+it('keeps the identity of the views through a sync that finds nothing new', async () => {
   const { device, eventId } = await startWorkshop();
   const view = device.getView(eventId);
   const events = device.client.views.getEvents();
@@ -36,7 +39,7 @@ test('keeps the identity of the views through a sync that finds nothing new', as
   expect(device.client.views.getEvents()).toBe(events);
 });
 
-test('leaves nothing in storage of an event that was deleted elsewhere', async () => {
+it('leaves nothing in storage of an event that was deleted elsewhere', async () => {
   const { account, device, eventId } = await startWorkshop();
   await deleteEvent(account.api, eventId);
 
@@ -45,7 +48,7 @@ test('leaves nothing in storage of an event that was deleted elsewhere', async (
   expect(JSON.stringify([...device.storage.values])).not.toContain(eventId);
 });
 
-test('keeps an event that is created while an older list is in flight', async () => {
+it('keeps an event that is created while an older list is in flight', async () => {
   const { device } = await startWorkshop();
   const releaseResponses = device.holdResponses();
   const syncing = device.syncNow();
@@ -58,7 +61,7 @@ test('keeps an event that is created while an older list is in flight', async ()
   expect(device.client.views.getEvents().map(({ name }) => name)).toContain('Autumn Tour');
 });
 
-test('does not restore an event that is deleted while an older list is in flight', async () => {
+it('does not restore an event that is deleted while an older list is in flight', async () => {
   const { device, eventId } = await startWorkshop();
   const releaseResponses = device.holdResponses();
   const syncing = device.syncNow();
@@ -71,7 +74,7 @@ test('does not restore an event that is deleted while an older list is in flight
   expect(device.client.views.getEvents()).toEqual([]);
 });
 
-test('rebuilds an event after the server is restored from a backup', async () => {
+it('rebuilds an event after the server is restored from a backup', async () => {
   const { account, device, eventId, danaId, recordHandover, getServerRecords } =
     await startWorkshop();
   const backup = await getServerRecords();
@@ -85,15 +88,15 @@ test('rebuilds an event after the server is restored from a backup', async () =>
   expect(device.getView(eventId)).toMatchObject({ event: backup.event, entries: [] });
 });
 
-test('fails to load an event list that was never pulled while offline', async () => {
-  const device = new Device(await createAccount());
+it('fails to load an event list that was never pulled while offline', async () => {
+  const device = new Device(await createInMemoryAccount());
   device.goOffline();
   await device.restart();
 
   await expect(device.client.loader.loadEvents()).rejects.toThrow('unreachable');
 });
 
-test('has no view of an event that the server does not know', async () => {
+it('has no view of an event that the server does not know', async () => {
   const { device } = await startWorkshop();
   const unknownId = buildId();
 
@@ -103,7 +106,7 @@ test('has no view of an event that the server does not know', async () => {
 });
 
 describe('inventory', () => {
-  test('lists a reused label once, as its queued item', async () => {
+  it('lists a reused label once, as its queued item', async () => {
     const { device, eventId, lensId } = await startWorkshop();
     const lens = device.getView(eventId).itemsById.get(lensId);
     device.goOffline();
@@ -117,7 +120,7 @@ describe('inventory', () => {
     ]);
   });
 
-  test('accepts a reused label that is deleted offline and registered again', async () => {
+  it('accepts a reused label that is deleted offline and registered again', async () => {
     const { device, eventId, lensId } = await startWorkshop();
     const { name, category, labelCode } = device.getView(eventId).itemsById.get(lensId);
     const lens = { name, category, labelCode };
@@ -133,7 +136,7 @@ describe('inventory', () => {
     expect(device.queue).toEqual({ pending: [], refused: [] });
   });
 
-  test('knows of an acknowledged loan after an offline restart', async () => {
+  it('knows of an acknowledged loan after an offline restart', async () => {
     const { device, lensId, danaId, recordHandover } = await startWorkshop();
     await recordHandover(danaId);
     await device.waitUntilIdle();

@@ -15,7 +15,7 @@ async function refuseHandoversAsClosed() {
   return workshop;
 }
 
-test('refuses only the write that holds the refused record of a merged request', async () => {
+it('refuses only the write that holds the refused record of a merged request', async () => {
   const { account, device, eventId, tripodId, danaId, leeId, recordHandover, getServerRecords } =
     await startWorkshop();
   device.goOffline();
@@ -30,7 +30,7 @@ test('refuses only the write that holds the refused record of a merged request',
   expect((await getServerRecords()).loans).toMatchObject([{ action: 'out' }, { action: 'swap' }]);
 });
 
-test('keeps refused writes across a restart', async () => {
+it('keeps refused writes across a restart', async () => {
   const { device } = await refuseHandoversAsClosed();
 
   await device.restart();
@@ -41,13 +41,13 @@ test('keeps refused writes across a restart', async () => {
   ]);
 });
 
-test('takes a refused handover out of the view', async () => {
+it('takes a refused handover out of the view', async () => {
   const { getHolderId } = await refuseHandoversAsClosed();
 
   expect(getHolderId()).toBeNull();
 });
 
-test('reopens the event and resends its refused writes in order', async () => {
+it('reopens the event and resends its refused writes in order', async () => {
   const { device, eventId, leeId, getHolderId } = await refuseHandoversAsClosed();
 
   await device.client.controls.resendRefused(eventId, { reopen: true });
@@ -57,7 +57,7 @@ test('reopens the event and resends its refused writes in order', async () => {
   expect(getHolderId()).toBe(leeId);
 });
 
-test('resends refused writes after a reopening that is still queued', async () => {
+it('resends refused writes after a reopening that is still queued', async () => {
   const { device, eventId, getServerRecords } = await refuseHandoversAsClosed();
   device.goOffline();
   await device.commands.updateEvent(eventId, { status: 'active' });
@@ -68,17 +68,17 @@ test('resends refused writes after a reopening that is still queued', async () =
   expect((await getServerRecords()).loans).toHaveLength(2);
 });
 
-test('forgets a dismissed write for good', async () => {
+it('does not restore a discarded write after a restart', async () => {
   const { device } = await refuseHandoversAsClosed();
-  const [dismissed, kept] = device.queue.refused;
+  const [discardedWrite, remainingWrite] = device.queue.refused;
 
-  await device.client.controls.discardWrite(dismissed.id);
+  await device.client.controls.discardWrite(discardedWrite.id);
   await device.restart();
 
-  expect(device.queue).toEqual({ pending: [], refused: [kept] });
+  expect(device.queue).toEqual({ pending: [], refused: [remainingWrite] });
 });
 
-test('names the event, item and person of a write whose event was deleted elsewhere', async () => {
+it('names the event, item and person of a write whose event was deleted elsewhere', async () => {
   const { account, device, eventId, lensId, danaId, recordHandover } = await startWorkshop();
   device.goOffline();
   await recordHandover(danaId);
@@ -94,7 +94,7 @@ test('names the event, item and person of a write whose event was deleted elsewh
   ]);
 });
 
-test('treats a 404 to a deletion as success', async () => {
+it('treats a 404 to a deletion as success', async () => {
   const { account, device, eventId, lensId } = await startWorkshop();
   await deleteEvent(account.api, eventId);
 
@@ -104,7 +104,7 @@ test('treats a 404 to a deletion as success', async () => {
   expect(device.queue).toEqual({ pending: [], refused: [] });
 });
 
-test('shows a loan as refused when the creation of its attendee was discarded', async () => {
+it('shows a loan as refused when the creation of its attendee was discarded', async () => {
   const { device, eventId, recordHandover } = await startWorkshop();
   device.goOffline();
   const [samId] = await device.commands.addAttendees(eventId, [{ name: 'Sam' }]);
@@ -116,7 +116,7 @@ test('shows a loan as refused when the creation of its attendee was discarded', 
   expect(device.queue.refused).toMatchObject([{ refusal: { code: 'not_found' } }]);
 });
 
-test('drops the refused writes of an event that is deleted on this device', async () => {
+it('drops the refused writes of an event that is deleted on this device', async () => {
   const { device, eventId } = await refuseHandoversAsClosed();
 
   await device.commands.deleteEvent(eventId);

@@ -2,7 +2,7 @@ import { installFakeTimers, startDevice, startWorkshop } from '@tests/support/sy
 
 beforeEach(installFakeTimers);
 
-test.each(['unreachable', 'server_error', 'captive_portal', 'lost_response'])(
+it.each(['unreachable', 'server_error', 'captive_portal', 'lost_response'])(
   'delivers a handover once after the fault %s',
   async (fault) => {
     const { device, danaId, recordHandover, getServerRecords } = await startWorkshop();
@@ -17,7 +17,7 @@ test.each(['unreachable', 'server_error', 'captive_portal', 'lost_response'])(
   },
 );
 
-test('waits longer after each failure', async () => {
+it('waits longer after each failure', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.network.setFault('unreachable');
   const adapter = jest.spyOn(device.network, 'adapter');
@@ -28,7 +28,7 @@ test('waits longer after each failure', async () => {
   expect([6, 7]).toContain(adapter.mock.calls.length);
 });
 
-test('keeps the queue through a 401, and sends it after the next sign-in', async () => {
+it('keeps the queue through a 401, and sends it after the next sign-in', async () => {
   const { device, danaId, recordHandover, getServerRecords } = await startWorkshop();
   device.network.failNextRequest('unauthorized');
   await recordHandover(danaId);
@@ -39,7 +39,7 @@ test('keeps the queue through a 401, and sends it after the next sign-in', async
   expect((await getServerRecords()).loans).toHaveLength(1);
 });
 
-test('sends nothing more after a 401', async () => {
+it('sends nothing more after a 401', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.network.failNextRequest('unauthorized');
 
@@ -49,7 +49,7 @@ test('sends nothing more after a 401', async () => {
   expect(device.requests).toEqual([]);
 });
 
-test("shows another device's newer handover while a delivered write is still queued", async () => {
+it("shows another device's newer handover while a delivered write is still queued", async () => {
   const { account, device, danaId, leeId, recordHandover, getHolderId } = await startWorkshop();
   device.network.failNextRequest('lost_response');
   await recordHandover(danaId);
@@ -65,7 +65,7 @@ test("shows another device's newer handover while a delivered write is still que
   expect(getHolderId()).toBe(leeId);
 });
 
-test.each([0, 1, 2, 3, 4])(
+it.each([0, 1, 2, 3, 4])(
   'shows a handover after a crash %i storage writes into its response',
   async (writeCount) => {
     const { device, eventId, danaId, recordHandover, getHolderId } = await startWorkshop();
@@ -82,7 +82,7 @@ test.each([0, 1, 2, 3, 4])(
 );
 
 describe('crash reports', () => {
-  test('reports a failing route once, however often it is retried', async () => {
+  it('reports a failing route once, however often it is retried', async () => {
     const { device, danaId, recordHandover } = await startWorkshop();
     device.network.setFault('captive_portal');
 
@@ -94,7 +94,7 @@ describe('crash reports', () => {
     ]);
   });
 
-  test('reports nothing while the device has no network', async () => {
+  it('reports nothing while the device has no network', async () => {
     const { device, danaId, recordHandover } = await startWorkshop();
     device.goOffline();
 

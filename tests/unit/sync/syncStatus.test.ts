@@ -1,8 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { installFakeTimers, startWorkshop } from '@tests/support/sync/scenarios';
 
 beforeEach(installFakeTimers);
 
-test('shows a pending write at once offline', async () => {
+it('shows a pending write at once offline', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.goOffline();
 
@@ -11,7 +13,7 @@ test('shows a pending write at once offline', async () => {
   expect(device.client.getStatus()).toMatchObject({ pendingCount: 1, isPendingVisible: true });
 });
 
-test.each([
+it.each([
   [900, false],
   [1000, true],
 ])('after waiting %i ms online, has isPendingVisible=%s', async (waitMs, expected) => {
@@ -24,7 +26,7 @@ test.each([
   expect(device.client.getStatus().isPendingVisible).toBe(expected);
 });
 
-test('clears the pending state after reconnecting', async () => {
+it('clears the pending state after reconnecting', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.goOffline();
   await recordHandover(danaId);
@@ -34,7 +36,7 @@ test('clears the pending state after reconnecting', async () => {
   expect(device.client.getStatus()).toMatchObject({ isOnline: true, isPendingVisible: false });
 });
 
-test('is offline when the device has a network but the API does not answer', async () => {
+it('is offline when the device has a network but the API does not answer', async () => {
   const { device } = await startWorkshop();
   device.network.setFault('captive_portal');
 
@@ -43,11 +45,11 @@ test('is offline when the device has a network but the API does not answer', asy
   expect(device.client.getStatus().isOnline).toBe(false);
 });
 
-test('remembers the time of the last sync across an offline restart', async () => {
+it('remembers the time of the last sync across an offline restart', async () => {
   const { device } = await startWorkshop();
   const syncedAt = new Date().toISOString();
   device.goOffline();
-  jest.setSystemTime(Date.now() + 3_600_000);
+  jest.setSystemTime(Date.now() + millisecondsInHour);
 
   await device.restart();
 

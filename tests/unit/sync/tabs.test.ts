@@ -11,7 +11,7 @@ async function startTwoTabs() {
   return { ...workshop, secondTab };
 }
 
-test("shows one tab's offline handover in the other", async () => {
+it("shows one tab's offline handover in the other", async () => {
   const { device, secondTab, danaId, recordHandover, getHolderId } = await startTwoTabs();
   device.goOffline();
 
@@ -21,7 +21,7 @@ test("shows one tab's offline handover in the other", async () => {
   expect(getHolderId(secondTab)).toBe(danaId);
 });
 
-test('keeps showing a handover in every tab while one of them sends it', async () => {
+it('keeps showing a handover in every tab while one of them sends it', async () => {
   const { device, danaId, recordHandover, getHolderId } = await startTwoTabs();
   device.goOffline();
   await recordHandover(danaId);
@@ -34,7 +34,7 @@ test('keeps showing a handover in every tab while one of them sends it', async (
   expect([...shownHolderIds]).toEqual([danaId]);
 });
 
-test('loses no write when two tabs lend offline at the same moment', async () => {
+it('loses no write when two tabs lend offline at the same moment', async () => {
   const { device, secondTab, tripodId, danaId, leeId, recordHandover, getServerRecords } =
     await startTwoTabs();
   device.goOffline();
@@ -49,7 +49,7 @@ test('loses no write when two tabs lend offline at the same moment', async () =>
   expect((await getServerRecords()).loans).toHaveLength(2);
 });
 
-test('sends a write from one tab only', async () => {
+it('sends a write from one tab only', async () => {
   const { device, eventId } = await startTwoTabs();
   device.goOffline();
   await device.commands.updateEvent(eventId, { name: 'Autumn Tour' });
@@ -61,7 +61,7 @@ test('sends a write from one tab only', async () => {
 });
 
 describe('signing out', () => {
-  test('signs the other tab out', async () => {
+  it('signs the other tab out', async () => {
     const { device } = await startTwoTabs();
 
     await device.client.controls.clearLocalData();
@@ -70,7 +70,7 @@ describe('signing out', () => {
     expect(device.signedOutTabCount).toBe(1);
   });
 
-  test.each([
+  it.each([
     ['this tab', 0],
     ['another tab', 1],
   ])('stores nothing of a response that %s was waiting for', async (_, tabIndex) => {

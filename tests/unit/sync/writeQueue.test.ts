@@ -1,8 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { installFakeTimers, startWorkshop } from '@tests/support/sync/scenarios';
 
 beforeEach(installFakeTimers);
 
-test('shows an offline handover after a restart', async () => {
+it('shows an offline handover after a restart', async () => {
   const { device, danaId, recordHandover, getHolderId } = await startWorkshop();
   device.goOffline();
 
@@ -12,7 +14,7 @@ test('shows an offline handover after a restart', async () => {
   expect(getHolderId()).toBe(danaId);
 });
 
-test('counts a queued loan in the event list after a restart', async () => {
+it('counts a queued loan in the event list after a restart', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.goOffline();
 
@@ -22,7 +24,7 @@ test('counts a queued loan in the event list after a restart', async () => {
   expect(device.client.views.getEvents()).toMatchObject([{ onLoanCount: 1, isPending: true }]);
 });
 
-test('writes one entry for a double tap', async () => {
+it('writes one entry for a double tap', async () => {
   const { device, danaId, recordHandover, getServerRecords } = await startWorkshop();
 
   await Promise.allSettled([recordHandover(danaId), recordHandover(danaId)]);
@@ -31,11 +33,11 @@ test('writes one entry for a double tap', async () => {
   expect((await getServerRecords()).loans).toHaveLength(1);
 });
 
-test('keeps the order of writes when the clock goes backwards', async () => {
+it('keeps the order of writes when the clock goes backwards', async () => {
   const { device, eventId, getServerRecords } = await startWorkshop();
   device.goOffline();
   await device.commands.updateEvent(eventId, { name: 'First' });
-  jest.setSystemTime(Date.now() - 3_600_000);
+  jest.setSystemTime(Date.now() - millisecondsInHour);
   await device.commands.updateEvent(eventId, { name: 'Second' });
 
   await device.restart();
@@ -44,7 +46,7 @@ test('keeps the order of writes when the clock goes backwards', async () => {
   expect((await getServerRecords()).event.name).toBe('Second');
 });
 
-test('leaves a write of an unknown format version in storage', async () => {
+it('leaves a write of an unknown format version in storage', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.goOffline();
   await recordHandover(danaId);
@@ -58,7 +60,7 @@ test('leaves a write of an unknown format version in storage', async () => {
   expect(device.getWriteRequests()).toEqual([]);
 });
 
-test('removes a discarded handover from the view', async () => {
+it('removes a discarded handover from the view', async () => {
   const { device, danaId, recordHandover, getHolderId } = await startWorkshop();
   device.goOffline();
   await recordHandover(danaId);
@@ -80,7 +82,7 @@ describe('batching', () => {
     return device.getWriteRequests().map(({ body }) => JSON.parse(body).length);
   }
 
-  test('sends neighbouring handovers in requests of up to 500', async () => {
+  it('sends neighbouring handovers in requests of up to 500', async () => {
     const device = await queueHandovers(501);
 
     await device.goOnline();
@@ -88,7 +90,7 @@ describe('batching', () => {
     expect(getRecordCounts(device)).toEqual([500, 1]);
   });
 
-  test('removes the writes of one request in one storage call', async () => {
+  it('removes the writes of one request in one storage call', async () => {
     const device = await queueHandovers(20);
     const removeItems = jest.spyOn(device.storage, 'removeItems');
 
@@ -97,7 +99,7 @@ describe('batching', () => {
     expect(removeItems.mock.calls.map(([keys]) => keys.length)).toEqual([20]);
   });
 
-  test('splits a command with more than 500 records', async () => {
+  it('splits a command with more than 500 records', async () => {
     const { device, eventId } = await startWorkshop();
 
     await device.commands.addAttendees(eventId, Array(1200).fill({ name: 'Guest' }));
@@ -106,7 +108,7 @@ describe('batching', () => {
     expect(getRecordCounts(device)).toEqual([500, 500, 200]);
   });
 
-  test('keeps request bodies and stored values under 2 MB', async () => {
+  it('keeps request bodies and stored values under 2 MB', async () => {
     const { device, eventId, getServerRecords } = await startWorkshop();
     const item = { name: 'Lens', category: 'lens', notes: '📷'.repeat(1000) };
     const setItem = jest.spyOn(device.storage, 'setItem');
