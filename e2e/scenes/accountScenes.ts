@@ -1,9 +1,25 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+
 import { logOut } from '@/services/authService';
 import { buildCredentials } from '@tests/support/accounts';
 
-import { signInToDemoAccount, signInToNewAccount } from './seedSteps';
+import { API_URL } from '../support/environment';
+import { addEvent, signInToDemoAccount, signInToNewAccount } from './seedSteps';
 import { closeSheet, fillField, openPath, pressButton, setBillingState } from './steps';
-import type { SceneGroups } from './types';
+import type { SceneGroups, Step } from './types';
+
+const [startDate, endDate] = [0, 6].map((dayOffset) =>
+  formatISO(addDays(Date.now(), dayOffset), { representation: 'date' }),
+);
+
+/** Settings throws while it formats this `expiresAt`, which shows the error boundary. */
+const corruptEntitlement: Step = ({ page }) =>
+  page.route(`${API_URL}/account`, async (route) => {
+    const response = await route.fetch();
+    const entitlement = { active: false, plan: 'annual', expiresAt: 'invalid' };
+    await route.fulfill({ response, json: { ...(await response.json()), entitlement } });
+  });
 
 export const ACCOUNT_SCENES: SceneGroups = {
   auth: [
@@ -45,6 +61,15 @@ export const ACCOUNT_SCENES: SceneGroups = {
       name: 'unreachable',
       steps: [setBillingState('unreachable')],
       text: 'Plans aren’t available',
+    },
+    {
+      name: 'renewal-warning',
+      steps: [
+        addEvent({ startDate, endDate }),
+        setBillingState('expiring'),
+        pressButton(/Spring Coast/),
+      ],
+      text: 'during this event',
     },
     {
       name: 'session-expired',

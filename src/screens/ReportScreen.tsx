@@ -67,7 +67,7 @@ function Report({ view }: { view: EventView }): ReactElement {
       contentWidth="wide"
       actions={[
         {
-          icon: 'grid-outline',
+          icon: 'download-outline',
           label: t('report.exportCsv'),
           onPress: () => setIsCsvMenuOpen(true),
         },
@@ -104,7 +104,7 @@ function Report({ view }: { view: EventView }): ReactElement {
               label: t('csv.exportLoanHistory'),
               onPress: exportLoanHistory,
             },
-            { icon: 'grid-outline', label: t('csv.exportGear'), onPress: exportGear },
+            { icon: 'download-outline', label: t('csv.exportGear'), onPress: exportGear },
           ]}
           onClose={() => setIsCsvMenuOpen(false)}
         />

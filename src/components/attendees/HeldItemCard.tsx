@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   },
   summary: { flexBasis: 240, flexGrow: 100, flexShrink: 1 },
   buttons: { flexBasis: 240, flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 112 },
 });

@@ -56,7 +56,7 @@ export function CloseEventSheet({ view, onClose }: CloseEventSheetProps): ReactE
       title={t('event.close.title')}
       message={hasWarning ? t('event.close.warningMessage') : t('event.close.message')}
       confirmLabel={hasWarning ? t('event.close.confirmAnyway') : t('event.menu.close')}
-      list={{ rows: unsettledItems, getKey: (item) => item.id, renderRow }}
+      list={{ rows: unsettledItems, getKey: (item) => item.id, renderRow, isReadOnly: true }}
       onConfirm={closeEvent}
       onClose={onClose}
     >
@@ -66,6 +66,7 @@ export function CloseEventSheet({ view, onClose }: CloseEventSheetProps): ReactE
       {conflictsByItemId.size > 0 && (
         <Banner
           tone="danger"
+          icon="help-circle"
           message={t('event.close.conflicts', { count: conflictsByItemId.size })}
         />
       )}

@@ -65,7 +65,7 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
     },
     {
       group: 'transfer',
-      icon: 'download-outline',
+      icon: 'folder-open-outline',
       label: t('imports.items.title'),
       requiredStatus: 'active',
       onPress: () => navigate('Import', { eventId, kind: 'items' }),
@@ -77,7 +77,12 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
       requiredStatus: 'active',
       onPress: () => navigate('Import', { eventId, kind: 'attendees' }),
     },
-    { group: 'transfer', icon: 'grid-outline', label: t('csv.exportGear'), onPress: exportGear },
+    {
+      group: 'transfer',
+      icon: 'download-outline',
+      label: t('csv.exportGear'),
+      onPress: exportGear,
+    },
     {
       group: 'transfer',
       icon: 'time-outline',

@@ -40,7 +40,7 @@ export const GearButtons = memo(function GearButtons({
       {isEditable && isWide && (
         <Button
           variant="tonal"
-          icon={isDesktop ? undefined : 'download-outline'}
+          icon={isDesktop ? undefined : 'folder-open-outline'}
           label={t('event.import')}
           onPress={() => navigate('Import', { eventId, kind: 'items' })}
         />

@@ -46,7 +46,7 @@ export function NoGear({ event }: { event: Event }): ReactElement {
         />
         <Button
           variant="tonal"
-          icon="download-outline"
+          icon="folder-open-outline"
           label={t('event.import')}
           onPress={() => navigate('Import', { eventId, kind: 'items' })}
         />

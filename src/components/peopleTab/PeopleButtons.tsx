@@ -36,7 +36,7 @@ export const PeopleButtons = memo(function PeopleButtons({
       {(isFirstUse || isWide) && (
         <Button
           variant="tonal"
-          icon="download-outline"
+          icon="folder-open-outline"
           label={t('event.import')}
           onPress={() => navigate('Import', { eventId, kind: 'attendees' })}
         />

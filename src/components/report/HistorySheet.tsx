@@ -40,7 +40,7 @@ export function HistorySheet({ report, recordId, onClose }: HistorySheetProps): 
       title={
         itemReport ? getItemDisplayName(view, recordId) : getAttendeeDisplayName(view, recordId)
       }
-      list={{ rows: periods, getKey: (period) => period.startEntryId, renderRow }}
+      list={{ rows: periods, getKey: (period) => period.startEntryId, renderRow, isReadOnly: true }}
       onClose={onClose}
     />
   );

@@ -95,6 +95,6 @@ const createStyles = ({ colors }: Theme) =>
       padding: SPACING.md,
     },
     // Keeps the frame above a sheet, and still when the panel changes height.
-    phoneRow: { maxHeight: 300 },
+    phoneRow: { maxHeight: 320 },
     buttons: { justifyContent: 'center', gap: SPACING.sm },
   });

@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayout } from '@/hooks/useLayout';
 import type { Tone } from '@/styles/tokens/colors';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';
+import { MAX_HEADER_FONT_SCALE } from '@/styles/tokens/typography';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -34,6 +35,11 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { isDesktop } = useLayout();
+  // A full-width banner does not scroll away, so its text grows like the header's.
+  const textProps = {
+    color: tone,
+    maxFontSizeMultiplier: isFullWidth ? MAX_HEADER_FONT_SCALE : undefined,
+  };
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
 
@@ -47,13 +53,13 @@ export function Banner({
       ]}
     >
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="detail" color={tone} style={styles.message}>
-        {title ? <Text variant="label" color={tone}>{`${title} `}</Text> : null}
+      <Text variant="detail" {...textProps} style={styles.message}>
+        {title ? <Text variant="label" {...textProps}>{`${title} `}</Text> : null}
         {message}
       </Text>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" color={tone} align="right" style={styles.actionLabel}>
+          <Text variant="label" {...textProps} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>

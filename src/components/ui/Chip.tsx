@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Tone } from '@/styles/tokens/colors';
 import { RADIUS, SPACING } from '@/styles/tokens/layout';
+import { scaleLineCount } from '@/styles/tokens/typography';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ interface ChipProps {
   icon?: IconName;
 }
 
-export function Chip({ label, tone, icon }: ChipProps): ReactElement {
+export const Chip = memo(function Chip({ label, tone, icon }: ChipProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.chip, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -24,12 +25,17 @@ export function Chip({ label, tone, icon }: ChipProps): ReactElement {
       ) : (
         <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
       )}
-      <Text variant="captionStrong" color={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={tone}
+        numberOfLines={scaleLineCount(1)}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {
@@ -39,7 +45,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
   },
   dot: { width: 6, height: 6, borderRadius: RADIUS.pill },
   label: { flexShrink: 1 },

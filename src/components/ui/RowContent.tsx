@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/styles/tokens/layout';
+import { scaleLineCount } from '@/styles/tokens/typography';
 
 import { Text } from './Text';
 
@@ -22,15 +23,21 @@ export function RowContent({
   trailing,
   children,
 }: RowContentProps): ReactElement {
+  const lineCount = scaleLineCount(2);
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.body}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={lineCount}
+            style={styles.subtitle}
+          >
             {subtitle}
           </Text>
         ) : null}

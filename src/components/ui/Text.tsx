@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { useTheme } from '@/contexts/ThemeContext';
+import { useStyles } from '@/hooks/useStyles';
+import type { Theme } from '@/styles/theme';
 import type { ColorName } from '@/styles/tokens/colors';
 import { MONOSPACE_FONT, type TextVariant, TYPOGRAPHY } from '@/styles/tokens/typography';
 
@@ -12,30 +13,31 @@ interface TextProps extends NativeTextProps {
   isMonospace?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   // Explicit, so that a right-to-left name stays aligned with the other rows.
   align = 'left',
   isMonospace = false,
+  maxFontSizeMultiplier = 2,
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useStyles(createStyles);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles[variant],
         styles[align],
         isMonospace && styles.monospace,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
@@ -44,3 +46,9 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
   monospace: { fontFamily: MONOSPACE_FONT },
 });
+
+// The web app converts an inline style on every render, and a created one only once.
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  );

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 export const MONOSPACE_FONT = Platform.select({
   ios: 'Menlo',
@@ -29,6 +29,11 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Like the system's navigation bars, fixed headers grow less than content, which needs the room. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
+
+/** Raises a line limit with the user's text size, so that large text shows the same words. */
+export function scaleLineCount(lineCount: number): number {
+  return Math.round(lineCount * Math.max(1, PixelRatio.getFontScale()));
+}
 
 /** A small phone's header can truncate a longer title, so its screen repeats it in full. */
 export const HEADER_TITLE_LENGTH = 32;

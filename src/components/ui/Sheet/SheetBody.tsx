@@ -46,6 +46,7 @@ export function SheetBody<Row>({
       {children || list ? (
         <FlatList
           ref={listRef}
+          tabIndex={list?.isReadOnly ? 0 : undefined}
           data={list?.rows}
           keyExtractor={list?.getKey}
           renderItem={({ item, index }) => list?.renderRow(item, index) ?? null}

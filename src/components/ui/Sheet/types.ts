@@ -14,6 +14,8 @@ export interface SheetProps<Row> {
     rows: readonly Row[];
     getKey: (row: Row) => string;
     renderRow: (row: Row, index: number) => ReactElement;
+    /** No row is a control, so the list itself takes the focus and a keyboard can scroll it. */
+    isReadOnly?: boolean;
   };
   /** The main actions. They stay in view, above the keyboard. */
   footer?: ReactNode;
