@@ -7,7 +7,7 @@ const GEAR_CSV_LINES = [
   '85mm f/2,Lens,Canon RF Macro,0042871,1',
   'Reflector,Other,Lastolite 75 cm,,3',
   'Body A,Body,Canon EOS R6 II,083021004417,1',
-  ',Flash,Godox V1,22D00533,1',
+  ',Flash,,22D00533,1',
 ];
 const GUEST_CSV_LINES = [
   'Name,Email,Room',

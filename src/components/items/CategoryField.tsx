@@ -10,6 +10,7 @@ import { ITEM_CATEGORIES } from '@/domain/schemas/itemSchema';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';
+import { MAX_HEADER_FONT_SCALE } from '@/styles/tokens/typography';
 import type { ItemCategory } from '@/types/models';
 
 import { CATEGORY_ICONS } from './categoryIcons';
@@ -39,7 +40,10 @@ export function CategoryField({ value, onChange }: CategoryFieldProps): ReactEle
             style={[styles.option, { flexBasis }, category === value && styles.selectedOption]}
           >
             <Icon name={CATEGORY_ICONS[category]} size={22} />
-            <Text variant={category === value ? 'captionStrong' : 'caption'}>
+            <Text
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              variant={category === value ? 'captionStrong' : 'caption'}
+            >
               {t(`common.category.${category}`)}
             </Text>
           </Touchable>

@@ -86,7 +86,7 @@ const createStyles = ({ colors }: Theme) =>
     primary: { backgroundColor: colors.primary },
     gold: { backgroundColor: colors.gold },
     tonal: { backgroundColor: colors.primaryTint },
-    outline: { borderWidth: 1, borderColor: colors.primary },
+    outline: { paddingVertical: SPACING.xs - 1, borderWidth: 1, borderColor: colors.primary },
     danger: { backgroundColor: colors.dangerTint },
     link: { minWidth: CONTROL_HEIGHT.small, paddingHorizontal: SPACING.xs },
   });
