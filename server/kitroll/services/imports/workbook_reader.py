@@ -1,4 +1,7 @@
-"""Reads one worksheet of an XLSX file as a stream."""
+"""Reads one worksheet of an XLSX file as a stream.
+
+openpyxl parses through defusedxml when it is installed, which refuses XML entities.
+"""
 
 import re
 from collections.abc import Iterable, Iterator
@@ -30,13 +33,6 @@ WORKSHEET_ELEMENT = re.compile(rb"[<:]sheet\s")
 ZERO_PADDED_FORMAT = re.compile(r'[0\\" -]+')
 
 
-def reject_xml_entities(content: bytes) -> None:
-    """An entity expands past every size limit. defusedxml refuses it too, but slows parsing."""
-    # Removing NULs makes the search cover UTF-16.
-    if b"<!ENTITY" in content.replace(b"\0", b""):
-        raise UnreadableFileError("unsupported_format", "workbook declares an XML entity")
-
-
 def check_archive(archive: ZipFile) -> None:
     """Refuse a workbook that openpyxl could not read in bounded time and memory."""
     if sum(member.file_size for member in archive.infolist()) > MAX_EXPANDED_BYTES:
@@ -46,7 +42,6 @@ def check_archive(archive: ZipFile) -> None:
         with archive.open(member) as member_file:
             # The size argument bounds decompression, even if the declared size is wrong.
             content = member_file.read(member.file_size)
-        reject_xml_entities(content)
         member_element_count = content.count(b"<") - content.count(b"</")
         element_count += member_element_count
         worksheet_count += len(WORKSHEET_ELEMENT.findall(content))
