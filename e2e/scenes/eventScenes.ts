@@ -1,4 +1,4 @@
-import { signInToDemoAccount, signInToNewAccount } from './seedSteps';
+import { addEvent, signInToDemoAccount, signInToNewAccount } from './seedSteps';
 import {
   chooseMenuOption,
   closeSheet,
@@ -41,7 +41,7 @@ export const EVENT_SCENES: SceneGroups = {
       steps: [pressButton('Back'), chooseMenuOption('Gear check')],
       text: 'No gear to check',
     },
-    { name: 'labels', steps: [openEventPath('labels')], text: 'No gear to label' },
+    { name: 'labels', steps: [addEvent({}), openEventPath('labels')], text: 'No gear to label' },
   ],
   event: [
     { name: 'events', steps: [signInToDemoAccount(), openPath('/')], text: 'All changes saved' },

@@ -65,6 +65,8 @@ const createStyles = ({ colors }: Theme) =>
       maxWidth: CONTENT_WIDTH.wide,
       paddingHorizontal: SPACING.xxl,
       paddingTop: SPACING.md,
+      // Leaves room for the rule that `desktopTab` draws below itself.
+      paddingBottom: 1,
     },
     tab: {
       flex: 1,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttendeePickerSheet } from '@/components/loans/AttendeePickerSheet';
+import { SheetBackdropContext } from '@/contexts/SheetBackdropContext';
 import type { EventView } from '@/domain/eventView';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useLayout } from '@/hooks/useLayout';
@@ -19,10 +20,11 @@ export function Scanner({ view }: { view: EventView }): ReactElement {
   const modeState = useScannerMode(view);
   const { mode, borrower, isPickingBorrower } = modeState;
   const session = useScanSession(view, { mode, borrower, isPaused: isPickingBorrower });
-  const Layout = isDesktop || camera.problem ? PageScanner : FullScreenScanner;
+  const isFullScreen = !isDesktop && !camera.problem;
+  const Layout = isFullScreen ? FullScreenScanner : PageScanner;
 
   return (
-    <>
+    <SheetBackdropContext value={isFullScreen ? 'cameraBackdrop' : 'backdrop'}>
       <Layout view={view} camera={camera} session={session} modeState={modeState} />
       <ScanSheets view={view} session={session} />
       {isPickingBorrower && (
@@ -34,6 +36,6 @@ export function Scanner({ view }: { view: EventView }): ReactElement {
           onClose={modeState.closeBorrowerPicker}
         />
       )}
-    </>
+    </SheetBackdropContext>
   );
 }

@@ -21,7 +21,7 @@ export function SaveButtons({
   disabled,
 }: SaveButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { isDesktop } = useLayout();
+  const { isWide } = useLayout();
   return (
     <ButtonRow>
       {onSaveAndAddAnother && (
@@ -36,12 +36,12 @@ export function SaveButtons({
         label={t('common.save')}
         disabled={disabled}
         onPress={onSave}
-        style={isDesktop && styles.desktopSave}
+        style={isWide && styles.wideSave}
       />
     </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  desktopSave: { minWidth: DESKTOP_ACTION_WIDTH },
+  wideSave: { minWidth: DESKTOP_ACTION_WIDTH },
 });

@@ -54,7 +54,7 @@ export function Screen({
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { isDesktop, gutter } = useLayout();
+  const { isWide, isDesktop, gutter } = useLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   const { mainAction } = headerProps;
   const footer = mainAction && !isDesktop ? <Button {...mainAction} /> : customFooter;
@@ -62,8 +62,8 @@ export function Screen({
   const bottomInset = footer ? 0 : insets.bottom;
   const layout = useMemo(() => ({ maxWidth, bottomInset }), [maxWidth, bottomInset]);
 
-  // On a desktop, an editor is a card that ends with its actions instead of filling the window.
-  const isFormCard = isDesktop && contentWidth === 'form' && exit === 'close' && Boolean(footer);
+  // In a wide window, an editor is a card that ends with its actions instead of filling it.
+  const isFormCard = isWide && contentWidth === 'form' && exit === 'close' && Boolean(footer);
   usePageTitle(headerProps.title);
 
   const leadingAction: HeaderAction | undefined =
@@ -109,7 +109,12 @@ export function Screen({
               style={[styles.column, styles.footerActions, { maxWidth, paddingHorizontal: gutter }]}
             >
               {actionError && <ErrorBanner {...actionError} />}
-              <View style={[styles.footerActions, isDesktop && styles.desktopFooterActions]}>
+              <View
+                style={[
+                  styles.footerActions,
+                  (isDesktop || isFormCard) && styles.desktopFooterActions,
+                ]}
+              >
                 {footer}
               </View>
             </View>

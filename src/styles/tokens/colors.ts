@@ -38,6 +38,7 @@ export const lightColors = {
   toast: '#FFFFFF',
   toastBorder: '#E5E7EB',
   backdrop: 'rgba(7, 11, 24, 0.5)',
+  cameraBackdrop: 'rgba(0, 0, 0, 0.12)',
 
   // Apple's guidelines allow only black or white.
   appleButton: '#000000',
@@ -91,6 +92,7 @@ export const darkColors: Colors = {
   toast: '#222B47',
   toastBorder: '#66709A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  cameraBackdrop: 'rgba(0, 0, 0, 0.3)',
   appleButton: '#FFFFFF',
 };
 

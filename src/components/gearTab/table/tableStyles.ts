@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';
 
-export const ROW_HEIGHT = 57;
+export const ROW_HEIGHT = 65;
 
 /** The row and column geometry that the header and the body of the gear table share. */
 export const tableStyles = StyleSheet.create({
@@ -21,7 +21,7 @@ export const tableStyles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   name: { flex: 1.2, marginRight: SPACING.md },
-  labelCode: { width: 76 },
+  labelCode: { width: 84 },
   status: { flex: 1, marginRight: SPACING.sm },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm, minWidth: 160 },
 });

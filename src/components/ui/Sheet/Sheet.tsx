@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -16,6 +16,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetBackdropContext } from '@/contexts/SheetBackdropContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useStyles } from '@/hooks/useStyles';
@@ -41,6 +42,7 @@ export function Sheet<Row>(sheetProps: SheetProps<Row>): ReactElement | null {
 function OpenSheet<Row>(sheetProps: SheetProps<Row>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const backdropName = useContext(SheetBackdropContext);
   const { onClose } = sheetProps;
 
   const handleBackPress = useEffectEvent(() => {
@@ -73,7 +75,7 @@ function OpenSheet<Row>(sheetProps: SheetProps<Row>): ReactElement {
           role="button"
           aria-label={t('common.close')}
           onPress={(event) => dispatchTap(event, handleBackdropTap)}
-          style={styles.backdrop}
+          style={styles[backdropName]}
         />
         <SheetPanel {...sheetProps} />
       </View>
@@ -130,6 +132,7 @@ function Handle(): ReactElement {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
+    cameraBackdrop: { flex: 1, backgroundColor: colors.cameraBackdrop },
     background: { borderRadius: RADIUS.sheet, backgroundColor: colors.card },
     handle: {
       alignSelf: 'center',

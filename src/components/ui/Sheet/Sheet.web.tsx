@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { SheetBackdropContext } from '@/contexts/SheetBackdropContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useLayout } from '@/hooks/useLayout';
@@ -18,7 +19,7 @@ import { useFocusReturn } from './useFocusReturn';
 export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
+  const backdropColor = useTheme().colors[useContext(SheetBackdropContext)];
   const { isWide } = useLayout();
   useFocusReturn();
   if (!useIsScreenVisible()) return null;
@@ -28,7 +29,7 @@ export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEle
       <View style={[styles.container, isWide && styles.centered]}>
         <div
           onClick={() => onClose()}
-          style={{ position: 'absolute', inset: 0, background: colors.backdrop }}
+          style={{ position: 'absolute', inset: 0, background: backdropColor }}
         />
         <View style={[styles.panel, isWide && styles.centeredPanel]}>
           <SheetBody
