@@ -35,7 +35,6 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElemen
   // On a desktop, both actions are in the sidebar.
   return (
     <PausedWhileHidden>
-      {' '}
       <Screen
         title={t('events.title')}
         subtitle={hasEvents ? t(`events.syncState.${syncState}`) : undefined}

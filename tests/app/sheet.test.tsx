@@ -1,10 +1,12 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Text } from 'react-native';
 
 import { FormSheet } from '@/components/ui/FormSheet';
 import { SheetHost } from '@/components/ui/Sheet/SheetPortal';
 import { DependenciesContext } from '@/contexts/DependenciesContext';
+import { Stack } from '@/navigation/Stack';
 import { pressButton } from '@tests/support/interactions';
 import { showKeyboard, startHidingKeyboard } from '@tests/support/keyboard';
 
@@ -12,10 +14,18 @@ function openSheet({ hasUnsavedEdits = false } = {}) {
   const onClose = jest.fn();
   render(
     <DependenciesContext value={{}}>
-      <SheetHost>
-        <Text>Screen content</Text>
-        <FormSheet title="Add person" hasUnsavedEdits={hasUnsavedEdits} onClose={onClose} />
-      </SheetHost>
+      <NavigationContainer>
+        <SheetHost>
+          <Text>Screen content</Text>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Events">
+              {() => (
+                <FormSheet title="Add person" hasUnsavedEdits={hasUnsavedEdits} onClose={onClose} />
+              )}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </SheetHost>
+      </NavigationContainer>
     </DependenciesContext>,
   );
   return onClose;
@@ -61,7 +71,8 @@ it('ignores the second tap of a double tap, however late it is handled', () => {
 it('closes on the back button, and keeps the screen', () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = openSheet();
-  const [, handleBackPress] = addListener.mock.lastCall;
+  // Mounted together, the sheet subscribes before the navigation container.
+  const [, handleBackPress] = addListener.mock.calls[0];
 
   const isHandled = handleBackPress();
 

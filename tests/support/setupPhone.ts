@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// Before the testing library, whose own `afterEach` unmounts the app.
+import './strayTextCheck';
 
 import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
