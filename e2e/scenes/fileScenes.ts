@@ -64,6 +64,11 @@ export const FILE_SCENES: SceneGroups = {
       steps: [openEventPath('import/attendees'), uploadCsv('Bookings.csv', GUEST_CSV_LINES)],
       text: 'Add 2 people',
     },
-    { name: 'column', steps: [pressButton(/Contact/)], text: 'Tick the column' },
+    {
+      name: 'column',
+      steps: [pressButton(/Contact/)],
+      text: 'Tick the column',
+      desktopStep: pressButton(/Contact/),
+    },
   ],
 };

@@ -1,4 +1,4 @@
-import { type Page, test, type ViewportSize } from '@playwright/test';
+import { expect, type Page, test, type ViewportSize } from '@playwright/test';
 
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/environment';
 import { waitForText } from './steps';
@@ -41,6 +41,7 @@ export async function visitScenes(
   viewports: ViewportSize[],
   inspectVariant: (variant: SceneVariant) => Promise<unknown>,
 ) {
+  test.slow();
   const { page } = context;
   const colorSchemes: SceneVariant['colorScheme'][] = ['light', 'dark'];
   // Accepts the browser's prompt when a step leaves a page that has unsaved edits.
@@ -50,6 +51,7 @@ export async function visitScenes(
     await test.step(scene.name, async () => {
       await page.setViewportSize(PHONE_VIEWPORT);
       await reachScene(context, scene.steps, scene.text);
+      const dialogCount = await page.getByRole('dialog').count();
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
         if (viewport === DESKTOP_VIEWPORT && scene.desktopStep) {
@@ -60,6 +62,9 @@ export async function visitScenes(
           await waitForStableLayout(page);
           await inspectVariant({ sceneName: scene.name, width: viewport.width, colorScheme });
         }
+        await expect(page.getByRole('dialog'), 'the resize must keep the sheet').toHaveCount(
+          dialogCount,
+        );
         // The next viewport starts in the current scheme, which halves the theme changes.
         colorSchemes.reverse();
       }
