@@ -70,7 +70,7 @@ describe('importing a file', () => {
     await openImport(buildAttendeePreview(PEOPLE), { attendees: ['Bo Chen'] });
     await chooseFile();
 
-    await pressControl('radio', 'Already here 1');
+    await pressControl('radio', 'Already here · 1');
 
     expect(await screen.findByText('Already in this event')).toBeOnTheScreen();
   });

@@ -65,9 +65,9 @@ export const imports = {
   },
   groups: {
     label: 'Rows',
-    new: 'New {{total, number}}',
-    present: 'Already here {{total, number}}',
-    skipped: 'Skipped {{total, number}}',
+    new: 'New · {{total, number}}',
+    present: 'Already here · {{total, number}}',
+    skipped: 'Skipped · {{total, number}}',
   },
   chips: {
     present: 'Already in this event',
