@@ -32,7 +32,7 @@ export const RECORD_SCENES: SceneGroups = {
       text: 'Restore item',
     },
     { name: 'new', steps: [pressButton('Back'), pressButton('Add item')], text: 'Category' },
-    { name: 'new-namesake', steps: [fillField('Name', 'Monopod')], text: 'You already have' },
+    { name: 'new-duplicate-name', steps: [fillField('Name', 'Monopod')], text: 'You already have' },
     { name: 'new-copies', steps: [fillField('How many', '4')], text: 'each with its own label' },
   ],
   'my-gear': [

@@ -5,7 +5,7 @@ import { chooseFile } from '../support/fileChooser';
 import type { Step } from './types';
 
 export function pressControl(role, name): Step {
-  // A dialog is last in the document, so its control wins over a namesake on the screen below.
+  // A dialog is last in the document, so its control wins over one of the same name below it.
   return ({ page }) => page.getByRole(role, { name, exact: true }).last().click();
 }
 

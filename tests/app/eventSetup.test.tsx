@@ -195,7 +195,7 @@ describe('Paste names', () => {
     ).not.toBeChecked();
   });
 
-  it('adds a namesake who is ticked', async () => {
+  it('adds a duplicate name that is ticked', async () => {
     const workshop = await pasteNames('Sam\nSam');
 
     await pressControl('checkbox', /Listed twice/);

@@ -28,8 +28,8 @@ async function checkInAfterRemoteClose() {
 }
 
 /** Dana returns the lens now; an older swap to Lee reaches the server after that. */
-async function createHolderConflict() {
-  const workshop = await launchInEvent(WORKSHOP);
+async function createHolderConflict(eventOptions = WORKSHOP) {
+  const workshop = await launchInEvent(eventOptions);
   const { phone, items, attendees } = workshop;
   await phone.setOnline(false);
   await seedHandover(phone.client, items[LENS_NAME], { from: attendees.Dana, hoursAgo: 0.1 });
@@ -179,6 +179,19 @@ describe('a conflict between two devices', () => {
     await pressButton('Resolve');
 
     expect(await screen.findByRole('button', { name: /Recommended/ })).toHaveTextContent(/Nobody/);
+  });
+
+  it('says which of two people with the same name it means', async () => {
+    const attendees = [
+      'Dana',
+      { name: 'Lee', contact: 'Room 1' },
+      { name: 'lee', contact: 'Room 2' },
+    ];
+    await createHolderConflict({ ...WORKSHOP, attendees });
+
+    await pressButton('Resolve');
+
+    expect(await screen.findByRole('button', { name: /^Lee \(Room 1\)/ })).toBeOnTheScreen();
   });
 
   it('stores the chosen holder on the server', async () => {

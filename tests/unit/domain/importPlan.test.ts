@@ -27,11 +27,11 @@ describe('an attendee import', () => {
   );
 
   it('adds and marks a duplicate name with another contact', () => {
-    const namesake = { name: 'Sam', contact: 'sam@example.com' };
+    const attendee = { name: 'Sam', contact: 'sam@example.com' };
 
-    const row = planAttendee(namesake, { name: 'Sam', contact: 'other.sam@example.com' });
+    const row = planAttendee(attendee, { name: 'Sam', contact: 'other.sam@example.com' });
 
-    expect(row).toMatchObject({ additions: [namesake], hasDuplicateName: true });
+    expect(row).toMatchObject({ additions: [attendee], hasDuplicateName: true });
   });
 });
 
