@@ -1,10 +1,10 @@
 import { countCodePoints, normalizeForSearch } from '@/utils/text';
 
 import { EVENT_LIMITS, TEXT_LIMITS } from '../limits';
-import type { AttendeeFields } from '../schemas/attendeeSchema';
 import { parsePastedNames } from './parsePastedNames';
 import { COMMAS, SEMICOLONS } from './splitFields';
 import type { PastedEntry } from './types';
+import type { AttendeeFields } from '../schemas/attendeeSchema';
 
 const MAX_TEXT_LENGTH = EVENT_LIMITS.attendees * (TEXT_LIMITS.name + TEXT_LIMITS.contact);
 const MAX_FIELD_COUNT = EVENT_LIMITS.attendees * 10;
