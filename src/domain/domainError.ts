@@ -7,6 +7,7 @@ export type DomainErrorCode =
   | 'limit_exceeded'
   | 'not_found'
   | 'holder_changed'
+  | 'holder_conflict'
   | 'not_last_entry'
   | 'storage_full';
 

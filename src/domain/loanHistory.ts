@@ -42,10 +42,17 @@ function omitUndonePairs(entries: ItemEntries): LoanEntry[] {
   return effectiveEntries;
 }
 
-/** An undo restores the holder that its device saw, which another device may have changed. */
+/**
+ * Returns the last entry that is neither an undo nor undone. An undo is no evidence of the holder:
+ * it restores the one that its device saw, which another device may have changed.
+ */
 export function findLastEffectiveEntry(entries: ItemEntries): LoanEntry | undefined {
-  const lastEntry = entries?.at(-1);
-  return lastEntry?.revertsId ? omitUndonePairs(entries).at(-1) : lastEntry;
+  const revertedIds = new Set<string>();
+  return entries?.findLast(({ id, revertsId }) => {
+    if (revertedIds.has(id)) return false;
+    if (revertsId) revertedIds.add(revertsId);
+    return !revertsId;
+  });
 }
 
 /**

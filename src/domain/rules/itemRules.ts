@@ -13,8 +13,11 @@ export interface NewItem extends Omit<ItemCreate, 'id' | 'labelCode' | 'creation
   labelCode?: string;
 }
 
-function assertNotOnLoan(item: Item): void {
+function assertNotOnLoan(view: EventView, item: Item): void {
   if (item.state === 'on_loan') throw new DomainError('item_on_loan', `Item ${item.id} is on loan`);
+  if (view.conflictsByItemId.has(item.id)) {
+    throw new DomainError('holder_conflict', `Item ${item.id} is on loan by its latest entry`);
+  }
 }
 
 function assertLabelCodesFree(view: EventView, items: ItemCreate[], inventory: Item[]): void {
@@ -63,12 +66,12 @@ export function planItemUpdate(
   assertEventActive(view);
   const item = requireRecord(view.itemsById, itemId);
   const fields = pickChangedFields(update, { ...item, isRetired: item.state === 'retired' });
-  if (fields?.isRetired) assertNotOnLoan(item);
+  if (fields?.isRetired) assertNotOnLoan(view, item);
   return fields && { kind: 'updateItem', recordId: itemId, fields };
 }
 
 export function planItemDeletion(view: EventView, itemId: string): Operation {
   assertEventActive(view);
-  assertNotOnLoan(requireRecord(view.itemsById, itemId));
+  assertNotOnLoan(view, requireRecord(view.itemsById, itemId));
   return { kind: 'deleteItem', recordId: itemId };
 }

@@ -43,3 +43,29 @@ it('reports the conflict again when its resolution is undone', async () => {
 
   expect(device.getView(eventId).conflictsByItemId.has(lensId)).toBe(true);
 });
+
+it("reports a conflict when a checkout falls between another device's entry and its undo", async () => {
+  const { account, device, eventId, lensId, danaId, leeId, recordHandover } = await startWorkshop();
+  const laptop = await startDevice(account);
+  laptop.goOffline();
+  const entryId = await recordHandover(leeId, { client: laptop.client });
+  jest.setSystemTime(Date.now() + 60_000);
+  await recordHandover(danaId);
+  await device.waitUntilIdle();
+  jest.setSystemTime(Date.now() + 60_000);
+
+  await laptop.commands.undoEntries(eventId, [entryId]);
+  await laptop.goOnline();
+  await device.syncNow();
+
+  const conflict = device.getView(eventId).conflictsByItemId.get(lensId);
+  expect(conflict?.latestEntry.attendeeId).toBe(danaId);
+});
+
+it('refuses to retire an item whose holder is in conflict', async () => {
+  const { device, eventId, lensId } = await undoStaleCheckout();
+
+  const retirement = device.commands.updateItem(eventId, lensId, { isRetired: true });
+
+  await expect(retirement).rejects.toMatchObject({ code: 'holder_conflict' });
+});

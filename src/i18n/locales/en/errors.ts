@@ -13,6 +13,7 @@ export const errors = {
     event_deleted: 'This event has been deleted.',
     event_closed: 'The event is closed. Reopen it to make changes.',
     holder_changed: 'This item has just changed hands. Check who has it now.',
+    holder_conflict: 'Two devices disagree about who has this item. Resolve that first.',
     internal_error: 'Something went wrong on our side. Try again in a moment.',
     invalid_apple_token: 'Apple couldn’t confirm who you are. Try again.',
     invalid_credentials: 'Email or password incorrect',
