@@ -48,7 +48,7 @@ export function createPlatformDependencies(apiUrl: string): AppDependencies {
     getRandomBytes,
     createBilling,
     appleAuthentication,
-    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    crashReporter: createCrashReporter(),
     printer,
   };
 }

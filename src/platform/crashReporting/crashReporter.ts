@@ -1,6 +1,3 @@
-import * as Sentry from '@sentry/react-native';
-
-import { scrubEvent } from './scrubEvent';
 import type { CrashReporter } from './types';
 
 const DISABLED_REPORTER: CrashReporter = {
@@ -8,26 +5,12 @@ const DISABLED_REPORTER: CrashReporter = {
   reportSyncFailure: () => undefined,
 };
 
-/** Starts Sentry, which then also receives unhandled errors. Without a DSN, nothing is sent. */
-export function createCrashReporter(dsn: string | undefined): CrashReporter {
-  if (!dsn) return DISABLED_REPORTER;
-
-  Sentry.init({
-    dsn,
-    sendDefaultPii: false,
-    // Breadcrumbs hold console output, URLs and the labels of pressed controls, which name people.
-    maxBreadcrumbs: 0,
-    enableAutoSessionTracking: false,
-    beforeSend: scrubEvent,
-  });
-
-  return {
-    reportError(error) {
-      Sentry.captureException(error);
-    },
-    reportSyncFailure({ route, status }) {
-      const message = `Sync request failed: route=${route}, status=${status}`;
-      Sentry.captureException(new Error(message), { fingerprint: [message] });
-    },
-  };
+/** Reports to Sentry if `EXPO_PUBLIC_SENTRY_DSN` is set at build time, and otherwise nowhere. */
+export function createCrashReporter(): CrashReporter {
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Without a DSN, Metro removes this branch and the SDK with it.
+    const sentryReporter: typeof import('./sentryReporter') = require('./sentryReporter');
+    return sentryReporter.createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  }
+  return DISABLED_REPORTER;
 }

@@ -1,7 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
-import { createCrashReporter } from '@/platform/crashReporting/crashReporter';
 import { scrubEvent } from '@/platform/crashReporting/scrubEvent';
+import { createSentryReporter } from '@/platform/crashReporting/sentryReporter';
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
@@ -17,16 +17,9 @@ function buildErrorEvent(value: string) {
 
 beforeEach(() => jest.clearAllMocks());
 
-describe('createCrashReporter', () => {
-  it('does not use Sentry without a DSN', () => {
-    createCrashReporter(undefined).reportError(new Error('Failed'));
-
-    expect(Sentry.init).not.toHaveBeenCalled();
-    expect(Sentry.captureException).not.toHaveBeenCalled();
-  });
-
+describe('createSentryReporter', () => {
   it('starts Sentry with scrubbing and without breadcrumbs', () => {
-    createCrashReporter(DSN);
+    createSentryReporter(DSN);
 
     expect(Sentry.init).toHaveBeenCalledWith(
       expect.objectContaining({ dsn: DSN, beforeSend: scrubEvent, maxBreadcrumbs: 0 }),
@@ -34,7 +27,7 @@ describe('createCrashReporter', () => {
   });
 
   it('reports only the route and status of a sync failure', () => {
-    createCrashReporter(DSN).reportSyncFailure({ ...FAILURE, body: 'Room 12' });
+    createSentryReporter(DSN).reportSyncFailure({ ...FAILURE, body: 'Room 12' });
 
     const message = 'Sync request failed: route=POST /events/{id}/loans, status=503';
     expect(Sentry.captureException).toHaveBeenCalledWith(new Error(message), {
