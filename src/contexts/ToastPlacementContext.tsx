@@ -5,7 +5,8 @@ import {
   type ReactElement,
   type SetStateAction,
   useContext,
-  useEffect,
+  useDeferredValue,
+  useLayoutEffect,
   useState,
 } from 'react';
 
@@ -24,8 +25,10 @@ const SetPlacementsContext = createContext<Dispatch<SetStateAction<ToastPlacemen
 export function ToastPlacementProvider({ children }: PropsWithChildren): ReactElement {
   const [placements, setPlacements] = useState<ToastPlacement[]>([]);
   // The top edge is requested by a sheet, which covers whatever requested the bottom edge.
-  const activePlacement =
+  const requestedPlacement =
     placements.find(({ edge }) => edge === 'top') ?? placements.at(-1) ?? DEFAULT_PLACEMENT;
+  // Deferred like the toasts themselves, so that moving one does not delay a sheet.
+  const activePlacement = useDeferredValue(requestedPlacement);
   return (
     <SetPlacementsContext value={setPlacements}>
       <ActivePlacementContext value={activePlacement}>{children}</ActivePlacementContext>
@@ -40,7 +43,8 @@ export function useActiveToastPlacement(): ToastPlacement {
 /** Moves toasts clear of the calling component for as long as it is mounted. */
 export function useToastPlacement(edge: ToastPlacement['edge'], offset: number): void {
   const setPlacements = useContext(SetPlacementsContext);
-  useEffect(() => {
+  // A layout effect, so that the placement is known before a new toast renders.
+  useLayoutEffect(() => {
     const placement = { edge, offset };
     setPlacements((placements) => [...placements, placement]);
     return () => setPlacements((placements) => placements.filter((other) => other !== placement));

@@ -7,6 +7,8 @@ import { type LoanActions, useLoanActions } from './useLoanActions';
 interface HandoverSheet {
   /** Follows `view`, except that the sheet's own handover does not redraw it just before it closes. */
   shownView: EventView;
+  /** True from the submission on, unless it fails. The sheet needs no render in that time. */
+  isSubmitted: boolean;
   /** Ignored while an earlier handover is being stored, and once one has been. */
   submitHandover: (record: (actions: LoanActions) => Promise<boolean>) => Promise<void>;
 }
@@ -19,6 +21,7 @@ export function useHandoverSheet(view: EventView, onStored: () => void): Handove
 
   return {
     shownView: submittedView ?? view,
+    isSubmitted: submittedView !== null,
     async submitHandover(record) {
       if (isSubmittedRef.current) return;
       isSubmittedRef.current = true;

@@ -1,5 +1,6 @@
 import { toast } from '@tamagui/toast';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 const TOAST_DURATION_MS = 4000;
@@ -35,9 +36,13 @@ export function dismissToast(): void {
 /** Replaces the current toast, plays the tone's haptic and announces the text to screen readers. */
 export function showToast(message: ToastMessage): void {
   dismissToast();
-  currentToastId = toast(message.title, {
-    data: { message },
-    duration: message.durationMs ?? (message.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS),
+  // A toast is slow to render, so the change that it reports is drawn first.
+  startTransition(() => {
+    currentToastId = toast(message.title, {
+      data: { message },
+      duration:
+        message.durationMs ?? (message.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS),
+    });
   });
   playHaptic(message.tone);
   AccessibilityInfo.announceForAccessibility(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
@@ -16,10 +16,13 @@ interface ItemStatusChipProps {
   holderName?: string;
 }
 
-export function ItemStatusChip({ state, holderName }: ItemStatusChipProps): ReactElement {
+export const ItemStatusChip = memo(function ItemStatusChip({
+  state,
+  holderName,
+}: ItemStatusChipProps): ReactElement {
   const { t } = useTranslation();
   const label = holderName
     ? t('common.onLoanTo', { name: holderName })
     : t(`common.itemState.${state}`);
   return <Chip label={label} tone={STATE_TONES[state]} />;
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Pausable } from '@/components/ui/Pausable';
 import type { Borrower } from '@/domain/attendeeChoices';
 import { describeItems } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
@@ -22,7 +23,7 @@ interface LendSheetProps {
 /** Checks `items` out after a confirmation or, if all of them are on loan, swaps them in one tap. */
 export function LendSheet({ view, items, onClose, onLent }: LendSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { shownView, submitHandover } = useHandoverSheet(view, () => {
+  const { shownView, isSubmitted, submitHandover } = useHandoverSheet(view, () => {
     onClose();
     onLent?.();
   });
@@ -38,19 +39,21 @@ export function LendSheet({ view, items, onClose, onLent }: LendSheetProps): Rea
   }
 
   return (
-    <AttendeePickerSheet
-      view={shownView}
-      title={t(isSwap ? 'loans.swapTitle' : 'loans.checkOutTitle', { subject })}
-      header={
-        firstItem && items.length === 1 ? (
-          <LoanItemHeader view={shownView} item={firstItem} />
-        ) : undefined
-      }
-      excludedId={holderIds.size === 1 ? firstItem?.holderId : null}
-      addLabel={t(isSwap ? 'loans.picker.addAndSwap' : 'loans.picker.addAndCheckOut')}
-      getConfirmLabel={isSwap ? undefined : (name) => t('loans.checkOutTo', { name })}
-      onPick={lendTo}
-      onClose={onClose}
-    />
+    <Pausable isPaused={isSubmitted}>
+      <AttendeePickerSheet
+        view={shownView}
+        title={t(isSwap ? 'loans.swapTitle' : 'loans.checkOutTitle', { subject })}
+        header={
+          firstItem && items.length === 1 ? (
+            <LoanItemHeader view={shownView} item={firstItem} />
+          ) : undefined
+        }
+        excludedId={holderIds.size === 1 ? firstItem?.holderId : null}
+        addLabel={t(isSwap ? 'loans.picker.addAndSwap' : 'loans.picker.addAndCheckOut')}
+        getConfirmLabel={isSwap ? undefined : (name) => t('loans.checkOutTo', { name })}
+        onPick={lendTo}
+        onClose={onClose}
+      />
+    </Pausable>
   );
 }

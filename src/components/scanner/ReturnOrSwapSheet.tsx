@@ -6,6 +6,7 @@ import { LendSheet } from '@/components/loans/LendSheet';
 import { LoanItemHeader } from '@/components/loans/LoanItemHeader';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Pausable } from '@/components/ui/Pausable';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
 import type { EventView } from '@/domain/eventView';
 import { useAttendeeChoices } from '@/hooks/useAttendeeChoices';
@@ -23,7 +24,7 @@ interface ReturnOrSwapSheetProps {
 export function ReturnOrSwapSheet({ view, item, onClose }: ReturnOrSwapSheetProps): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState<'actions' | 'swap' | 'note'>('actions');
-  const { shownView, submitHandover } = useHandoverSheet(view, onClose);
+  const { shownView, isSubmitted, submitHandover } = useHandoverSheet(view, onClose);
   const shownItem = shownView.itemsById.get(item.id) ?? item;
   const choices = useAttendeeChoices(shownView, shownItem.holderId);
 
@@ -33,37 +34,39 @@ export function ReturnOrSwapSheet({ view, item, onClose }: ReturnOrSwapSheetProp
     return <LendSheet view={view} items={[item]} onClose={onClose} />;
   }
   return (
-    <Sheet
-      title={item.name}
-      header={<LoanItemHeader view={shownView} item={shownItem} />}
-      onClose={onClose}
-    >
-      <Button
-        size="large"
-        icon="arrow-down"
-        label={t('loans.checkIn')}
-        onPress={() => submitHandover(({ checkInItems }) => checkInItems([shownItem]))}
-      />
-      <ButtonRow>
+    <Pausable isPaused={isSubmitted}>
+      <Sheet
+        title={item.name}
+        header={<LoanItemHeader view={shownView} item={shownItem} />}
+        onClose={onClose}
+      >
         <Button
-          variant="outline"
           size="large"
-          icon="swap-horizontal"
-          label={t('loans.swapTo')}
-          onPress={() => setStep('swap')}
+          icon="arrow-down"
+          label={t('loans.checkIn')}
+          onPress={() => submitHandover(({ checkInItems }) => checkInItems([shownItem]))}
         />
-        <Button
-          variant="outline"
-          size="large"
-          icon="chatbox-ellipses-outline"
-          label={t('scanner.addNote')}
-          onPress={() => setStep('note')}
+        <ButtonRow>
+          <Button
+            variant="outline"
+            size="large"
+            icon="swap-horizontal"
+            label={t('loans.swapTo')}
+            onPress={() => setStep('swap')}
+          />
+          <Button
+            variant="outline"
+            size="large"
+            icon="chatbox-ellipses-outline"
+            label={t('scanner.addNote')}
+            onPress={() => setStep('note')}
+          />
+        </ButtonRow>
+        <QuickSwapGrid
+          choices={choices}
+          onPick={(choice) => submitHandover(({ lendItems }) => lendItems([shownItem], choice))}
         />
-      </ButtonRow>
-      <QuickSwapGrid
-        choices={choices}
-        onPick={(choice) => submitHandover(({ lendItems }) => lendItems([shownItem], choice))}
-      />
-    </Sheet>
+      </Sheet>
+    </Pausable>
   );
 }

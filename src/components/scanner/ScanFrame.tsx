@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
@@ -13,7 +13,11 @@ const CORNERS_PATH =
   'M98 78V88A10 10 0 0 1 88 98H78M22 98H12A10 10 0 0 1 2 88V78';
 
 /** The aiming frame. After a scan it shows the result's colour and icon for a moment. */
-export function ScanFrame({ flash }: { flash: ScanFlash | null }): ReactElement {
+export const ScanFrame = memo(function ScanFrame({
+  flash,
+}: {
+  flash: ScanFlash | null;
+}): ReactElement {
   const { colors } = useTheme();
   const [expiredFlash, setExpiredFlash] = useState(flash);
   const tone = flash === expiredFlash ? undefined : flash?.tone;
@@ -40,7 +44,7 @@ export function ScanFrame({ flash }: { flash: ScanFlash | null }): ReactElement 
       {tone && <IconTile icon={TONE_ICONS[tone]} tone={tone} size={72} isRound />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1, maxWidth: 320, alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
@@ -8,7 +8,7 @@ import { getInitials } from '@/utils/text';
 
 import { Text } from './Text';
 
-export function Avatar({ name }: { name: string }): ReactElement {
+export const Avatar = memo(function Avatar({ name }: { name: string }): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <View aria-hidden style={styles.circle}>
@@ -17,7 +17,7 @@ export function Avatar({ name }: { name: string }): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
@@ -10,5 +10,6 @@ export function HiddenWhileCovered({ children }: PropsWithChildren): ReactElemen
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  hidden: { visibility: 'hidden' },
+  // `contentVisibility` spares the browser from restyling every hidden row.
+  hidden: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle,
 });

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -17,7 +17,11 @@ interface IconProps {
 const TRIPOD_PATH = 'M9 2.5h6v3.5H9zM12 6v15.5M12 10 6 21.5M12 10l6 11.5';
 
 /** A decorative glyph. The control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   if (name !== 'tripod-outline') {
     return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
@@ -34,4 +38,4 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
       />
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -14,7 +14,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'primary',
   size = 44,
@@ -32,7 +32,7 @@ export function IconTile({
       <Icon name={icon} size={size / 2} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.button },

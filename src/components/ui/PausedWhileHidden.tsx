@@ -1,14 +1,9 @@
-import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
+import { type PropsWithChildren, type ReactElement, useContext } from 'react';
 
 import { BackGestureContext } from '@/contexts/BackGestureContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
-const Pausable = memo(
-  function Pausable({ children }: PropsWithChildren<{ isPaused: boolean }>): ReactNode {
-    return children;
-  },
-  (_previousProps, nextProps) => nextProps.isPaused,
-);
+import { Pausable } from './Pausable';
 
 /** Skips updates of a hidden screen or tab, so that a handover re-renders only what is in view. */
 export function PausedWhileHidden({ children }: PropsWithChildren): ReactElement {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useScreenLayout } from '@/contexts/ScreenLayoutContext';
@@ -31,6 +31,8 @@ export function VirtualList<Row>({
   const listRef = useFocusedInputScroll<FlashListRef<Row>>();
   const { gutter } = useLayout();
   const { maxWidth, bottomInset } = useScreenLayout();
+  // The first frame holds only the rows in view.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const padding = {
     paddingTop: SPACING.lg,
     paddingHorizontal: gutter,
@@ -44,7 +46,7 @@ export function VirtualList<Row>({
         {...LIST_FOCUS_PROPS}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         overrideProps={FIRST_RENDER_OPTIONS}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         contentContainerStyle={[padding, contentContainerStyle]}
         {...listProps}
       />
