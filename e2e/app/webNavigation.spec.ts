@@ -134,6 +134,19 @@ test.describe('history', () => {
     await expectPage(page, '/sign-in', 'Sign in');
   });
 
+  test('adding gear from another tab returns to the Gear tab’s URL', async ({ page, account }) => {
+    await seedEvent(account.client, { items: ['Flash'], status: 'closed' });
+    const { event } = await seedEvent(account.client, LOAN);
+    await page.goto(`/events/${event.id}/people`);
+    await getButton(page, 'Event menu').click();
+    await getButton(page.getByRole('dialog'), 'Add from my gear').click();
+
+    await getButton(page, 'Add 1 item').click();
+
+    await expect(getButton(page, 'Check out Flash')).toBeVisible();
+    await expectPage(page, `/events/${event.id}/gear`, event.name);
+  });
+
   test('Back works after a reload', async ({ page, account }) => {
     const { event } = await openEventPage(page, account, LOAN);
     await getButton(page, 'Report').click();

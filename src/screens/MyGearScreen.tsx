@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +38,7 @@ function MyGearContent({ view }: { view: EventView }): ReactElement {
       title: t('common.added.items', { count }),
       detail: t('myGear.labelsKept'),
     });
-    navigation.dispatch(StackActions.popTo('Event', { eventId: view.event.id, screen: 'Gear' }));
+    navigation.goBack();
   });
 
   const addAction: MainAction = {

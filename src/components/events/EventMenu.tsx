@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { NavigationContainerRefContext, TabActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MenuAction, MenuSheet } from '@/components/ui/MenuSheet';
@@ -9,6 +9,7 @@ import { useCommands } from '@/hooks/useCommands';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import { useErrorDescriber } from '@/hooks/useErrorDescriber';
 import { showToast } from '@/platform/feedback';
+import type { EventTabParamList } from '@/types/navigation';
 
 import { CloseEventSheet } from './CloseEventSheet';
 import { DeleteEventSheet } from './DeleteEventSheet';
@@ -25,11 +26,19 @@ interface EventMenuProps {
 export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   const commands = useCommands();
   const describeError = useErrorDescriber();
   const { exportGear, exportLoanHistory } = useCsvExport(view);
   const { event } = view;
   const eventId = event.id;
+
+  /** Selects the tab that will list the added records, and then opens the screen that adds them. */
+  function openFromTab(tabName: keyof EventTabParamList, openScreen: () => void): void {
+    // The container dispatches to the focused navigator, which is the event's tabs.
+    container?.dispatch(TabActions.jumpTo(tabName));
+    openScreen();
+  }
 
   function closeSheet(): void {
     onChangeSheet(null);
@@ -61,21 +70,22 @@ export function EventMenu({ view, openSheet, onChangeSheet }: EventMenuProps): R
       icon: 'albums-outline',
       label: t('myGear.title'),
       requiredStatus: 'active',
-      onPress: () => navigate('MyGear', { eventId }),
+      onPress: () => openFromTab('Gear', () => navigate('MyGear', { eventId })),
     },
     {
       group: 'transfer',
       icon: 'folder-open-outline',
       label: t('imports.items.title'),
       requiredStatus: 'active',
-      onPress: () => navigate('Import', { eventId, kind: 'items' }),
+      onPress: () => openFromTab('Gear', () => navigate('Import', { eventId, kind: 'items' })),
     },
     {
       group: 'transfer',
       icon: 'people-outline',
       label: t('imports.attendees.title'),
       requiredStatus: 'active',
-      onPress: () => navigate('Import', { eventId, kind: 'attendees' }),
+      onPress: () =>
+        openFromTab('People', () => navigate('Import', { eventId, kind: 'attendees' })),
     },
     {
       group: 'transfer',

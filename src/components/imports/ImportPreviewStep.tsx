@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,8 +38,7 @@ export function ImportPreviewStep({
   const { failure, isReading } = session;
   const plan = useImportPlan(view, preview, (count) => {
     showToast({ tone: 'success', title: t(`common.added.${kind}`, { count }) });
-    const screen = kind === 'items' ? 'Gear' : 'People';
-    navigation.dispatch(StackActions.popTo('Event', { eventId: view.event.id, screen }));
+    navigation.goBack();
   });
   const { additionCount, remainingCount } = plan;
   const isOverLimit = additionCount > remainingCount;
