@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { CameraButton } from '@/components/scanner/CameraButton';
 import { CameraSplitView } from '@/components/scanner/CameraSplitView';
-import { ToastOffset } from '@/components/ui/Toast/ToastOffset';
 import { Viewfinder } from '@/components/scanner/Viewfinder';
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { ToastOffset } from '@/components/ui/Toast/ToastOffset';
 import type { CameraAccess } from '@/hooks/useCameraAccess';
 import { useLayout } from '@/hooks/useLayout';
 import type { ScanSession } from '@/hooks/useScanSession';

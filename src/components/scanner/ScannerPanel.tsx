@@ -3,13 +3,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventBanners } from '@/components/events/EventBanners';
+import { ToastOffset } from '@/components/ui/Toast/ToastOffset';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import { RADIUS, SPACING } from '@/styles/tokens/layout';
 
 import { getLoanedListProps } from './loanedList';
 import { ModeSummary } from './ModeSummary';
-import { ToastOffset } from '@/components/ui/Toast/ToastOffset';
 import type { ScannerLayoutProps } from './types';
 
 /** The panel under a full-screen viewfinder. */
