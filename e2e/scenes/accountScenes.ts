@@ -4,10 +4,10 @@ import { formatISO } from 'date-fns/formatISO';
 import { logOut } from '@/services/authService';
 import { buildCredentials } from '@tests/support/accounts';
 
-import { API_URL } from '../support/environment';
 import { addEvent, signInToDemoAccount, signInToNewAccount } from './seedSteps';
 import { closeSheet, fillField, openPath, pressButton, setBillingState } from './steps';
 import type { SceneGroups, Step } from './types';
+import { API_URL } from '../support/environment';
 
 const [startDate, endDate] = [0, 6].map((dayOffset) =>
   formatISO(addDays(Date.now(), dayOffset), { representation: 'date' }),

@@ -3,9 +3,9 @@ import { logIn } from '@/services/authService';
 import { listEvents, updateEvent } from '@/services/eventService';
 import { seedEvent, seedHandover } from '@tests/support/seed';
 
+import type { Step } from './types';
 import { createAccount, storeSession } from '../support/accounts';
 import { API_URL } from '../support/environment';
-import type { Step } from './types';
 
 const DEMO_CREDENTIALS = { email: 'demo@kitroll.example', password: 'kitroll-demo' };
 

@@ -1,8 +1,8 @@
 import { formatLabelPayload } from '@/domain/labelCodes';
 
+import type { Step } from './types';
 import { API_URL } from '../support/environment';
 import { chooseFile } from '../support/fileChooser';
-import type { Step } from './types';
 
 export function pressControl(role, name): Step {
   // A dialog is last in the document, so its control wins over one of the same name below it.

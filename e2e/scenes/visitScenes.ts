@@ -1,8 +1,8 @@
 import { expect, type Page, test, type ViewportSize } from '@playwright/test';
 
-import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/environment';
 import { waitForText } from './steps';
 import type { Scene, SceneContext, Step } from './types';
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/environment';
 
 const IDLE_FRAME_COUNT = 5;
 

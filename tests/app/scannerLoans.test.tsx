@@ -120,7 +120,7 @@ describe('an item on loan', () => {
     const workshop = await launchInScanner();
 
     await showLabels(workshop.items.Tripod);
-    await pressButton('Swap to Lee');
+    await pressButton('Lee');
 
     await expectSentHandovers(workshop, ['swap Tripod Lee']);
   });
@@ -192,7 +192,7 @@ it('lends, swaps and returns offline, and sends the entries after reconnecting',
 
   await checkOut(items['50mm'], 'Dana');
   await showLabels(items.Tripod);
-  await pressButton('Swap to Lee');
+  await pressButton('Lee');
   advanceClock(2000);
   await showLabels(items.Tripod);
   await pressButton('Check in');

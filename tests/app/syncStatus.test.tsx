@@ -147,7 +147,7 @@ describe('writes to an event that another device deleted', () => {
     await phone.setOnline(true);
     await pressButton('Go to Events');
     await pressButton('Review');
-    await screen.findByRole('button', { name: 'Discard all 2' });
+    await screen.findByRole('button', { name: 'Discard all (2)' });
   }
 
   it('cannot be resent', async () => {
@@ -159,7 +159,7 @@ describe('writes to an event that another device deleted', () => {
   it('are discarded together', async () => {
     await refuseTwoWrites();
 
-    await pressButton('Discard all 2');
+    await pressButton('Discard all (2)');
     await pressButton('Discard');
 
     expect(await screen.findByText('All changes saved')).toBeOnTheScreen();

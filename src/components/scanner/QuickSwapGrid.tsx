@@ -26,11 +26,11 @@ export function QuickSwapGrid({ choices, onPick }: QuickSwapGridProps): ReactEle
       <Text role="heading" variant="overline" color="textSecondary">
         {t('scanner.swapInOneTap')}
       </Text>
-      <View style={styles.grid}>
+      <View role="group" aria-label={t('loans.swapTo')} style={styles.grid}>
         {choices.slice(0, MAX_CHOICE_COUNT).map((choice) => (
           <Touchable
             key={choice.id}
-            aria-label={t('scanner.swapToPerson', { name: choice.name })}
+            accessibilityHint={t('scanner.swapToPerson', { name: choice.name })}
             feedback="background"
             onPress={() => onPick(choice)}
             style={[styles.cell, hasLargeText && styles.wideCell]}

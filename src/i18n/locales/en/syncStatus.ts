@@ -29,7 +29,7 @@ export const syncStatus = {
   reopenAndResend: 'Reopen and resend',
   discard: {
     label: 'Discard: {{description}}',
-    all: 'Discard all {{count, number}}',
+    all: 'Discard all ({{count, number}})',
     title_one: 'Discard this change?',
     title_other: 'Discard {{count, number}} changes?',
     message_other: 'They exist only on this device. Discarding them can’t be undone.',
