@@ -10,11 +10,14 @@ async function recordPrintJobs(page) {
   const printJobs = [];
   await page.exposeFunction('recordPrintJob', (printJob) => printJobs.push(printJob));
   await page.addInitScript(() => {
-    window.onbeforeprint = () =>
-      top.recordPrintJob({
+    window.onbeforeprint = async () => {
+      await top.recordPrintJob({
         title: top.document.title,
         html: `<!DOCTYPE html>${document.documentElement.outerHTML}`,
       });
+      // Closing a real dialog fires this event, and headless Chromium does not.
+      window.dispatchEvent(new Event('afterprint'));
+    };
   });
   return printJobs;
 }
