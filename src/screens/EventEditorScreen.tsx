@@ -17,6 +17,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
   const { t } = useTranslation();
   const commands = useCommands();
   const eventId = route.params?.eventId;
+  const returnToEvents = (): void => navigation.popTo('Events');
 
   if (!eventId) {
     return (
@@ -24,7 +25,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
         title={t('events.newEvent')}
         initialFields={EMPTY_FIELDS}
         saveEvent={commands.createEvent}
-        onSaved={() => navigation.popTo('Events')}
+        onSaved={returnToEvents}
       />
     );
   }
@@ -36,7 +37,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
           initialFields={pickEventFields(view.event)}
           view={view}
           saveEvent={(fields) => commands.updateEvent(eventId, fields)}
-          onSaved={navigation.goBack}
+          onSaved={returnToEvents}
         />
       )}
     </EventLoader>

@@ -29,7 +29,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   useEffect(() => {
     if (!shouldClose) return;
     showToast({ tone: 'success', title: t('paywall.activated') });
-    navigation.goBack();
+    navigation.popTo('Events');
   }, [shouldClose, navigation, t]);
 
   const footer = (

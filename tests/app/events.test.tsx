@@ -113,14 +113,14 @@ describe('event editor', () => {
     expect(screen.getByDisplayValue(EVENT_NAME)).toBeOnTheScreen();
   });
 
-  it('returns to the event under its new name after an edit', async () => {
+  it('returns to the list, which shows the new name, after an edit', async () => {
     await launchInEvent();
     await chooseMenuAction('Edit event');
     await enterText('Name', 'Summer Coast Workshop');
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('heading', { name: 'Summer Coast Workshop' })).toBeOnTheScreen();
+    expect((await findEventCard('Summer Coast Workshop')).getByText('Active')).toBeOnTheScreen();
   });
 
   it('keeps notes that another device changed during the edit', async () => {

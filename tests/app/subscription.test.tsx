@@ -165,6 +165,15 @@ describe('a lapsed subscription', () => {
     await waitFor(() => expect(phone.printer.sharePdf).toHaveBeenCalledTimes(1));
   });
 
+  it('leads to Events once it is renewed from a loan action', async () => {
+    await launchInEvent(EVENT, { billingState: 'expired' });
+    await checkInTripod();
+
+    await pressButton(/Subscribe for/);
+
+    expect(await screen.findByRole('button', { name: 'New event' })).toBeOnTheScreen();
+  });
+
   it('is detected when the app returns to the foreground', async () => {
     const { phone } = await launchInEvent(EVENT);
     phone.billing.setState('expired');
