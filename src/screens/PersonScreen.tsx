@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AttendeeDetails } from '@/components/attendees/AttendeeDetails';
 import { DeleteAttendeeSheet } from '@/components/attendees/DeleteAttendeeSheet';
@@ -63,7 +62,6 @@ function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee
       icon="trash-outline"
       label={t('person.delete.action')}
       onPress={() => setIsDeleteSheetOpen(true)}
-      style={styles.deleteButton}
     />
   );
 
@@ -95,7 +93,3 @@ function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  deleteButton: { alignSelf: 'flex-start' },
-});
