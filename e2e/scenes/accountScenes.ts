@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 
-import { logOut } from '@/services/authService';
+import { createApiClient } from '@/services/apiClient';
+import { logIn, logOut } from '@/services/authService';
 import { buildCredentials } from '@tests/support/accounts';
 
 import { addEvent, signInToDemoAccount, signInToNewAccount } from './seedSteps';
@@ -20,6 +21,16 @@ const corruptEntitlement: Step = ({ page }) =>
     const entitlement = { active: false, plan: 'annual', expiresAt: 'invalid' };
     await route.fulfill({ response, json: { ...(await response.json()), entitlement } });
   });
+
+const LOCKOUT_FAILURE_COUNT = 5;
+const lockedCredentials = buildCredentials();
+
+const lockAccount: Step = () => {
+  const client = createApiClient({ baseUrl: API_URL });
+  return Promise.allSettled(
+    Array.from({ length: LOCKOUT_FAILURE_COUNT }, () => logIn(client, lockedCredentials)),
+  );
+};
 
 export const ACCOUNT_SCENES: SceneGroups = {
   auth: [
@@ -45,6 +56,19 @@ export const ACCOUNT_SCENES: SceneGroups = {
       text: 'At least',
     },
     { name: 'terms', steps: [pressButton('Terms')], text: 'Terms of' },
+  ],
+  lockout: [
+    {
+      name: 'sign-in',
+      steps: [
+        lockAccount,
+        openPath('/'),
+        fillField('Email', lockedCredentials.email),
+        fillField('Password', lockedCredentials.password),
+        pressButton('Sign in'),
+      ],
+      text: 'Too many failed attempts',
+    },
   ],
   paywall: [
     {

@@ -1,6 +1,7 @@
 import { signInToDemoAccount } from './seedSteps';
 import { closeSheet, fillField, openEventPath, pressButton, pressControl } from './steps';
 import type { SceneGroups } from './types';
+import { chooseFile } from '../support/fileChooser';
 
 const PASTED_NAMES = 'Saturday group:\nZoe Hart <zoe@example.com>\nSam Ito\nInês Araújo\nZoe Hart';
 
@@ -34,6 +35,11 @@ export const RECORD_SCENES: SceneGroups = {
     { name: 'new', steps: [pressButton('Back'), pressButton('Add item')], text: 'Category' },
     { name: 'new-duplicate-name', steps: [fillField('Name', 'Monopod')], text: 'You already have' },
     { name: 'new-copies', steps: [fillField('How many', '4')], text: 'each with its own label' },
+    {
+      name: 'new-photo',
+      steps: [({ page }) => chooseFile(page, 'Add photo', 'assets/icon.png')],
+      text: 'Remove',
+    },
   ],
   'my-gear': [
     {
