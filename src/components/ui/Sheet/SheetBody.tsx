@@ -3,12 +3,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useToastPlacement } from '@/contexts/ToastPlacementContext';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
-import { SPACING } from '@/styles/tokens/layout';
+import { CONTROL_HEIGHT, SPACING } from '@/styles/tokens/layout';
 
 import { Text } from '../Text';
 import type { SheetProps } from './types';
 
 export const SHEET_MAX_WIDTH = 520;
+
+const MAX_SHORT_LIST_ROW_COUNT = 16;
+const LONG_LIST_INITIAL_ROW_COUNT = 8;
 
 interface SheetBodyProps<Row> extends Omit<SheetProps<Row>, 'onClose'> {
   closeButton?: ReactNode;
@@ -29,6 +32,11 @@ export function SheetBody<Row>({
   const listRef = useFocusedInputScroll<FlatList<Row>>();
   // A toast at the bottom would cover the footer, and a tap meant for the footer would press Undo.
   useToastPlacement('top', SPACING.lg);
+
+  // A sheet that grew with its later rows would move the first ones just before a tap. So a short
+  // list renders whole, and a long one reserves its height.
+  const rowCount = list?.rows.length ?? 0;
+  const isLongList = rowCount > MAX_SHORT_LIST_ROW_COUNT;
 
   return (
     <View style={styles.body}>
@@ -51,15 +59,18 @@ export function SheetBody<Row>({
           keyExtractor={list?.getKey}
           renderItem={({ item, index }) => list?.renderRow(item, index) ?? null}
           ListHeaderComponent={children ? <View style={styles.children}>{children}</View> : null}
-          ListHeaderComponentStyle={Boolean(list?.rows.length) && styles.childrenAboveRows}
-          initialNumToRender={8}
+          ListHeaderComponentStyle={rowCount > 0 && styles.childrenAboveRows}
+          initialNumToRender={isLongList ? LONG_LIST_INITIAL_ROW_COUNT : MAX_SHORT_LIST_ROW_COUNT}
           windowSize={3}
           // On Android, a clipped input loses the focus.
           removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.scroller}
-          contentContainerStyle={styles.scrollerContent}
+          contentContainerStyle={[
+            styles.scrollerContent,
+            isLongList && { minHeight: rowCount * CONTROL_HEIGHT.regular },
+          ]}
         />
       ) : null}
       {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
