@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { EventView } from '@/domain/eventView';
 import { parseLabelPayload } from '@/domain/labelCodes';
@@ -101,7 +101,7 @@ export function useScanSession(
     handleCameraPayload(payload) {
       if (repeatFilter.acceptScan(payload)) submitLabelCode(parseLabelPayload(payload));
     },
-    openCodeEntry: () => setPrompt({ kind: 'enter_code' }),
+    openCodeEntry: useCallback(() => setPrompt({ kind: 'enter_code' }), []),
     closePrompt: () => setPrompt(null),
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Borrower } from '@/domain/attendeeChoices';
 import { getAttendeeDisplayName } from '@/domain/displayNames';
@@ -26,18 +26,23 @@ export function useScannerMode(view: EventView): ScannerModeState {
   // Another device can rename or delete the borrower.
   const attendee = view.attendees.find(({ id }) => id === borrowerId);
 
+  const selectMode = useCallback(
+    (nextMode: ScannerMode) => {
+      if (nextMode === mode || (nextMode !== 'standard' && !requireEntitlement())) return;
+      setMode(nextMode);
+      setBorrowerId(null);
+      setIsPickingBorrower(nextMode === 'quick_lend');
+    },
+    [mode, requireEntitlement],
+  );
+
   return {
     mode,
     borrower: attendee
       ? { id: attendee.id, name: getAttendeeDisplayName(view, attendee.id) }
       : null,
     isPickingBorrower,
-    selectMode(nextMode) {
-      if (nextMode === mode || (nextMode !== 'standard' && !requireEntitlement())) return;
-      setMode(nextMode);
-      setBorrowerId(null);
-      setIsPickingBorrower(nextMode === 'quick_lend');
-    },
+    selectMode,
     selectBorrower({ id }) {
       setBorrowerId(id);
       setIsPickingBorrower(false);

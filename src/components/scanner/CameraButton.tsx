@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -20,7 +20,7 @@ interface CameraButtonProps {
 }
 
 /** A round button on top of the camera preview. */
-export function CameraButton({
+export const CameraButton = memo(function CameraButton({
   label,
   icon,
   text,
@@ -46,7 +46,7 @@ export function CameraButton({
       )}
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -49,7 +49,11 @@ export function FullScreenScanner({
           {view.event.name}
         </Text>
       </View>
-      <ModeSwitch modeState={modeState} background="camera" />
+      <ModeSwitch
+        selectedMode={modeState.mode}
+        onSelect={modeState.selectMode}
+        background="camera"
+      />
     </View>
   );
 

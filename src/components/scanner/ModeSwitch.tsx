@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SCANNER_MODES } from '@/domain/scanning/scanResolution';
-import type { ScannerModeState } from '@/hooks/useScannerMode';
+import { SCANNER_MODES, type ScannerMode } from '@/domain/scanning/scanResolution';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';
@@ -14,11 +13,16 @@ import { MAX_HEADER_FONT_SCALE } from '@/styles/tokens/typography';
 const LABEL_COLORS = { camera: 'onCamera', page: 'primary' } as const;
 
 interface ModeSwitchProps {
-  modeState: ScannerModeState;
+  selectedMode: ScannerMode;
+  onSelect: (mode: ScannerMode) => void;
   background: keyof typeof LABEL_COLORS;
 }
 
-export function ModeSwitch({ modeState, background }: ModeSwitchProps): ReactElement {
+export const ModeSwitch = memo(function ModeSwitch({
+  selectedMode,
+  onSelect,
+  background,
+}: ModeSwitchProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
@@ -31,14 +35,14 @@ export function ModeSwitch({ modeState, background }: ModeSwitchProps): ReactEle
         <Touchable
           key={mode}
           role="radio"
-          aria-checked={mode === modeState.mode}
-          onPress={() => modeState.selectMode(mode)}
+          aria-checked={mode === selectedMode}
+          onPress={() => onSelect(mode)}
           style={styles.target}
         >
-          <View style={[styles.pill, mode === modeState.mode && styles.selectedPill]}>
+          <View style={[styles.pill, mode === selectedMode && styles.selectedPill]}>
             <Text
               variant="label"
-              color={mode === modeState.mode ? 'onGold' : LABEL_COLORS[background]}
+              color={mode === selectedMode ? 'onGold' : LABEL_COLORS[background]}
               align="center"
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
@@ -49,7 +53,7 @@ export function ModeSwitch({ modeState, background }: ModeSwitchProps): ReactEle
       ))}
     </View>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -38,7 +38,7 @@ export function PageScanner({
           </Card>
         </>
       )}
-      <ModeSwitch modeState={modeState} background="page" />
+      <ModeSwitch selectedMode={modeState.mode} onSelect={modeState.selectMode} background="page" />
       <Card>
         <ModeSummary view={view} modeState={modeState} />
       </Card>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -36,8 +36,8 @@ export function Viewfinder({
   const styles = useStyles(createStyles);
   const { isWide, isDesktop, isComputer } = useLayout();
   const isVisible = useIsScreenVisible();
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [isTorchOn, toggleTorch] = useReducer((isOn) => !isOn, false);
+  const [isZoomed, toggleZoom] = useReducer((isOn) => !isOn, false);
 
   return (
     <View style={[styles.viewfinder, isDesktop && styles.rounded, style]}>
@@ -68,13 +68,13 @@ export function Viewfinder({
               icon="flashlight-outline"
               label={t('scanner.torch')}
               isOn={isTorchOn}
-              onPress={() => setIsTorchOn(!isTorchOn)}
+              onPress={toggleTorch}
             />
             <CameraButton
               text={t('scanner.zoomFactor')}
               label={t('scanner.zoom')}
               isOn={isZoomed}
-              onPress={() => setIsZoomed(!isZoomed)}
+              onPress={toggleZoom}
             />
           </View>
         )}
