@@ -38,7 +38,7 @@ export const RECORD_SCENES: SceneGroups = {
     {
       name: 'new-photo',
       steps: [({ page }) => chooseFile(page, 'Add photo', 'assets/icon.png')],
-      text: 'Remove',
+      text: 'Replace',
     },
   ],
   'my-gear': [
