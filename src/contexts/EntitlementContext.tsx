@@ -38,17 +38,17 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
   const entitlement = useSyncExternalStore(store.subscribe, store.getEntitlement);
 
   useEffect(() => store.connect({ prefersFresh: isNewSignIn }), [store, isNewSignIn]);
-  useEffect(() => connectivity.onForeground(store.refresh), [connectivity, store]);
+  useEffect(() => connectivity.onForeground(store.refreshEntitlement), [connectivity, store]);
   useEffect(
     () =>
       connectivity.onOnlineChange((isOnline) => {
-        if (isOnline) void store.refresh();
+        if (isOnline) void store.refreshEntitlement();
       }),
     [connectivity, store],
   );
 
   const value = useMemo(
-    () => entitlement && { entitlement, billing, saveEntitlement: store.save },
+    () => entitlement && { entitlement, billing, saveEntitlement: store.saveEntitlement },
     [entitlement, billing, store],
   );
   return value && <EntitlementContext value={value}>{children}</EntitlementContext>;

@@ -30,9 +30,9 @@ interface EntitlementStore {
    */
   connect(options: { prefersFresh: boolean }): () => void;
   /** Asks `billing` again. The current value stands if the store is unreachable. */
-  refresh(): Promise<void>;
+  refreshEntitlement(): Promise<void>;
   /** Publishes and caches an answer of `billing`, and copies it to the account. */
-  save(entitlement: Entitlement): void;
+  saveEntitlement(entitlement: Entitlement): void;
 }
 
 export function getEntitlementKey(userId: string): string {
@@ -50,15 +50,15 @@ export function createEntitlementStore({
   let current: Entitlement | undefined;
   let isConnected = false;
 
-  function publish(entitlement: Entitlement): void {
+  function publishEntitlement(entitlement: Entitlement): void {
     current = entitlement;
     changes.emit();
   }
 
-  function save(entitlement: Entitlement): void {
+  function saveEntitlement(entitlement: Entitlement): void {
     // An answer that arrives after sign-out must not recreate the user's cache.
     if (!isConnected) return;
-    publish(entitlement);
+    publishEntitlement(entitlement);
     const cached: CachedEntitlement = { ...entitlement, checkedAt: new Date().toISOString() };
     const isFromStore = billing.canPurchase && entitlement.plan !== null;
     // The next check repeats both writes, so a failure needs no handling.
@@ -68,20 +68,20 @@ export function createEntitlementStore({
     ]);
   }
 
-  function refresh(): Promise<void> {
-    return billing.getEntitlement().then(save, () => undefined);
+  function refreshEntitlement(): Promise<void> {
+    return billing.getEntitlement().then(saveEntitlement, () => undefined);
   }
 
-  async function load(prefersFresh: boolean): Promise<void> {
+  async function loadEntitlement(prefersFresh: boolean): Promise<void> {
     // The splash screen waits for a value, so an unreadable cache counts as an empty one.
     const cached: CachedEntitlement | null = await storage
       .getItem(cacheKey)
       .then((json) => (json === null ? null : JSON.parse(json)))
       .catch(() => null);
-    const publishFallback = (): void => publish(current ?? cached ?? NO_ENTITLEMENT);
+    const publishFallback = (): void => publishEntitlement(current ?? cached ?? NO_ENTITLEMENT);
     if (cached && !prefersFresh) publishFallback();
     const timeoutId = setTimeout(publishFallback, FIRST_CHECK_TIMEOUT_MS);
-    await refresh();
+    await refreshEntitlement();
     clearTimeout(timeoutId);
     publishFallback();
   }
@@ -91,12 +91,12 @@ export function createEntitlementStore({
     subscribe: changes.subscribe,
     connect({ prefersFresh }) {
       isConnected = true;
-      void load(prefersFresh);
+      void loadEntitlement(prefersFresh);
       return () => {
         isConnected = false;
       };
     },
-    refresh,
-    save,
+    refreshEntitlement,
+    saveEntitlement,
   };
 }
