@@ -15,6 +15,9 @@ import { SHEET_MAX_WIDTH, SheetBody } from './SheetBody';
 import type { SheetProps } from './types';
 import { useFocusReturn } from './useFocusReturn';
 
+/** Leaves room above the dialog for a toast, which would otherwise cover its heading. */
+const TOP_CLEARANCE = 88;
+
 /** A dialog that traps focus and closes on Escape. A narrow window docks it at the bottom. */
 export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement | null {
   const { t } = useTranslation();
@@ -44,12 +47,17 @@ export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEle
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-    centered: { justifyContent: 'center' },
+    container: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      paddingTop: TOP_CLEARANCE,
+    },
+    centered: { justifyContent: 'center', paddingTop: 0 },
     panel: {
       width: '100%',
       maxWidth: SHEET_MAX_WIDTH,
-      maxHeight: '92%',
+      maxHeight: '100%',
       paddingTop: SPACING.lg,
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
