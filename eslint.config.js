@@ -27,7 +27,7 @@ function restrictImports(files, outerDirectories) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'server/', '.cache/', '**/.expo/', 'screenshots/', 'test-results/'] },
+  { ignores: ['**/dist/', 'server/', '.cache/', '**/.expo/', 'screenshots/', 'test-results/'] },
   { ignores: ['src/types/api.ts'] },
   expoConfig,
   {
