@@ -13,7 +13,7 @@ from sqlalchemy import make_url
 from dev.apple import FakeAppleIssuer
 from dev.database import create_database_if_missing, hold_setup_lock, migrate_database
 from dev.mail_sink import MailSink
-from dev.network import LOOPBACK, find_free_port
+from dev.network import KEEP_ALIVE_SECONDS, LOOPBACK, find_free_port
 from dev.seed import DEMO_EMAIL, DEMO_PASSWORD, seed_demo_account
 from dev.settings import create_dev_settings
 from dev.worker import create_dev_celery_app, run_worker_process
@@ -76,6 +76,7 @@ def main() -> None:
             host=arguments.host,
             port=arguments.port,
             ws="websockets-sansio",
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
             log_level="warning",
         )
 

@@ -12,7 +12,7 @@ from typing import TypeVar
 import httpx2
 
 from dev.database import SERVER_DIRECTORY
-from dev.network import LOOPBACK, find_free_port
+from dev.network import KEEP_ALIVE_SECONDS, LOOPBACK, find_free_port
 from dev.settings import DEV_SECRET_KEY
 
 WAIT_TIMEOUT_SECONDS = 60
@@ -60,7 +60,12 @@ def wait_until(get_result: Callable[[], ResultT]) -> ResultT:
 def run_api_process(database_url: str, **variables: str) -> Iterator[ApiProcess]:
     port = find_free_port()
     command = [sys.executable, "-m", "uvicorn", "kitroll.main:app", f"--port={port}"]
-    options = [f"--host={LOOPBACK}", "--ws=websockets-sansio", "--log-level=warning"]
+    options = [
+        f"--host={LOOPBACK}",
+        "--ws=websockets-sansio",
+        f"--timeout-keep-alive={KEEP_ALIVE_SECONDS}",
+        "--log-level=warning",
+    ]
     environment = os.environ | {"DATABASE_URL": database_url, "SECRET_KEY": DEV_SECRET_KEY}
     process = subprocess.Popen(command + options, cwd=SERVER_DIRECTORY, env=environment | variables)
     api = ApiProcess(f"http://{LOOPBACK}:{port}", process)
