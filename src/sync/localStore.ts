@@ -139,6 +139,15 @@ export class LocalStore {
     });
   }
 
+  /** Notifies subscribers before the changes are stored, since they can be pulled again. */
+  applyDelta(changes: Changes): Promise<void> {
+    return this.runExclusive(() => {
+      const storagePromise = this.cache.applyChanges(changes, 'delta');
+      this.changeEvents.emit();
+      return storagePromise;
+    });
+  }
+
   /** Removes every key of the user. The store is unusable afterwards, in all tabs. */
   clear(): Promise<void> {
     const { storage, tabCoordinator } = this.options;

@@ -96,7 +96,7 @@ export class Puller {
     } else if (since === 0) {
       await store.runExclusive(() => store.cache.applyChanges(changes, 'snapshot'));
     } else if (!(await this.rebuildIfRolledBack(changes.event))) {
-      await store.runExclusive(() => store.cache.applyChanges(changes, 'delta'));
+      await store.applyDelta(changes);
     }
     // After a deletion, an earlier event's item can be the newest of its label code.
     if (!changes || changes.items.some((item) => item.deletedAt)) this.requestInventory();

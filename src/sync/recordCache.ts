@@ -27,6 +27,7 @@ export class RecordCache {
     this.inventory = new InventoryCache(storage, `${keyPrefix}inventory/`);
   }
 
+  /** Updates the event's records in memory synchronously, and resolves once they are stored. */
   async applyChanges(changes: Changes, source: ChangeSource): Promise<void> {
     const storeChanges = this.events.merge(changes, source);
     // A stored copy without these changes would hide a confirmed handover after a restart.
