@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConflictBanner } from '@/components/sync/ConflictBanner';
@@ -14,7 +14,11 @@ const ALL_SECTIONS: SectionName[] = ['outstanding', 'notes', 'items', 'attendees
 const SECTIONS_BY_COLUMN: SectionName[][] = [['outstanding', 'notes', 'attendees'], ['items']];
 const COLUMN_PADDING = SPACING.md;
 
-export function ReportColumns({ report }: { report: EventReport }): ReactElement {
+export const ReportColumns = memo(function ReportColumns({
+  report,
+}: {
+  report: EventReport;
+}): ReactElement {
   const { isWide, gutter } = useLayout();
   const [historyRecordId, setHistoryRecordId] = useState<string>();
   const listProps = { report, onOpenHistory: setHistoryRecordId };
@@ -45,7 +49,7 @@ export function ReportColumns({ report }: { report: EventReport }): ReactElement
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH.wide },

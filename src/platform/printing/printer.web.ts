@@ -3,6 +3,8 @@ import type { HtmlDocument } from '@/documents/htmlDocument';
 import type { Printer, TextFile } from './types';
 
 const FRAME_ID = 'print-frame';
+/** Spares the browser from laying out every page for the screen before it does so for paper. */
+const PRINT_ONLY_STYLE = '<style media="screen">body { display: none; }</style>';
 /** Safari reads a download's object URL only after the user has allowed the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
@@ -15,7 +17,7 @@ async function loadFrame(html: string): Promise<Window> {
   removeFrame();
   const frame = document.createElement('iframe');
   frame.id = FRAME_ID;
-  frame.srcdoc = html;
+  frame.srcdoc = html.replace('</head>', `${PRINT_ONLY_STYLE}</head>`);
   frame.tabIndex = -1;
   frame.setAttribute('aria-hidden', 'true');
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
