@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { ActivityTab } from '@/components/activityTab/ActivityTab';
 import { GearTab } from '@/components/gearTab/GearTab';
@@ -27,11 +27,18 @@ interface EventTabsProps {
 }
 
 export function EventTabs({ view, banner }: EventTabsProps): ReactElement {
+  // The first frame holds only the selected tab. The others then render in the background.
+  const isLazy = useDeferredValue(false, true);
   return (
     <Tab.Navigator
       // A browser's Back steps through the tabs, whereas Android's leaves the event.
       backBehavior={capabilities.hasBrowserHistory ? 'history' : 'none'}
-      screenOptions={{ headerShown: false, tabBarPosition: 'top', title: view.event.name }}
+      screenOptions={{
+        headerShown: false,
+        lazy: isLazy,
+        tabBarPosition: 'top',
+        title: view.event.name,
+      }}
       tabBar={(tabBarProps) => (
         <>
           <EventTabBar {...tabBarProps} />
