@@ -14,18 +14,27 @@ export interface AttendeeChoice extends Borrower {
   heldItemCount: number;
 }
 
+/** Ranks the attendees who have a handover, from 0 for the latest recipient. */
+function rankByRecency({ entries, attendeesById }: EventView): Map<string, number> {
+  const ranksById = new Map<string, number>();
+  for (let index = entries.length - 1; index >= 0 && ranksById.size < attendeesById.size; index--) {
+    for (const id of [entries[index]?.attendeeId, entries[index]?.fromAttendeeId]) {
+      if (id && !ranksById.has(id)) ranksById.set(id, ranksById.size);
+    }
+  }
+  return ranksById;
+}
+
 /** Lists attendees by their latest handover, newest first, and then those without one by name. */
 export function listAttendeeChoices(
   view: EventView,
   excludedId: string | null = null,
 ): AttendeeChoice[] {
-  const recencyById = new Map<string | null, number>();
-  view.entries.forEach(({ attendeeId, fromAttendeeId }, index) => {
-    recencyById.set(fromAttendeeId, 2 * index + 1).set(attendeeId, 2 * index + 2);
-  });
+  const ranksById = rankByRecency(view);
+  const getRank = ({ id }: Attendee): number => ranksById.get(id) ?? ranksById.size;
   return view.attendees
     .filter(({ id }) => id !== excludedId)
-    .sort((left, right) => (recencyById.get(right.id) ?? 0) - (recencyById.get(left.id) ?? 0))
+    .sort((left, right) => getRank(left) - getRank(right))
     .map((attendee) => ({
       id: attendee.id,
       name: getAttendeeDisplayName(view, attendee.id),

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { Borrower } from '@/domain/attendeeChoices';
 import { getAttendeeDisplayName } from '@/domain/displayNames';
@@ -23,8 +23,6 @@ export function useScannerMode(view: EventView): ScannerModeState {
   const [mode, setMode] = useState<ScannerMode>('standard');
   const [borrowerId, setBorrowerId] = useState<string | null>(null);
   const [isPickingBorrower, setIsPickingBorrower] = useState(false);
-  // Another device can rename or delete the borrower.
-  const attendee = view.attendees.find(({ id }) => id === borrowerId);
 
   const selectMode = useCallback(
     (nextMode: ScannerMode) => {
@@ -36,18 +34,22 @@ export function useScannerMode(view: EventView): ScannerModeState {
     [mode, requireEntitlement],
   );
 
-  return {
-    mode,
-    borrower: attendee
-      ? { id: attendee.id, name: getAttendeeDisplayName(view, attendee.id) }
-      : null,
-    isPickingBorrower,
-    selectMode,
-    selectBorrower({ id }) {
-      setBorrowerId(id);
-      setIsPickingBorrower(false);
-    },
-    openBorrowerPicker: () => setIsPickingBorrower(true),
-    closeBorrowerPicker: () => setIsPickingBorrower(false),
-  };
+  return useMemo(() => {
+    // Another device can rename or delete the borrower.
+    const attendee = view.attendees.find(({ id }) => id === borrowerId);
+    return {
+      mode,
+      borrower: attendee
+        ? { id: attendee.id, name: getAttendeeDisplayName(view, attendee.id) }
+        : null,
+      isPickingBorrower,
+      selectMode,
+      selectBorrower({ id }) {
+        setBorrowerId(id);
+        setIsPickingBorrower(false);
+      },
+      openBorrowerPicker: () => setIsPickingBorrower(true),
+      closeBorrowerPicker: () => setIsPickingBorrower(false),
+    };
+  }, [view, mode, borrowerId, isPickingBorrower, selectMode]);
 }

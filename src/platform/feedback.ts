@@ -33,9 +33,8 @@ export function dismissToast(): void {
   if (currentToastId !== undefined) toast.dismiss(currentToastId);
 }
 
-/** Replaces the current toast, plays the tone's haptic and announces the text to screen readers. */
+/** Shows a toast, plays the tone's haptic and announces the text to screen readers. */
 export function showToast(message: ToastMessage): void {
-  dismissToast();
   // A toast is slow to render, so the change that it reports is drawn first.
   startTransition(() => {
     currentToastId = toast(message.title, {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PendingChip } from '@/components/sync/PendingChip';
@@ -11,6 +10,7 @@ import { ListRow, type RowPosition } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTime } from '@/i18n/formatDate';
+import { i18n } from '@/i18n/i18n';
 import { CONTROL_HEIGHT, SPACING } from '@/styles/tokens/layout';
 import type { LoanEntry } from '@/types/models';
 
@@ -45,7 +45,6 @@ export const ActivityRow = memo(function ActivityRow({
   onUndo,
   ...position
 }: ActivityRowProps): ReactElement {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { eventId, itemId, note } = entry;
 
@@ -54,10 +53,10 @@ export const ActivityRow = memo(function ActivityRow({
       <Text variant="detail" color="textSecondary">
         {description}
       </Text>
-      {note ? <Text variant="detail">{t('activity.note', { note })}</Text> : null}
+      {note ? <Text variant="detail">{i18n.t('activity.note', { note })}</Text> : null}
       {(isUndone || isPending) && (
         <ChipRow>
-          {isUndone && <Chip tone="neutral" icon="arrow-undo" label={t('activity.undone')} />}
+          {isUndone && <Chip tone="neutral" icon="arrow-undo" label={i18n.t('activity.undone')} />}
           {isPending && <PendingChip />}
         </ChipRow>
       )}
@@ -85,12 +84,12 @@ export const ActivityRow = memo(function ActivityRow({
       {/* Overlays the row as its sibling, because screen readers skip a nested button. */}
       {onUndo && (
         <Touchable
-          aria-label={t('activity.undoLabel', { name: itemName, description })}
+          aria-label={i18n.t('activity.undoLabel', { name: itemName, description })}
           onPress={() => onUndo([entry.id])}
           style={styles.undo}
         >
           <Text variant="captionStrong" color="goldText">
-            {t('common.undo')}
+            {i18n.t('common.undo')}
           </Text>
         </Touchable>
       )}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
+import { i18n } from '@/i18n/i18n';
 import type { Tone } from '@/styles/tokens/colors';
 import type { ItemState } from '@/types/models';
 
@@ -20,9 +20,8 @@ export const ItemStatusChip = memo(function ItemStatusChip({
   state,
   holderName,
 }: ItemStatusChipProps): ReactElement {
-  const { t } = useTranslation();
   const label = holderName
-    ? t('common.onLoanTo', { name: holderName })
-    : t(`common.itemState.${state}`);
+    ? i18n.t('common.onLoanTo', { name: holderName })
+    : i18n.t(`common.itemState.${state}`);
   return <Chip label={label} tone={STATE_TONES[state]} />;
 });

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { ListRow, type RowPosition } from '@/components/ui/ListRow';
 import type { AttendeeChoice } from '@/domain/attendeeChoices';
+import { i18n } from '@/i18n/i18n';
 
 interface AttendeeChoiceRowProps extends RowPosition {
   choice: AttendeeChoice;
@@ -19,14 +19,13 @@ export const AttendeeChoiceRow = memo(function AttendeeChoiceRow({
   onPress,
   ...position
 }: AttendeeChoiceRowProps): ReactElement {
-  const { t } = useTranslation();
   const isRadio = isSelected !== undefined;
   return (
     <ListRow
       role={isRadio ? 'radio' : 'button'}
       aria-checked={isSelected}
       title={choice.name}
-      subtitle={t('loans.holding', { count: choice.heldItemCount })}
+      subtitle={i18n.t('loans.holding', { count: choice.heldItemCount })}
       leading={<Avatar name={choice.attendee.name} />}
       trailing={isSelected && <CheckMark isChecked shape="circle" />}
       hasChevron={!isRadio}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { ModeSummary } from './ModeSummary';
 import type { ScannerLayoutProps } from './types';
 
 /** The panel under a full-screen viewfinder. */
-export function ScannerPanel({
+export const ScannerPanel = memo(function ScannerPanel({
   view,
   modeState,
 }: Pick<ScannerLayoutProps, 'view' | 'modeState'>): ReactElement {
@@ -44,7 +44,7 @@ export function ScannerPanel({
       ) : null}
     </View>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

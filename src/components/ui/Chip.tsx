@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/contexts/ThemeContext';
+import { useStyles } from '@/hooks/useStyles';
+import { createBackgroundStyles } from '@/styles/colorStyles';
 import type { Tone } from '@/styles/tokens/colors';
 import { RADIUS, SPACING } from '@/styles/tokens/layout';
 import { scaleLineCount } from '@/styles/tokens/typography';
@@ -17,13 +18,13 @@ interface ChipProps {
 }
 
 export const Chip = memo(function Chip({ label, tone, icon }: ChipProps): ReactElement {
-  const { colors } = useTheme();
+  const backgrounds = useStyles(createBackgroundStyles);
   return (
-    <View style={[styles.chip, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View style={[styles.chip, backgrounds[`${tone}Tint`]]}>
       {icon ? (
         <Icon name={icon} size={14} color={tone} />
       ) : (
-        <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
+        <View style={[styles.dot, backgrounds[tone]]} />
       )}
       <Text
         variant="captionStrong"

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/contexts/ThemeContext';
+import { useStyles } from '@/hooks/useStyles';
+import { createBackgroundStyles } from '@/styles/colorStyles';
 import type { Tone } from '@/styles/tokens/colors';
 import { RADIUS } from '@/styles/tokens/layout';
 
@@ -20,13 +21,14 @@ export const IconTile = memo(function IconTile({
   size = 44,
   isRound = false,
 }: IconTileProps): ReactElement {
-  const { colors } = useTheme();
+  const backgrounds = useStyles(createBackgroundStyles);
   return (
     <View
       style={[
         styles.tile,
         isRound && styles.round,
-        { width: size, height: size, backgroundColor: colors[`${tone}Tint`] },
+        backgrounds[`${tone}Tint`],
+        { width: size, height: size },
       ]}
     >
       <Icon name={icon} size={size / 2} color={tone} />

@@ -6,7 +6,7 @@ import type { Theme } from '@/styles/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/styles/tokens/layout';
 
 import { Icon } from './Icon';
-import { RowContent, type RowContentProps } from './RowContent';
+import { RowCells, type RowContentProps } from './RowContent';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowPosition {
@@ -54,7 +54,7 @@ export function ListRow({
     isHighlighted && styles.highlighted,
   ];
   const content = (
-    <RowContent
+    <RowCells
       title={title}
       subtitle={subtitle}
       leading={leading}
@@ -66,7 +66,7 @@ export function ListRow({
       }
     >
       {children}
-    </RowContent>
+    </RowCells>
   );
 
   if (!onPress) return <View style={rowStyle}>{content}</View>;
@@ -85,7 +85,9 @@ export function ListRow({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: {
-      justifyContent: 'center',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
       minHeight: CONTROL_HEIGHT.regular,
       padding: SPACING.md,
       borderWidth: 1,

@@ -15,8 +15,17 @@ export interface RowContentProps {
   children?: ReactNode;
 }
 
-/** The layout of a row, without a surface: for cards, sheet headers and `ListRow`. */
-export function RowContent({
+/** The layout of a row, without a surface: for cards and sheet headers. */
+export function RowContent(cellProps: RowContentProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <RowCells {...cellProps} />
+    </View>
+  );
+}
+
+/** The cells of a row, for a parent with a horizontal layout. */
+export function RowCells({
   title,
   subtitle,
   leading,
@@ -25,7 +34,7 @@ export function RowContent({
 }: RowContentProps): ReactElement {
   const lineCount = scaleLineCount(2);
   return (
-    <View style={styles.row}>
+    <>
       {leading}
       <View style={styles.body}>
         <Text variant="bodyStrong" numberOfLines={lineCount}>
@@ -44,7 +53,7 @@ export function RowContent({
         {children}
       </View>
       {trailing}
-    </View>
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
-import type { Theme } from '@/styles/theme';
+import { createTextColorStyles } from '@/styles/colorStyles';
 import type { ColorName } from '@/styles/tokens/colors';
 import { MONOSPACE_FONT, type TextVariant, TYPOGRAPHY } from '@/styles/tokens/typography';
 
@@ -23,7 +23,7 @@ export const Text = memo(function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const colorStyles = useStyles(createStyles);
+  const colorStyles = useStyles(createTextColorStyles);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
@@ -46,9 +46,3 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
   monospace: { fontFamily: MONOSPACE_FONT },
 });
-
-// The web app converts an inline style on every render, and a created one only once.
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create(
-    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-  );

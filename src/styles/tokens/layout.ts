@@ -9,6 +9,9 @@ export type ControlSize = keyof typeof CONTROL_HEIGHT;
 /** The minimum width of a screen's main button on a desktop, where it does not fill the footer. */
 export const DESKTOP_ACTION_WIDTH = 140;
 
+/** The height of a toast with its margins. */
+export const TOAST_CLEARANCE = 88;
+
 export const BREAKPOINTS = { tablet: 768, desktop: 1024, largeDesktop: 1260 } as const;
 
 /** Below this window height, illustrations shrink to leave room for text and buttons. */

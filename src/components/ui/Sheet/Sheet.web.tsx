@@ -8,15 +8,12 @@ import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
-import { RADIUS, SHADOWS, SPACING } from '@/styles/tokens/layout';
+import { RADIUS, SHADOWS, SPACING, TOAST_CLEARANCE } from '@/styles/tokens/layout';
 
 import { IconButton } from '../IconButton';
 import { SHEET_MAX_WIDTH, SheetBody } from './SheetBody';
 import type { SheetProps } from './types';
 import { useFocusReturn } from './useFocusReturn';
-
-/** Leaves room above the dialog for a toast, which would otherwise cover its heading. */
-const TOP_CLEARANCE = 88;
 
 /** A dialog that traps focus and closes on Escape. A narrow window docks it at the bottom. */
 export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement | null {
@@ -34,7 +31,8 @@ export function Sheet<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEle
           onClick={() => onClose()}
           style={{ position: 'absolute', inset: 0, background: backdropColor }}
         />
-        <View style={[styles.panel, isWide && styles.centeredPanel]}>
+        {/* Takes the initial focus, so that the Enter of a keyboard scanner presses no button. */}
+        <View tabIndex={-1} style={[styles.panel, isWide && styles.centeredPanel]}>
           <SheetBody
             {...bodyProps}
             closeButton={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
@@ -51,7 +49,7 @@ const createStyles = ({ colors }: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'flex-end',
-      paddingTop: TOP_CLEARANCE,
+      paddingTop: TOAST_CLEARANCE,
     },
     centered: { justifyContent: 'center', paddingTop: 0 },
     panel: {
@@ -63,6 +61,8 @@ const createStyles = ({ colors }: Theme) =>
       borderTopRightRadius: RADIUS.sheet,
       backgroundColor: colors.card,
       boxShadow: SHADOWS.floating,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
     },
     centeredPanel: {
       maxHeight: '85%',

@@ -1,7 +1,7 @@
 import { createAnimations } from '@tamagui/animations-reanimated';
 import { createTamagui, TamaguiProvider } from '@tamagui/core';
-import { Toast } from '@tamagui/toast';
-import type { ReactElement } from 'react';
+import { Toast, toast as toastApi, useToasts } from '@tamagui/toast';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,15 @@ const tamaguiConfig = createTamagui({
   tokens: { color: {}, radius: {}, size: { true: 0 }, space: { true: 0 }, zIndex: {} },
 });
 
+/** Dismisses a toast once a newer one is mounted. A dismissal cannot be part of a transition. */
+function ReplacedToastDismisser(): null {
+  const { toasts } = useToasts();
+  useEffect(() => {
+    for (const toast of toasts.slice(1)) if (!toast.delete) toastApi.dismiss(toast.id);
+  }, [toasts]);
+  return null;
+}
+
 export function ToastHost(): ReactElement {
   const { t } = useTranslation();
   const { edge, offset } = useActiveToastPlacement();
@@ -52,6 +61,7 @@ export function ToastHost(): ReactElement {
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
       <Toast position={`${edge}-center`} visibleToasts={1} {...WEB_ROOT_PROPS}>
+        <ReplacedToastDismisser />
         <Toast.Viewport
           label={t('common.notifications')}
           offset={{ [edge]: offset, left: sideOffset, right: sideOffset }}
