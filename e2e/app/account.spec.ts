@@ -5,6 +5,11 @@ import { createAccount } from '../support/accounts';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
+async function signOut(page) {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
 test('resets a password with the code that the worker mails, and signs in', async ({ page }) => {
   const { email } = (await createAccount()).credentials;
   await page.goto('/reset-password');
@@ -29,11 +34,24 @@ test('signs out every tab, and leaves nothing of the user in the browser', async
   await otherTab.getByText('50mm f/1.8').waitFor();
   await page.goto('/settings');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await expect(page).toHaveURL('/sign-in');
   await expect(otherTab).toHaveURL('/sign-in');
   const storageState = await context.storageState({ indexedDB: true });
   expect(JSON.stringify(storageState)).not.toContain(account.session.user.id);
+});
+
+test('signs out without the browser refusing to clear its cache', async ({ account, page }) => {
+  await page.goto('/settings');
+  await page.getByText(account.credentials.email).waitFor();
+  const requestPromise = page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith('/auth/logout'),
+  );
+
+  await signOut(page);
+  await requestPromise;
+
+  const messages = await page.consoleMessages();
+  expect(messages.filter((message) => message.type() === 'error')).toEqual([]);
 });

@@ -51,6 +51,8 @@ def create_app(settings: Settings, apple_client: AppleClient, celery_app: Celery
     app.add_middleware(
         CORSMiddleware,
         allow_origins=[settings.web_origin] if settings.web_origin else [],
+        # For Clear-Site-Data. The API sets and reads no cookie.
+        allow_credentials=True,
         allow_methods=["*"],
         allow_headers=["*"],
         max_age=PREFLIGHT_MAX_AGE_SECONDS,

@@ -1,6 +1,6 @@
 import type { Account, Entitlement } from '@/types/models';
 
-import { type ApiClient, sendRequest } from './apiClient';
+import { type ApiClient, CACHE_CLEARING_CONFIG, sendRequest } from './apiClient';
 import { hasFields, isNoContent } from './responseValidators';
 
 const isAccount = hasFields('id', 'entitlement');
@@ -15,5 +15,9 @@ export function updateEntitlement(api: ApiClient, data: Entitlement): Promise<Ac
 }
 
 export async function deleteAccount(api: ApiClient): Promise<void> {
-  await sendRequest(api, { method: 'delete', url: '/account' }, isNoContent);
+  await sendRequest(
+    api,
+    { method: 'delete', url: '/account', ...CACHE_CLEARING_CONFIG },
+    isNoContent,
+  );
 }

@@ -10,6 +10,9 @@ import { type ApiProblem, ApiRequestError, classifyErrorResponse } from './apiPr
 const REQUEST_TIMEOUT_MS = 15_000;
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 
+/** A browser obeys `Clear-Site-Data` from another origin only if the request has credentials. */
+export const CACHE_CLEARING_CONFIG: AxiosRequestConfig = { withCredentials: true };
+
 export type ApiClient = AxiosInstance;
 
 /** Whether a successful response has the shape that the API gives it. */

@@ -5,7 +5,7 @@ import type {
   ResetConfirmRequest,
 } from '@/types/models';
 
-import { type ApiClient, sendRequest } from './apiClient';
+import { type ApiClient, CACHE_CLEARING_CONFIG, sendRequest } from './apiClient';
 import { hasFields, hasStatus, isNoContent } from './responseValidators';
 
 const isAuthSession = hasFields('token', 'user');
@@ -34,5 +34,9 @@ export function confirmPasswordReset(
 }
 
 export async function logOut(api: ApiClient): Promise<void> {
-  await sendRequest(api, { method: 'post', url: '/auth/logout' }, isNoContent);
+  await sendRequest(
+    api,
+    { method: 'post', url: '/auth/logout', ...CACHE_CLEARING_CONFIG },
+    isNoContent,
+  );
 }
