@@ -33,7 +33,7 @@ export class Puller {
     const cached = events.get(eventId);
     const isClosed = eventList.eventsById.get(eventId)?.status === 'closed';
     // The list decides whether a closed event that is not in use is worth downloading.
-    if (isClosed && !cached) this.requestEventList();
+    if (revision === null || (isClosed && !cached)) this.requestEventList();
     else if (cached?.cursor !== revision) this.requestEvent(eventId);
   }
 

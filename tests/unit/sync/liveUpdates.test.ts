@@ -45,6 +45,16 @@ it('removes an event when a message says that it was deleted', async () => {
   expect(device.client.views.getEvents()).toEqual([]);
 });
 
+it('requests no changes of an event that a message reports as deleted', async () => {
+  const { account, device, eventId, socket } = await startLiveWorkshop();
+  await deleteEvent(account.api, eventId);
+
+  socket.receive({ eventId, revision: null });
+  await device.waitUntilIdle();
+
+  expect(device.requests.map(({ route }) => route)).toEqual(['GET /events', 'GET /inventory']);
+});
+
 it('catches up after the socket reconnects', async () => {
   const { account, device, eventId, socket } = await startLiveWorkshop();
   socket.close();
