@@ -22,3 +22,19 @@ test('keeps the scroll position of a list while another screen covers it', async
 test('keeps a covered list virtualised', async ({ page }) => {
   expect(await page.getByText(/^Lens \d+$/).count()).toBeLessThan(60);
 });
+
+test('gives screen readers recycled rows in their order', async ({ page, context }) => {
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Lens 50 Available' }).hover();
+  await page.mouse.wheel(0, -600);
+  await page.getByRole('button', { name: 'Lens 40 Available' }).waitFor();
+
+  const devTools = await context.newCDPSession(page);
+  const { nodes } = await devTools.send('Accessibility.getFullAXTree');
+
+  const rowNumbers = nodes.flatMap(
+    ({ name }) => name?.value?.match(/^Lens (\d+) Available$/)?.[1] ?? [],
+  );
+  expect(rowNumbers).toContain('40');
+  expect(rowNumbers).toEqual(rowNumbers.toSorted((left, right) => left - right));
+});

@@ -1,14 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { View, type ViewProps } from 'react-native';
+
+import { getIds } from '@/utils/collections';
 
 function getRowIndex(cell: Element): number {
   return Number(cell.getAttribute('data-row-index'));
 }
 
+function listCellContainers(): Element[] {
+  const firstCells = document.querySelectorAll('[data-row-index]:first-child');
+  return [...firstCells].flatMap((cell) => cell.parentElement ?? []);
+}
+
+function listCellsInRowOrder(container: Element): Element[] {
+  return [...container.children].sort((left, right) => getRowIndex(left) - getRowIndex(right));
+}
+
+function updateReadingOrder(): void {
+  for (const emptyContainer of document.querySelectorAll('[aria-owns]:empty')) {
+    emptyContainer.removeAttribute('aria-owns');
+  }
+  for (const container of listCellContainers()) {
+    container.setAttribute('aria-owns', getIds(listCellsInRowOrder(container)).join(' '));
+  }
+}
+
 function sortCells(container: Element): void {
-  const cells = [...container.children].sort(
-    (left, right) => getRowIndex(left) - getRowIndex(right),
-  );
+  const cells = listCellsInRowOrder(container);
   if (cells.every((cell, index) => cell === container.children[index])) return;
   // An element that is moved loses the focus, so the other cells move around the focused one.
   const anchorIndex = Math.max(
@@ -20,18 +38,21 @@ function sortCells(container: Element): void {
 }
 
 function sortListsOnTab(event: KeyboardEvent): void {
-  if (event.key !== 'Tab') return;
-  document.querySelectorAll(':has(> [data-row-index])').forEach(sortCells);
+  if (event.key === 'Tab') listCellContainers().forEach(sortCells);
 }
 
 document.addEventListener('keydown', sortListsOnTab, { capture: true });
 
 function IndexedCell({ index, ...viewProps }: ViewProps & { index: number }): ReactElement {
-  return <View {...viewProps} {...{ dataSet: { rowIndex: index } }} />;
+  return <View id={useId()} {...viewProps} {...{ dataSet: { rowIndex: index } }} />;
 }
 
 /**
- * Tab follows the DOM order, which stops matching the rows' order once FlashList recycles or sorts
- * them. Each cell carries its index, so that the cells can be sorted just before the focus moves.
+ * Tab and screen readers follow the DOM order, which stops matching the rows' order once FlashList
+ * recycles them. Moving a cell would cancel a click on it, so cells move only just before the focus
+ * does, and screen readers get the order from `aria-owns`.
  */
-export const LIST_FOCUS_PROPS = { CellRendererComponent: IndexedCell };
+export const LIST_FOCUS_PROPS = {
+  CellRendererComponent: IndexedCell,
+  onCommitLayoutEffect: updateReadingOrder,
+};
