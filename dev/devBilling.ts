@@ -7,15 +7,18 @@ import type { ApiClient } from '@/services/apiClient';
 import { getUserKeyPrefix } from '@/sync/storageKeys';
 import type { Entitlement, Plan } from '@/types/models';
 
-import { createFakeBilling, type FakeBillingState } from './fakeBilling';
+import { createFakeBilling, FAKE_BILLING_STATES } from './fakeBilling';
 
 interface Stores {
   storage: KeyValueStorage;
   secretStore: SecretStore;
 }
 
+/** `web_app` is `from_account` without a store, as in the production web app. */
+export const BILLING_OVERRIDE_STATES = ['from_account', 'web_app', ...FAKE_BILLING_STATES] as const;
+
 export interface BillingOverride {
-  state: FakeBillingState | 'from_account';
+  state: (typeof BILLING_OVERRIDE_STATES)[number];
   plan?: Plan;
 }
 
@@ -43,10 +46,12 @@ export async function writeBillingOverride(
  */
 export function createDevBilling(api: ApiClient, stores: Stores): Billing {
   const defaultBilling = createFakeBilling('never_subscribed');
+  let canPurchase = true;
 
   async function loadOverriddenBilling(): Promise<Billing | null> {
     const { state, plan } = await readBillingOverride(stores);
-    return state === 'from_account' ? null : createFakeBilling(state, plan);
+    canPurchase = state !== 'web_app';
+    return state === 'from_account' || state === 'web_app' ? null : createFakeBilling(state, plan);
   }
 
   async function getEntitlement(): Promise<Entitlement> {
@@ -55,7 +60,9 @@ export function createDevBilling(api: ApiClient, stores: Stores): Billing {
   }
 
   return {
-    canPurchase: true,
+    get canPurchase() {
+      return canPurchase;
+    },
     managementUrl: defaultBilling.managementUrl,
     getEntitlement,
     restore: getEntitlement,

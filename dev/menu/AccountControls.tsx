@@ -7,8 +7,12 @@ import { useSession } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { logIn } from '@/services/authService';
 
-import { type BillingOverride, readBillingOverride, writeBillingOverride } from '../devBilling';
-import { FAKE_BILLING_STATES } from '../fakeBilling';
+import {
+  BILLING_OVERRIDE_STATES,
+  type BillingOverride,
+  readBillingOverride,
+  writeBillingOverride,
+} from '../devBilling';
 import { OptionChips } from './OptionChips';
 
 /** Seeded by the server's development entry point. */
@@ -55,7 +59,7 @@ function BillingChips({ onChange }: AccountControlsProps): ReactElement {
   return (
     <OptionChips
       label="Billing"
-      values={['from_account', ...FAKE_BILLING_STATES]}
+      values={BILLING_OVERRIDE_STATES}
       value={state}
       onChange={changeState}
     />

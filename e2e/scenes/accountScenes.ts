@@ -87,6 +87,11 @@ export const ACCOUNT_SCENES: SceneGroups = {
       text: 'Plans aren’t available',
     },
     {
+      name: 'web-app',
+      steps: [setBillingState('web app')],
+      text: 'Subscribe on your phone',
+    },
+    {
       name: 'renewal-warning',
       steps: [
         addEvent({ startDate, endDate }),
