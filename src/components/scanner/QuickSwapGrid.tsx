@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { AttendeeChoice } from '@/domain/attendeeChoices';
+import { useLayout } from '@/hooks/useLayout';
 import { RADIUS, SPACING } from '@/styles/tokens/layout';
 
 const MAX_CHOICE_COUNT = 8;
-const MAX_FONT_SCALE_FOR_FOUR_COLUMNS = 1.3;
 
 interface QuickSwapGridProps {
   choices: readonly AttendeeChoice[];
@@ -18,7 +18,7 @@ interface QuickSwapGridProps {
 
 export function QuickSwapGrid({ choices, onPick }: QuickSwapGridProps): ReactElement | null {
   const { t } = useTranslation();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_FOUR_COLUMNS;
+  const { hasLargeText } = useLayout();
   if (choices.length === 0) return null;
 
   return (

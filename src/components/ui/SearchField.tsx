@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLayout } from '@/hooks/useLayout';
+
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 
 interface SearchFieldProps extends InputProps {
-  /** Also the accessible name. */
+  /** Also the accessible name. Large text shows only "Search", which fits. */
   placeholder: string;
   value: string;
   onChangeText: (query: string) => void;
@@ -13,6 +15,7 @@ interface SearchFieldProps extends InputProps {
 
 export function SearchField(inputProps: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -31,6 +34,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
       autoCorrect={false}
       enterKeyHint="search"
       {...inputProps}
+      placeholder={hasLargeText ? t('common.search') : inputProps.placeholder}
     />
   );
 }

@@ -17,6 +17,7 @@ export const common = {
   notifications: 'Notifications',
   chooseDate: 'Choose a date',
   clearField: 'Clear {{label}}',
+  search: 'Search',
   clearSearch: 'Clear search',
   selectAll: 'Select all',
   selectNone: 'Select none',

@@ -23,7 +23,7 @@ export const events = {
   editor: {
     editTitle: 'Edit event',
     name: 'Name',
-    namePlaceholder: 'Workshop, tour or photo walk',
+    namePlaceholder: 'Workshop or tour',
     startDate: 'Start date',
     endDate: 'End date',
     notes: 'Notes',

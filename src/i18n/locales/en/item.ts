@@ -45,7 +45,7 @@ export const item = {
   onLoan: { title: 'This item is on loan', confirm: 'Check it in' },
   editor: {
     newTitle: 'New item',
-    namePlaceholder: 'For example, 50mm f/1.8',
+    namePlaceholder: 'e.g. 50mm f/1.8',
     notesPlaceholder: 'Hood, caps, marks to know about',
     duplicateName:
       'You already have an item called “{{name}}”. Their label codes will tell them apart.',
