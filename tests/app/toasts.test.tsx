@@ -1,6 +1,7 @@
 import { toast } from '@tamagui/toast';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
+import { showToast } from '@/platform/feedback';
 import { logOut } from '@/services/authService';
 import { findSignInScreen } from '@tests/support/accountFlows';
 import { pressButton } from '@tests/support/interactions';
@@ -26,6 +27,15 @@ describe('the toast of a handover', () => {
     await pressButton('Undo');
 
     expect(await screen.findByText('On loan – Dana')).toBeOnTheScreen();
+  });
+
+  it('is removed by the next toast', async () => {
+    await checkInOffline();
+
+    act(() => showToast({ tone: 'success', title: 'Flash scanned' }));
+
+    await waitForElementToBeRemoved(() => screen.getByText('Tripod checked in'));
+    expect(screen.getByText('Flash scanned')).toBeOnTheScreen();
   });
 
   it('is dismissed when the session is revoked', async () => {
