@@ -21,7 +21,7 @@ export interface Scene {
   steps: Step[];
   /** Visible once the scene has been reached. */
   text: string | RegExp;
-  /** Run at desktop width: reopens a sheet that the resize closed, or uses a desktop control. */
+  /** Run at desktop width, for a control that only the desktop layout has. */
   desktopStep?: Step;
 }
 

@@ -9,6 +9,8 @@ import {
   NarrowLabelSheetLayout,
   WideLabelSheetLayout,
 } from '@/components/labels/LabelSheetLayouts';
+import { OffsetSheet } from '@/components/labels/OffsetSheet';
+import { PaperSheet } from '@/components/labels/PaperSheet';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -56,6 +58,7 @@ function LabelSheet({
   );
   const selection = useSelection(getIds(initialItems));
   const selectedItems = items.filter((item) => selection.selectedIds.has(item.id));
+  const [openSheet, setOpenSheet] = useState<'paper' | 'offset' | null>(null);
   const [isChoosingItems, setIsChoosingItems] = useState(false);
   usePreventRemove(isChoosingItems, () => setIsChoosingItems(false));
 
@@ -84,7 +87,14 @@ function LabelSheet({
       </Screen>
     );
   }
-  const layoutProps = { items, selectedItems, preferencesState };
+  const layoutProps = {
+    items,
+    selectedItems,
+    preferencesState,
+    onPaperPress: () => setOpenSheet('paper'),
+    onOffsetPress: () => setOpenSheet('offset'),
+  };
+  const sheetProps = { preferencesState, onClose: () => setOpenSheet(null) };
   return (
     <Screen
       {...screenProps}
@@ -101,6 +111,8 @@ function LabelSheet({
       ) : (
         <NarrowLabelSheetLayout {...layoutProps} onChooseItems={() => setIsChoosingItems(true)} />
       )}
+      {openSheet === 'paper' && <PaperSheet {...sheetProps} />}
+      {openSheet === 'offset' && <OffsetSheet {...sheetProps} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ConflictPromptProvider } from '@/components/sync/ConflictPrompt';
 import { PausedWhileHidden } from '@/components/ui/PausedWhileHidden';
 import { ResourceFallback } from '@/components/ui/ResourceFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -16,10 +17,13 @@ interface EventLoaderProps {
 
 export function EventLoader({ eventId, title, children }: EventLoaderProps): ReactElement {
   const resource = useEventView(eventId);
-  const content = resource.status === 'ready' ? children(resource.data) : null;
+  const view = resource.data;
+  const content = view && children(view);
   return (
     <PausedWhileHidden>
-      {content ?? (
+      {content ? (
+        <ConflictPromptProvider view={view}>{content}</ConflictPromptProvider>
+      ) : (
         <Screen title={title} contentWidth="wide">
           <ResourceFallback resource={resource} />
         </Screen>

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckableRow } from '@/components/ui/CheckableRow';
-import { MenuSheet } from '@/components/ui/MenuSheet';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SettingRow } from '@/components/ui/SettingRow';
 import type { ImportOptions, ImportPreview } from '@/types/imports';
 import type { ImportField } from '@/types/models';
 
-import { ColumnSheet } from './ColumnSheet';
 import { getColumnName } from './describeImport';
+import type { ImportSetting } from './ImportSettingSheet';
 
 interface ColumnSettingsProps {
   preview: ImportPreview;
@@ -18,6 +17,7 @@ interface ColumnSettingsProps {
   /** Starts with only the fields that have a column, to leave room for the rows. */
   isCollapsible: boolean;
   onChange: (options: ImportOptions) => void;
+  onSettingPress: (setting: ImportSetting) => void;
 }
 
 export function ColumnSettings({
@@ -25,10 +25,10 @@ export function ColumnSettings({
   isDisabled,
   isCollapsible,
   onChange,
+  onSettingPress,
 }: ColumnSettingsProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(!isCollapsible);
-  const [openSheet, setOpenSheet] = useState<ImportField | 'worksheet' | null>(null);
   const { columns, mapping, hasHeader, worksheets } = preview;
   const worksheet = preview.worksheet ?? undefined;
   const hasWorksheetRow = worksheets.length > 1;
@@ -42,11 +42,6 @@ export function ColumnSettings({
       .flatMap((index) => columns.filter((column) => column.index === index))
       .map(getColumnName);
     return names.join(' + ') || t('imports.columns.unused');
-  }
-
-  function changeColumns(field: ImportField, indexes: number[]): void {
-    setOpenSheet(null);
-    onChange({ worksheet, hasHeader, mapping: { ...mapping, [field]: indexes } });
   }
 
   const toggleAction = {
@@ -65,7 +60,7 @@ export function ColumnSettings({
           isFirst
           title={t('imports.columns.worksheet')}
           value={worksheet ?? ''}
-          onPress={() => setOpenSheet('worksheet')}
+          onPress={() => onSettingPress('worksheet')}
         />
       )}
       {fields.map((field, index) => (
@@ -75,7 +70,7 @@ export function ColumnSettings({
           isLast={index === fields.length - 1 && !hasHeaderRow}
           title={t(`imports.fields.${field}`)}
           value={describeColumns(field)}
-          onPress={() => setOpenSheet(field)}
+          onPress={() => onSettingPress(field)}
         />
       ))}
       {hasHeaderRow && (
@@ -84,26 +79,6 @@ export function ColumnSettings({
           isChecked={hasHeader}
           title={t('imports.columns.hasHeader')}
           onPress={() => onChange({ worksheet, hasHeader: !hasHeader })}
-        />
-      )}
-      {openSheet === 'worksheet' && (
-        <MenuSheet
-          title={t('imports.columns.worksheet')}
-          actions={worksheets.map((name) => ({
-            icon: name === worksheet ? 'checkmark' : 'grid-outline',
-            label: name,
-            onPress: () => onChange({ worksheet: name }),
-          }))}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet !== null && openSheet !== 'worksheet' && (
-        <ColumnSheet
-          field={openSheet}
-          columns={columns}
-          initialIndexes={mapping[openSheet] ?? []}
-          onSubmit={(indexes) => changeColumns(openSheet, indexes)}
-          onClose={() => setOpenSheet(null)}
         />
       )}
     </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,7 @@ import { ColumnSettings } from './ColumnSettings';
 import { ImportBanners } from './ImportBanners';
 import { ImportFileRow } from './ImportFileRow';
 import { ImportRowList } from './ImportRowList';
+import { type ImportSetting, ImportSettingSheet } from './ImportSettingSheet';
 
 interface ImportPreviewStepProps {
   view: EventView;
@@ -36,6 +37,7 @@ export function ImportPreviewStep({
   const { isDesktop } = useLayout();
   const { kind } = preview;
   const { failure, isReading } = session;
+  const [openSetting, setOpenSetting] = useState<ImportSetting | null>(null);
   const plan = useImportPlan(view, preview, (count) => {
     showToast({ tone: 'success', title: t(`common.added.${kind}`, { count }) });
     navigation.goBack();
@@ -56,6 +58,7 @@ export function ImportPreviewStep({
         isDisabled={isReading}
         isCollapsible={!isDesktop}
         onChange={session.applyOptions}
+        onSettingPress={setOpenSetting}
       />
     </View>
   );
@@ -94,6 +97,14 @@ export function ImportPreviewStep({
           />
         </View>
       </View>
+      {openSetting && (
+        <ImportSettingSheet
+          setting={openSetting}
+          preview={preview}
+          onChange={session.applyOptions}
+          onClose={() => setOpenSetting(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -19,12 +19,16 @@ interface LayoutProps {
   items: readonly Item[];
   selectedItems: readonly Item[];
   preferencesState: PrintPreferencesState;
+  onPaperPress: () => void;
+  onOffsetPress: () => void;
 }
 
 export function NarrowLabelSheetLayout({
   items,
   selectedItems,
   preferencesState,
+  onPaperPress,
+  onOffsetPress,
   onChooseItems,
 }: LayoutProps & { onChooseItems: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -41,10 +45,10 @@ export function NarrowLabelSheetLayout({
           })}
           onPress={onChooseItems}
         />
-        <PaperRow isLast preferencesState={preferencesState} />
+        <PaperRow isLast preferencesState={preferencesState} onPress={onPaperPress} />
       </View>
       <SheetPreview items={selectedItems} preferencesState={preferencesState} />
-      <PositionRows isFirst preferencesState={preferencesState} />
+      <PositionRows isFirst preferencesState={preferencesState} onOffsetPress={onOffsetPress} />
     </ScrollContent>
   );
 }
@@ -53,6 +57,8 @@ export function WideLabelSheetLayout({
   items,
   selectedItems,
   preferencesState,
+  onPaperPress,
+  onOffsetPress,
   selection,
 }: LayoutProps & { selection: Selection }): ReactElement {
   const [previewSize, setPreviewSize] = useState<LayoutRectangle>();
@@ -63,8 +69,8 @@ export function WideLabelSheetLayout({
           <View style={styles.settings}>
             <LabelSizeControl preferencesState={preferencesState} />
             <View>
-              <PaperRow isFirst preferencesState={preferencesState} />
-              <PositionRows preferencesState={preferencesState} />
+              <PaperRow isFirst preferencesState={preferencesState} onPress={onPaperPress} />
+              <PositionRows preferencesState={preferencesState} onOffsetPress={onOffsetPress} />
             </View>
           </View>
         </ItemSelectionList>

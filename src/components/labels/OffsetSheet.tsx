@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Point } from '@/documents/labels/labelStocks';
 import { MAX_OFFSET_MM } from '@/documents/printPreferences';
+import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 
 import { Stepper } from './Stepper';
 
@@ -26,19 +27,20 @@ const DIRECTION_ICONS = {
 } as const;
 
 interface OffsetSheetProps {
-  offset: Point;
-  onChange: (offset: Point) => void;
+  preferencesState: PrintPreferencesState;
   onClose: () => void;
 }
 
-export function OffsetSheet({ offset, onChange, onClose }: OffsetSheetProps): ReactElement {
+export function OffsetSheet({ preferencesState, onClose }: OffsetSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { offset } = preferencesState.preferences;
+  const setOffset = (value: Point): void => preferencesState.updatePreferences({ offset: value });
   const footer = (
     <ButtonRow>
       <Button
         variant="outline"
         label={t('labels.offset.reset')}
-        onPress={() => onChange({ x: 0, y: 0 })}
+        onPress={() => setOffset({ x: 0, y: 0 })}
       />
       <Button label={t('common.done')} onPress={onClose} />
     </ButtonRow>
@@ -69,7 +71,7 @@ export function OffsetSheet({ offset, onChange, onClose }: OffsetSheetProps): Re
                 icon: DIRECTION_ICONS[positive],
                 label: t(`labels.offset.move.${positive}`),
               }}
-              onChange={(value) => onChange({ ...offset, [axis]: value })}
+              onChange={(value) => setOffset({ ...offset, [axis]: value })}
             />
           </Field>
         );

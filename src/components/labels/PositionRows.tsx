@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,21 +7,21 @@ import { SettingRow } from '@/components/ui/SettingRow';
 import { getCellCount, LABEL_STOCKS } from '@/documents/labels/labelStocks';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 
-import { OffsetSheet } from './OffsetSheet';
 import { Stepper } from './Stepper';
 
 interface PositionRowsProps {
   preferencesState: PrintPreferencesState;
   isFirst?: boolean;
+  onOffsetPress: () => void;
 }
 
 /** The start cell and the printer offset. */
 export function PositionRows({
   preferencesState: { preferences, updatePreferences },
   isFirst,
+  onOffsetPress,
 }: PositionRowsProps): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { paper, labelSize, startCellIndex, offset } = preferences;
   return (
     <View>
@@ -45,15 +45,8 @@ export function PositionRows({
         isLast
         title={t('labels.offset.title')}
         value={t(offset.x || offset.y ? 'labels.offset.adjusted' : 'labels.offset.none')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onOffsetPress}
       />
-      {isSheetOpen && (
-        <OffsetSheet
-          offset={offset}
-          onChange={(value) => updatePreferences({ offset: value })}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </View>
   );
 }
