@@ -25,23 +25,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     values: { email: expiredUser?.email ?? '', password: '' },
   });
   const { signIn, isRunning, errorMessage, errorCode } = useSignIn(logIn);
-  const submit = handleSubmit(signIn);
+  const submitForm = handleSubmit(signIn);
+  const isLockedOut = errorCode === 'account_locked';
 
-  function openWithEmail(routeName: 'SignUp' | 'PasswordReset'): void {
+  function openScreenWithEmail(routeName: 'SignUp' | 'PasswordReset'): void {
     const email = getValues('email').trim();
     navigation.navigate(routeName, email ? { email } : undefined);
   }
 
-  const resetAction = {
-    label: t('signIn.resetPassword'),
-    onPress: () => openWithEmail('PasswordReset'),
-  };
   const footer = (
     <>
       <AuthPrompt
         question={t('signIn.signUpPrompt')}
         linkLabel={t('signIn.signUpLink')}
-        onPress={() => openWithEmail('SignUp')}
+        onPress={() => openScreenWithEmail('SignUp')}
       />
       {expiredUser && <RemoveUserDataButton userId={expiredUser.id} />}
     </>
@@ -57,13 +54,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       {expiredUser && <Banner title={t('expired.title')} message={t('expired.message')} />}
       <AppleSignIn />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
-      <PasswordField control={control} name="password" onSubmitEditing={submit} />
-      <ErrorBanner
-        message={errorMessage}
-        action={errorCode === 'account_locked' ? resetAction : undefined}
+      <PasswordField control={control} name="password" onSubmitEditing={submitForm} />
+      <ErrorBanner message={errorMessage} />
+      <Button label={t('signIn.title')} isLoading={isRunning} onPress={submitForm} />
+      <Button
+        variant={isLockedOut ? 'tonal' : 'link'}
+        label={t(isLockedOut ? 'signIn.resetPassword' : 'signIn.forgotPassword')}
+        onPress={() => openScreenWithEmail('PasswordReset')}
       />
-      <Button label={t('signIn.title')} isLoading={isRunning} onPress={submit} />
-      <Button variant="link" label={t('signIn.forgotPassword')} onPress={resetAction.onPress} />
     </AuthLayout>
   );
 }
