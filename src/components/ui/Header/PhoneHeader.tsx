@@ -35,6 +35,7 @@ export function PhoneHeader({
             align="center"
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.text}
           >
             {title}
           </Text>
@@ -45,6 +46,7 @@ export function PhoneHeader({
               align="center"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.text}
             >
               {subtitle}
             </Text>
@@ -71,7 +73,7 @@ const createStyles = ({ colors }: Theme) =>
       borderBottomColor: colors.gold,
       backgroundColor: colors.header,
     },
-    bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    bar: { flexDirection: 'row', alignItems: 'center' },
     buttons: {
       flexDirection: 'row',
       gap: SPACING.sm,
@@ -79,4 +81,6 @@ const createStyles = ({ colors }: Theme) =>
       minHeight: CONTROL_HEIGHT.small,
     },
     titles: { flex: 1 },
+    // A browser appends the ellipsis after centring the line, and clips it at the padding edge.
+    text: { paddingHorizontal: SPACING.sm },
   });
