@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import * as entitlementRules from '@/domain/entitlement';
 import { readStoredSession } from '@/platform/secrets/storedSession';
@@ -36,11 +36,16 @@ async function deleteAccount() {
 }
 
 describe('Settings', () => {
-  it('shows the account and its subscription', async () => {
+  it("shows the account's email", async () => {
     await launchInSettings();
 
     expect(await screen.findByText(CREDENTIALS.email)).toBeOnTheScreen();
-    expect(screen.getByText('Annual plan')).toBeOnTheScreen();
+  });
+
+  it('shows the status of the subscription', async () => {
+    await launchInSettings();
+
+    expect(await screen.findByText('Annual plan')).toBeOnTheScreen();
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
@@ -115,14 +120,33 @@ describe('signing out', () => {
     await expect(getAccount(phone.client)).rejects.toMatchObject({ status: 401 });
   });
 
-  it('warns about unsent changes and about being offline', async () => {
+  it('warns about unsent changes', async () => {
     await createEventOffline(await launchPhone(), 'Night Walk');
     await pressButton('Settings');
 
     await pressButton('Sign out');
 
     expect(await screen.findByText(/1 change hasn’t synced/)).toBeOnTheScreen();
-    expect(screen.getByText(/You can’t sign in again/)).toBeOnTheScreen();
+  });
+
+  it('announces the count of unsent changes to a screen reader', async () => {
+    await createEventOffline(await launchPhone(), 'Night Walk');
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      '1 change hasn’t synced. It will be lost if you sign out now.',
+    );
+  });
+
+  it('warns that signing in again needs a connection', async () => {
+    const phone = await launchInSettings();
+    await phone.setOnline(false);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/You can’t sign in again/)).toBeOnTheScreen();
   });
 
   it('works offline', async () => {

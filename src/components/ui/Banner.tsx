@@ -41,7 +41,8 @@ export function Banner({
     maxFontSizeMultiplier: isFullWidth ? MAX_HEADER_FONT_SCALE : undefined,
   };
   const isAlert = tone === 'danger';
-  useAnnouncement(isAlert ? message : undefined);
+  const fullText = title ? `${title} ${message}` : message;
+  useAnnouncement(isAlert ? fullText : undefined);
 
   return (
     <View
