@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { updateEvent } from '@/services/eventService';
 import { createErrorReply, createJsonReply } from '@dev/httpReplies';
 import { buildAttendeePreview, buildItemPreview } from '@tests/support/importPreviews';
 import { chooseMenuAction, pressButton, pressControl } from '@tests/support/interactions';
@@ -15,11 +16,13 @@ async function openImport(preview, eventOptions) {
   const { phone, event } = await launchInEvent(eventOptions);
   phone.replyToUpload.mockReturnValue(createJsonReply(preview));
   await chooseMenuAction(preview.kind === 'items' ? /Import gear/ : /Import people/);
-  return { phone, getStoredRecords: () => getServerRecords({ phone, event }) };
+  return { phone, event, getStoredRecords: () => getServerRecords({ phone, event }) };
 }
 
-async function chooseFile(size = 100) {
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///a.csv', name: 'a.csv', size }] });
+async function chooseFile(byteCount = 100) {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///a.csv', name: 'a.csv', size: byteCount }],
+  });
   await pressButton('Choose a file');
 }
 
@@ -95,6 +98,17 @@ describe('importing a file', () => {
     await pressButton('Done');
 
     expect(phone.replyToUpload.mock.lastCall[0].data.getAll('mapping')).toEqual(['{"name":[1]}']);
+  });
+
+  it('cannot be confirmed once another device has closed the event', async () => {
+    const { phone, event } = await openImport(buildAttendeePreview(PEOPLE));
+    await chooseFile();
+
+    await updateEvent(phone.client, event.id, { status: 'closed' });
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Add 2 people' })).toBeDisabled(),
+    );
   });
 
   it('names the cause when the server refuses the file', async () => {

@@ -77,7 +77,7 @@ export function ImportPreviewStep({
       mainAction={{
         icon: kind === 'items' ? 'add' : 'person-add-outline',
         label: t(`imports.${kind}.confirm`, { count: additionCount }),
-        disabled: additionCount === 0 || isOverLimit,
+        disabled: additionCount === 0 || isOverLimit || view.event.status === 'closed',
         isLoading: plan.isSaving || isReading,
         onPress: plan.confirmImport,
       }}
