@@ -42,7 +42,7 @@ export const auth = {
     hasCode: 'I already have a code',
     codeTitle: 'Check your email',
     codeSubtitle: 'The code works for 15 minutes.',
-    sentTo: 'If {{email}} has a Kitroll password, its code is on the way.',
+    sentTo: 'If {{email}} has a Kitroll password, a code is on its way.',
     code: 'Code',
     codeInvalid: 'Enter the {{length}} digits from the email',
     newPassword: 'New password',

@@ -105,6 +105,6 @@ export const imports = {
     cell_out_of_range:
       'There is something beyond row 10,000 or column 200. Copy only the list you need into a new file.',
     too_much_content:
-      'It holds more than Kitroll can read (20 MB unpacked, or 50 sheets, at most). Copy only the list you need into a new file.',
+      'This file has over 50 sheets, or over 20 MB of data once opened. Copy only the list you need into a new file.',
   },
 };

@@ -27,7 +27,7 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your events are removed from this device. Everything that has synced stays in your account.',
+      'Your events will be removed from this device. Everything that has synced stays in your account.',
     unsentTitle_one: '{{count, number}} change hasn’t synced.',
     unsentTitle_other: '{{count, number}} changes haven’t synced.',
     unsentMessage_one: 'It will be lost if you sign out now.',
