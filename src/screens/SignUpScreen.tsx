@@ -24,7 +24,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
     defaultValues: { email: route.params?.email ?? '', password: '' },
   });
   const { signIn, isRunning, errorMessage } = useSignIn(signUp);
-  const submit = handleSubmit(signIn);
+  const submitForm = handleSubmit(signIn);
   const footer = (
     <AuthPrompt
       question={t('signUp.signInPrompt')}
@@ -37,9 +37,9 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
     <AuthLayout title={t('signUp.title')} subtitle={t('signUp.subtitle')} footer={footer}>
       <AppleSignIn />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
-      <PasswordField isNew control={control} name="password" onSubmitEditing={submit} />
+      <PasswordField isNew control={control} name="password" onSubmitEditing={submitForm} />
       <ErrorBanner message={errorMessage} />
-      <Button label={t('signUp.submit')} isLoading={isRunning} onPress={submit} />
+      <Button label={t('signUp.submit')} isLoading={isRunning} onPress={submitForm} />
       <View>
         <Text variant="caption" color="textSecondary" align="center">
           {t('signUp.agreement')}

@@ -7,10 +7,10 @@ import { launchInEvent } from '@tests/support/phone';
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 async function openLabelSheet(items = ['Body A', 'Carbon tripod']) {
-  const workshop = await launchInEvent({ items });
+  const launchResult = await launchInEvent({ items });
   await pressButton('Print labels');
   await screen.findByRole('radio', { name: /Small/ });
-  return workshop;
+  return launchResult;
 }
 
 async function printLabels(phone, buttonName = /^Print \d+ label/) {
@@ -52,7 +52,7 @@ describe('Label sheet', () => {
     expect(await screen.findByRole('button', { name: 'Print 2 labels' })).toBeOnTheScreen();
   });
 
-  it('disables printing while no item is selected', async () => {
+  it.each(['Print labels', 'Share PDF'])('disables "%s" without a selection', async (name) => {
     await openLabelSheet();
     await pressButton(/^Items/);
 
@@ -60,7 +60,7 @@ describe('Label sheet', () => {
     await pressButton('Done');
 
     expect(screen.getByText('Choose at least one item to print.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
+    expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
   it('defaults to Letter paper in the United States', async () => {

@@ -24,11 +24,11 @@ export function ResetConfirmForm({ email }: { email: string }): ReactElement {
     defaultValues: { code: '', password: '' },
   });
   const { signIn, isRunning, errorMessage } = useSignIn(confirmPasswordReset);
-  const resend = useAsyncAction(async () => {
+  const resendAction = useAsyncAction(async () => {
     await requestPasswordReset(api, email);
     showToast({ tone: 'success', title: t('auth.reset.resent') });
   });
-  const submit = handleSubmit((fields) => signIn({ email, ...fields }));
+  const submitForm = handleSubmit((fields) => signIn({ email, ...fields }));
 
   return (
     <>
@@ -50,16 +50,16 @@ export function ResetConfirmForm({ email }: { email: string }): ReactElement {
         control={control}
         name="password"
         label={t('auth.reset.newPassword')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner message={errorMessage} />
-      <Button label={t('auth.reset.submit')} isLoading={isRunning} onPress={submit} />
-      <ErrorBanner message={resend.errorMessage} />
+      <Button label={t('auth.reset.submit')} isLoading={isRunning} onPress={submitForm} />
+      <ErrorBanner message={resendAction.errorMessage} />
       <Button
         variant="link"
         label={t('auth.reset.resend')}
-        isLoading={resend.isRunning}
-        onPress={resend.runAction}
+        isLoading={resendAction.isRunning}
+        onPress={resendAction.runAction}
       />
     </>
   );

@@ -31,7 +31,7 @@ export function ResetRequestForm({
     await requestPasswordReset(api, email);
     onContinue(email);
   });
-  const submit = handleSubmit(({ email }) => runAction(email));
+  const submitForm = handleSubmit(({ email }) => runAction(email));
 
   return (
     <>
@@ -40,10 +40,10 @@ export function ResetRequestForm({
         name="email"
         autoFocus={!initialEmail}
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner message={errorMessage} />
-      <Button label={t('auth.reset.send')} isLoading={isRunning} onPress={submit} />
+      <Button label={t('auth.reset.send')} isLoading={isRunning} onPress={submitForm} />
       <Button
         variant="link"
         label={t('auth.reset.hasCode')}

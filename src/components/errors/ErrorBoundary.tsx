@@ -29,12 +29,16 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     void hideAsync();
   }
 
-  private readonly restart = (): void => {
+  private readonly restartApp = (): void => {
     resetLocation();
     this.setState({ hasError: false });
   };
 
   override render(): ReactNode {
-    return this.state.hasError ? <CrashFallback onRestart={this.restart} /> : this.props.children;
+    return this.state.hasError ? (
+      <CrashFallback onRestart={this.restartApp} />
+    ) : (
+      this.props.children
+    );
   }
 }

@@ -34,7 +34,7 @@ export function ColumnSheet({
   const { t } = useTranslation();
   const { selectedIds, toggleId } = useSelection(initialIndexes.map(String));
 
-  function renderRow(column: ImportColumn, position: number): ReactElement {
+  function renderRow(column: ImportColumn, rowIndex: number): ReactElement {
     const isChecked = selectedIds.has(String(column.index));
     return (
       <CheckableRow
@@ -45,7 +45,7 @@ export function ColumnSheet({
         subtitle={joinDetails(...column.samples) || t('imports.columns.empty')}
         isHighlighted={isChecked}
         onPress={() => toggleId(String(column.index))}
-        {...getRowPosition(position, columns.length)}
+        {...getRowPosition(rowIndex, columns.length)}
       />
     );
   }

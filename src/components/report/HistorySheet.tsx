@@ -29,7 +29,6 @@ export function HistorySheet({ report, recordId, onClose }: HistorySheetProps): 
             ? getAttendeeDisplayName(view, period.holderId)
             : getItemDisplayName(view, period.itemId)
         }
-
         {...getRowPosition(index, periods.length)}
       />
     );

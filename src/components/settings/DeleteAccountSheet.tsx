@@ -14,7 +14,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   const { deleteAccount } = useAccountActions();
   const { entitlement } = useEntitlement();
   const [typedText, setTypedText] = useState('');
-  const word = t('confirmationWord');
+  const confirmationWord = t('confirmationWord');
 
   async function confirmDeletion(): Promise<void> {
     await deleteAccount();
@@ -27,13 +27,13 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       title={t('title')}
       message={t('message')}
       confirmLabel={t('action')}
-      isConfirmDisabled={normalizeForSearch(typedText) !== normalizeForSearch(word)}
+      isConfirmDisabled={normalizeForSearch(typedText) !== normalizeForSearch(confirmationWord)}
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
       {entitlement.active && <Banner tone="warning" message={t('subscriptionWarning')} />}
       <TextField
-        label={t('confirmationLabel', { word })}
+        label={t('confirmationLabel', { word: confirmationWord })}
         value={typedText}
         onChangeText={setTypedText}
         autoCapitalize="characters"

@@ -37,7 +37,6 @@ export function MenuSheet({ title, actions, onClose, children }: MenuSheetProps)
               key={label}
               isCompact
               title={label}
-
               leading={
                 <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={36} />
               }
