@@ -16,6 +16,7 @@ export function NoMatchingGear({ search }: { search: GearSearch }): ReactElement
 
   return (
     <EmptyState
+      isSearchResult
       icon={cause === 'search' ? 'search-outline' : 'funnel-outline'}
       title={t(`gear.noMatch.${cause}.title`)}
       message={t(`gear.noMatch.${cause}.message`)}

@@ -47,6 +47,7 @@ export const PeopleTab = memo(function PeopleTab({ view }: { view: EventView }):
   );
   const noMatchState = (
     <EmptyState
+      isSearchResult
       icon="search-outline"
       title={t('event.people.noMatch.title')}
       message={t('event.people.noMatch.message')}

@@ -18,6 +18,8 @@ interface EmptyStateProps {
   tone?: Tone;
   /** Draws the dashed border of a list that has never had content. */
   isFirstUse?: boolean;
+  /** Omits the icon in a short window, where search controls above the card leave little room. */
+  isSearchResult?: boolean;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
@@ -28,13 +30,15 @@ export function EmptyState({
   message,
   tone,
   isFirstUse = false,
+  isSearchResult = false,
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const showsIcon = !(isCompact && isSearchResult);
   return (
     <Card style={[styles.card, isCompact && styles.compactCard, isFirstUse && styles.dashed]}>
-      <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 72} isRound />
+      {showsIcon && <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 72} isRound />}
       <Text role="heading" variant="heading" align="center" style={styles.text}>
         {title}
       </Text>
@@ -51,6 +55,6 @@ const createStyles = ({ colors }: Theme) =>
     card: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
     compactCard: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
     dashed: { borderStyle: 'dashed', borderColor: colors.inputBorder },
-    text: { width: '100%', maxWidth: 420 },
+    text: { width: '100%', maxWidth: 340 },
     actions: { gap: SPACING.sm, minWidth: 160, maxWidth: '100%', marginTop: SPACING.xs },
   });

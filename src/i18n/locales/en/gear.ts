@@ -18,7 +18,7 @@ export const gear = {
     },
     on_loan: { title: 'Nothing is on loan', message: 'Every item has been checked in.' },
     available: { title: 'Nothing is available', message: 'Every item is on loan or retired.' },
-    retired: { title: 'No retired items', message: 'Gear that you take out of use appears here.' },
+    retired: { title: 'No retired items', message: 'Gear you retire appears here.' },
   },
   table: {
     columns: { name: 'Item', labelCode: 'Code', status: 'Status', actions: 'Actions' },
