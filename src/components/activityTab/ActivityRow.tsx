@@ -71,7 +71,11 @@ export const ActivityRow = memo(function ActivityRow({
         trailing={
           <>
             {isWide && details}
-            <Text variant="detail" color="textSecondary" style={onUndo && styles.timeAboveUndo}>
+            <Text
+              variant="detail"
+              color="textSecondary"
+              style={[isWide && styles.timeColumn, onUndo && styles.timeAboveUndo]}
+            >
               {formatTime(entry.at)}
             </Text>
           </>
@@ -99,6 +103,8 @@ export const ActivityRow = memo(function ActivityRow({
 
 const styles = StyleSheet.create({
   detailsColumn: { flex: 1.3 },
+  // A 12-hour time varies in width, which would shift `detailsColumn` from row to row.
+  timeColumn: { minWidth: 68, textAlign: 'right' },
   timeAboveUndo: { alignSelf: 'flex-start', marginTop: 2 },
   undo: {
     position: 'absolute',

@@ -16,8 +16,8 @@ import type { LoanEntry } from '@/types/models';
 
 import { ActivityRow } from './ActivityRow';
 
-function isOnSameDay(entry: LoanEntry, neighbour: LoanEntry | undefined): boolean {
-  return neighbour !== undefined && isSameDay(entry.at, neighbour.at);
+function isOnSameDay(entry: LoanEntry, adjacentEntry: LoanEntry | undefined): boolean {
+  return adjacentEntry !== undefined && isSameDay(entry.at, adjacentEntry.at);
 }
 
 export const ActivityTab = memo(function ActivityTab({ view }: { view: EventView }): ReactElement {
@@ -28,7 +28,7 @@ export const ActivityTab = memo(function ActivityTab({ view }: { view: EventView
   const isActive = view.event.status === 'active';
   const emptyTextKey = isActive ? 'empty' : 'emptyClosed';
 
-  // Each row finds its day's boundaries from its neighbours, so only visible entries are parsed.
+  // Each row compares its day with the adjacent entries, so only visible entries are parsed.
   function renderEntry(entry: LoanEntry, index: number): ReactElement {
     const isFirstOfDay = !isOnSameDay(entry, entries[index - 1]);
     return (
