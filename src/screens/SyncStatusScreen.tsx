@@ -7,15 +7,21 @@ import { Screen } from '@/components/ui/Screen';
 import { describeWrite } from '@/domain/describeWrite';
 import type { QueuedWrite } from '@/domain/writes';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useQueuedWrites } from '@/hooks/useQueuedWrites';
 import { useSyncControls } from '@/hooks/useSyncControls';
+import { getIds } from '@/utils/collections';
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
   const { syncNow, discardWrite } = useSyncControls();
   const { runAction, isRunning } = useAsyncAction(syncNow);
+  const { pending, refused } = useQueuedWrites();
   const [writesToDiscard, setWritesToDiscard] = useState<readonly QueuedWrite[]>([]);
   const [firstWrite] = writesToDiscard;
   const count = writesToDiscard.length;
+  // A write can reach the server while its confirmation is open.
+  const queuedIds = new Set(getIds([...pending, ...refused]));
+  const canDiscard = writesToDiscard.some(({ id }) => queuedIds.has(id));
 
   const syncAction = {
     variant: 'tonal',
@@ -28,7 +34,7 @@ export function SyncStatusScreen(): ReactElement {
   return (
     <Screen title={t('syncStatus.title')} contentWidth="form" mainAction={syncAction}>
       <QueuedWriteList onDiscard={setWritesToDiscard} />
-      {firstWrite && (
+      {firstWrite && canDiscard && (
         <ConfirmSheet
           title={t('syncStatus.discard.title', { count })}
           message={t('syncStatus.discard.message', {

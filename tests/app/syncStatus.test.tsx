@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteEvent, updateEvent } from '@/services/eventService';
 import { pressButton } from '@tests/support/interactions';
@@ -47,7 +47,7 @@ async function getServerItem({ phone, event }) {
   return items[0];
 }
 
-describe('waiting writes', () => {
+describe('pending writes', () => {
   it('lists a write made offline under its event', async () => {
     await checkInOffline();
 
@@ -64,7 +64,7 @@ describe('waiting writes', () => {
     expect(await screen.findByText(/^Last synced \d/)).toBeOnTheScreen();
   });
 
-  it('restores the holder when a waiting check-in is discarded', async () => {
+  it('restores the holder when a pending check-in is discarded', async () => {
     await checkInOffline();
     await pressButton('Details');
 
@@ -73,6 +73,17 @@ describe('waiting writes', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('On loan – Dana')).toBeOnTheScreen();
+  });
+
+  it('closes the discard confirmation when its write is sent', async () => {
+    const { phone } = await checkInOffline();
+    await pressButton('Details');
+    await pressButton(`Discard: ${LENS_NAME} checked in`);
+    await screen.findByText('Discard this change?');
+
+    await phone.setOnline(true);
+
+    await waitFor(() => expect(screen.queryByText('Discard this change?')).not.toBeOnTheScreen());
   });
 
   it('reports a handover that a full device cannot store', async () => {
@@ -201,6 +212,19 @@ describe('a conflict between two devices', () => {
     await pressButton(/Nobody/);
 
     await waitFor(async () => expect((await getServerItem(workshop)).holderId).toBeNull());
+  });
+
+  it('does not reopen a prompt that another device resolved', async () => {
+    const { phone, items, attendees } = await createHolderConflict();
+    const lens = items[LENS_NAME];
+    await pressButton('Resolve');
+    await act(() => seedHandover(phone.client, lens, { from: attendees.Lee, hoursAgo: 0 }));
+    await waitFor(() => expect(screen.queryByText(/^Recommended/)).not.toBeOnTheScreen());
+
+    await act(() => seedHandover(phone.client, lens, { to: attendees.Dana, hoursAgo: 0.3 }));
+
+    await screen.findByText('Check holder', { includeHiddenElements: true });
+    expect(screen.queryByText(/^Recommended/)).not.toBeOnTheScreen();
   });
 
   it('ends when the current holder is confirmed', async () => {

@@ -20,6 +20,8 @@ export function ConflictPromptProvider({
 }: ConflictPromptProviderProps): ReactElement {
   const [itemId, setItemId] = useState<string | null>(null);
   const conflict = itemId ? view.conflictsByItemId.get(itemId) : undefined;
+  // Another device resolved it. A stale `itemId` would open the sheet on the item's next conflict.
+  if (itemId && !conflict) setItemId(null);
   return (
     <OpenConflictSheetContext value={setItemId}>
       {children}
