@@ -45,7 +45,14 @@ export function QueuedWriteList({
   function renderResendButton(eventId: string): ReactElement | null {
     const reasons = refused.filter((write) => write.eventId === eventId).map(getRefusalReason);
     if (reasons.every((reason) => reason === 'event_deleted')) return null;
-    return <ResendButton eventId={eventId} shouldReopen={reasons.includes('event_closed')} />;
+    // The key stops a recycled row from showing another event's spinner or error.
+    return (
+      <ResendButton
+        key={eventId}
+        eventId={eventId}
+        shouldReopen={reasons.includes('event_closed')}
+      />
+    );
   }
 
   return (

@@ -15,7 +15,7 @@ import { SYNC_STATE_STYLES } from './syncStateStyles';
 
 interface QueuedWriteRowProps extends RowPosition {
   write: QueuedWrite | RefusedWrite;
-  onDiscard: (write: QueuedWrite) => void;
+  onDiscard: () => void;
 }
 
 export function QueuedWriteRow({
@@ -36,7 +36,7 @@ export function QueuedWriteRow({
         <IconButton
           icon="trash-outline"
           label={t('syncStatus.discard.label', { description })}
-          onPress={() => onDiscard(write)}
+          onPress={onDiscard}
         />
       }
       {...position}
