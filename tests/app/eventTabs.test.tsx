@@ -95,9 +95,14 @@ describe('Gear tab', () => {
     expect(getListedItemNames()).toHaveLength(3);
   });
 
-  it('offers gear from other events only when there is some', async () => {
-    const { phone } = await launchInEvent();
+  it('does not offer Add from my gear when no other event has items', async () => {
+    await launchInEvent();
+
     expect(screen.queryByRole('button', { name: 'Add from my gear' })).toBeNull();
+  });
+
+  it('offers Add from my gear once another event has items', async () => {
+    const { phone } = await launchInEvent();
 
     await act(() => seedEvent(phone.client, { name: 'Winter Birds', items: ['Lens'] }));
 

@@ -195,11 +195,18 @@ describe('a closed event', () => {
   });
 
   it('can be scanned again after it is reopened', async () => {
-    const { phone } = await launchInEvent({ ...WORKSHOP, status: 'closed' });
+    await launchInEvent({ ...WORKSHOP, status: 'closed' });
 
     await chooseMenuAction('Reopen event');
 
     expect(await screen.findByRole('button', { name: 'Scan' })).toBeOnTheScreen();
+  });
+
+  it('is active on the server after it is reopened', async () => {
+    const { phone } = await launchInEvent({ ...WORKSHOP, status: 'closed' });
+
+    await chooseMenuAction('Reopen event');
+
     await expectServerEvents(phone, [{ status: 'active' }]);
   });
 });

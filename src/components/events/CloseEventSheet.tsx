@@ -22,11 +22,11 @@ export function CloseEventSheet({ view, onClose }: CloseEventSheetProps): ReactE
   const { t } = useTranslation();
   const commands = useCommands();
   const { event, items, conflictsByItemId } = view;
-  const unsettledItems = [
+  const itemsWithWarning = [
     ...items.filter((item) => conflictsByItemId.has(item.id)),
     ...items.filter((item) => item.state === 'on_loan' && !conflictsByItemId.has(item.id)),
   ];
-  const hasWarning = unsettledItems.length > 0;
+  const hasWarning = itemsWithWarning.length > 0;
 
   async function closeEvent(): Promise<void> {
     await commands.updateEvent(event.id, { status: 'closed' });
@@ -38,7 +38,7 @@ export function CloseEventSheet({ view, onClose }: CloseEventSheetProps): ReactE
       <ListRow
         title={getItemDisplayName(view, item.id)}
         leading={<ItemThumbnail item={item} />}
-        {...getRowPosition(index, unsettledItems.length)}
+        {...getRowPosition(index, itemsWithWarning.length)}
       >
         <ChipRow>
           <ItemStatusChip
@@ -56,7 +56,7 @@ export function CloseEventSheet({ view, onClose }: CloseEventSheetProps): ReactE
       title={t('event.close.title')}
       message={hasWarning ? t('event.close.warningMessage') : t('event.close.message')}
       confirmLabel={hasWarning ? t('event.close.confirmAnyway') : t('event.menu.close')}
-      list={{ rows: unsettledItems, getKey: (item) => item.id, renderRow, isReadOnly: true }}
+      list={{ rows: itemsWithWarning, getKey: (item) => item.id, renderRow, isReadOnly: true }}
       onConfirm={closeEvent}
       onClose={onClose}
     >
