@@ -7,7 +7,6 @@ import {
   SMALL_WORKSHOP,
 } from './seedSteps';
 import {
-  closeSheet,
   interceptEventRequests,
   openEventPath,
   openPath,
@@ -69,7 +68,7 @@ export const SYNC_SCENES: SceneGroups = {
     { name: 'discard', steps: [pressButton(/^Discard: Carbon/)], text: 'Discard this change?' },
     {
       name: 'status-refused',
-      steps: [closeSheet, closeEventOnServer, setOffline(false)],
+      steps: [pressButton('Cancel'), closeEventOnServer, setOffline(false)],
       text: 'Reopen and resend',
     },
     {
