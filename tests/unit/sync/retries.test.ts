@@ -1,6 +1,7 @@
 import { installFakeTimers, startDevice, startWorkshop } from '@tests/support/sync/scenarios';
 
 beforeEach(installFakeTimers);
+afterEach(() => jest.restoreAllMocks());
 
 it.each(['unreachable', 'server_error', 'captive_portal', 'lost_response'])(
   'delivers a handover once after the fault %s',
@@ -21,11 +22,13 @@ it('waits longer after each failure', async () => {
   const { device, danaId, recordHandover } = await startWorkshop();
   device.network.setFault('unreachable');
   const adapter = jest.spyOn(device.network, 'adapter');
+  // Without jitter, the delays are 0.5, 1, 2, 4, 8, 15 and 15 seconds.
+  jest.spyOn(Math, 'random').mockReturnValue(0);
 
   await recordHandover(danaId);
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect([6, 7]).toContain(adapter.mock.calls.length);
+  expect(adapter).toHaveBeenCalledTimes(8);
 });
 
 it('keeps the queue through a 401, and sends it after the next sign-in', async () => {
