@@ -27,6 +27,13 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
 }));
+// Importing Sentry starts an interval that `close` does not clear, and Jest would wait for it.
+jest.mock('@sentry/react-native', () => {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval').mockImplementation();
+  const sentry = jest.requireActual('@sentry/react-native');
+  setIntervalSpy.mockRestore();
+  return sentry;
+});
 
 // On Android, datetimepicker requires these modules at import, and ships no mock for them.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
