@@ -6,8 +6,8 @@ import { promisify } from 'node:util';
 import {
   createDatabaseUrl,
   dropDatabase,
-  findFreePort,
   PYTHON_PATH,
+  reservePort,
   SERVER_DIRECTORY,
   startProcess,
 } from '@tests/support/realServer';
@@ -24,7 +24,7 @@ function runPython(args, variables) {
 }
 
 async function startSite(variables) {
-  const apiPort = await findFreePort();
+  const apiPort = await reservePort();
   const uvicornCommand = [PYTHON_PATH, '-m', 'uvicorn', 'kitroll.main:app', `--port=${apiPort}`];
   const stopApi = await startProcess(
     `http://127.0.0.1:${apiPort}`,
@@ -37,7 +37,7 @@ async function startSite(variables) {
     variables,
   );
 
-  const url = `http://127.0.0.1:${await findFreePort()}`;
+  const url = `http://127.0.0.1:${await reservePort()}`;
   const apiUrl = `${url}/api`;
   const stopCaddy = await startProcess(apiUrl, ['caddy', 'run', '--config=../deploy/Caddyfile'], {
     SITE_ADDRESS: url,

@@ -1,7 +1,7 @@
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { type AddressInfo, connect, createServer } from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
@@ -34,10 +34,15 @@ export interface RealServer {
   stop(): Promise<void>;
 }
 
-export async function findFreePort() {
-  const server = createServer().listen(0, HOST);
+/**
+ * A process binds its port seconds later. A closed connection leaves the port in TIME_WAIT, so
+ * meanwhile the system assigns it to no other socket, whereas SO_REUSEADDR can still bind it.
+ */
+export async function reservePort() {
+  const server = createServer((socket) => socket.end()).listen(0, HOST);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
+  await once(connect(port, HOST), 'close');
   await once(server.close(), 'close');
   return port;
 }
@@ -84,7 +89,7 @@ export async function startProcess(apiUrl: string, [program, ...args]: string[],
 /** Starts the development API on a new database, which `stop` drops. */
 export async function startRealServer(options: ServerOptions = {}): Promise<RealServer> {
   const databaseUrl = createDatabaseUrl();
-  const port = options.port ?? (await findFreePort());
+  const port = options.port ?? (await reservePort());
   const url = `http://${HOST}:${port}`;
   const command = [PYTHON_PATH, '-m', 'dev', `--host=${HOST}`, `--port=${port}`];
   if (!options.runsWorker) command.push('--api-only');
