@@ -29,18 +29,18 @@ test('shows a checkout, an offline swap and a check-in on a second device', asyn
   await createAndOpenEvent(page, 'Spring Coast Workshop');
   camera.showQrCode(await addItemAndCaptureQrCode(page, '50mm f/1.8'));
 
-  await checkOutToFirstPerson(page, 'Dana');
+  await checkOutToFirstPerson(page, camera, 'Dana');
   await expect(itemRow).toContainText('On loan – Dana');
 
   await blockApi();
-  await swapToNewPerson(page, 'Lee');
+  await swapToNewPerson(page, camera, 'Lee');
   await page.reload();
   await expect(itemRow).toContainText('On loan – Lee');
   await expect(itemRow).toContainText('Pending sync');
 
   unblockApi();
   await expect(itemRow).not.toContainText('Pending sync');
-  await checkInScannedItem(page);
+  await checkInScannedItem(page, camera);
   await expect(itemRow).toContainText('Available');
 
   const secondContext = await browser.newContext();

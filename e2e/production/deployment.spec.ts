@@ -78,9 +78,9 @@ test('lends, swaps and checks in an item from sign-up onwards', async ({ page, c
   await createAndOpenEvent(page, 'Spring Coast Workshop');
   camera.showQrCode(await addItemAndCaptureQrCode(page, '50mm'));
 
-  await checkOutToFirstPerson(page, 'Dana');
-  await swapToNewPerson(page, 'Lee');
-  await checkInScannedItem(page);
+  await checkOutToFirstPerson(page, camera, 'Dana');
+  await swapToNewPerson(page, camera, 'Lee');
+  await checkInScannedItem(page, camera);
 
   await page.getByRole('tab', { name: 'Activity' }).click();
   await expect(page.getByText(/^(Out to Dana|Swap: Dana → Lee|In from Lee)/)).toHaveCount(3);
@@ -102,7 +102,7 @@ test('scans without a request to another host or a policy violation', async ({
   camera.showLabel(workshop.items['Body B'].labelCode);
 
   await page.goto(workshop.path);
-  await checkInScannedItem(page);
+  await checkInScannedItem(page, camera);
 
   expect({ origins: [...origins], violations }).toEqual({
     origins: [sites[0].url],
@@ -116,7 +116,7 @@ test('starts and scans with no network', async ({ context, page, camera, worksho
 
   await context.setOffline(true);
   await page.reload();
-  await checkInScannedItem(page);
+  await checkInScannedItem(page, camera);
 
   await expect(getItemRow(page, 'Body B')).toContainText(/Available.*Pending sync/);
 });

@@ -1,5 +1,5 @@
 import { Resvg } from '@resvg/resvg-js';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { toString as renderQrCode } from 'qrcode';
 
 import { formatLabelPayload } from '@/domain/labelCodes';
@@ -37,8 +37,16 @@ export function createFakeCamera(videoPath) {
       </g>`);
   }
 
-  async function showPayload(payload) {
+  async function showLabel(labelCode) {
+    const payload = formatLabelPayload(labelCode);
     showQrCode(await renderQrCode(payload, { type: 'svg', errorCorrectionLevel: 'Q', margin: 0 }));
+  }
+
+  async function runWithBlankFrame(task) {
+    const video = readFileSync(videoPath);
+    overwriteFrame('');
+    await task();
+    writeFileSync(videoPath, video, { flag: 'r+' });
   }
 
   return {
@@ -47,8 +55,8 @@ export function createFakeCamera(videoPath) {
       `--use-file-for-fake-video-capture=${videoPath}`,
     ],
     showQrCode,
-    showPayload,
-    showLabel: (labelCode) => showPayload(formatLabelPayload(labelCode)),
+    showLabel,
+    runWithBlankFrame,
     clearFrame: () => overwriteFrame(''),
   };
 }

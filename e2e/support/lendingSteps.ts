@@ -59,29 +59,33 @@ export async function addItemAndCaptureQrCode(page, name) {
 }
 
 /** Opens the scanner, runs `answerSheet` on the sheet of the label in view, and closes it again. */
-async function scanLabelInView(page, answerSheet) {
+async function scanLabelInView(page, camera, answerSheet) {
   await clickButton(page, 'Scan');
-  await answerSheet();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await clickButton(page, 'Close');
+  await page.getByRole('dialog').waitFor();
+  // A label that stayed in view would be scanned again if decoding stalled for 2 seconds.
+  await camera.runWithBlankFrame(async () => {
+    await answerSheet();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await clickButton(page, 'Close');
+  });
 }
 
 /** Expects an event without people, where the sheet asks for a name at once. */
-export function checkOutToFirstPerson(page, name) {
-  return scanLabelInView(page, async () => {
+export function checkOutToFirstPerson(page, camera, name) {
+  return scanLabelInView(page, camera, async () => {
     await fillField(page, 'Name', name);
     await clickButton(page, 'Add and check out');
   });
 }
 
-export function swapToNewPerson(page, name) {
-  return scanLabelInView(page, async () => {
+export function swapToNewPerson(page, camera, name) {
+  return scanLabelInView(page, camera, async () => {
     await clickButton(page, 'Swap to…');
     await fillField(page, 'Name', name);
     await clickButton(page, 'Add and swap');
   });
 }
 
-export function checkInScannedItem(page) {
-  return scanLabelInView(page, () => clickButton(page, 'Check in'));
+export function checkInScannedItem(page, camera) {
+  return scanLabelInView(page, camera, () => clickButton(page, 'Check in'));
 }
