@@ -1,10 +1,11 @@
 import axe from 'axe-core';
 
 import { SCENE_GROUPS } from '../scenes/sceneGroups';
-import { visitScenes, waitForStableLayout } from '../scenes/visitScenes';
+import { visitScenes } from '../scenes/visitScenes';
 import { test } from '../support/cameraFixtures';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/environment';
 import { expect } from '../support/fixtures';
+import { waitForStableLayout } from '../support/layout';
 
 const VIEWPORTS = [PHONE_VIEWPORT, DESKTOP_VIEWPORT];
 const AXE_OPTIONS = {

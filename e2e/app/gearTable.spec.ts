@@ -1,7 +1,9 @@
-import { seedEvent, seedHandover } from '@tests/support/seed';
+import { seedHandover } from '@tests/support/seed';
 
 import { DESKTOP_VIEWPORT } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { waitForStableLayout } from '../support/layout';
+import { openEventPage } from '../support/pages';
 
 const WORKSHOP = {
   attendees: ['Dana', 'Lee'],
@@ -11,9 +13,9 @@ const WORKSHOP = {
 test.use({ viewport: DESKTOP_VIEWPORT });
 
 async function openGearTable(page, account, eventOptions = WORKSHOP) {
-  const seeded = await seedEvent(account.client, eventOptions);
-  await page.goto(`/events/${seeded.event.id}/gear`);
-  await page.getByRole('table').waitFor();
+  const seeded = await openEventPage(page, account, eventOptions);
+  await getItemRows(page).first().waitFor();
+  await waitForStableLayout(page);
   return seeded;
 }
 
@@ -127,6 +129,10 @@ test('is out of the keyboard’s reach behind another tab', async ({ page, accou
   await openGearTable(page, account);
 
   await page.getByRole('tab', { name: 'Activity' }).click();
+  await page
+    .getByRole('button', { name: /Out to/ })
+    .first()
+    .waitFor();
   await page.keyboard.press('Tab');
 
   await expect(page.locator(':focus')).toContainText('Out to');

@@ -1,8 +1,8 @@
-import { seedEvent } from '@tests/support/seed';
-
 import { DESKTOP_VIEWPORT } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { waitForStableLayout } from '../support/layout';
 import { clickButton } from '../support/lendingSteps';
+import { openEventPage } from '../support/pages';
 
 const LENS_SCAN = 'GEAR:7KQ2M9XD\n';
 const TRIPOD_SCAN = 'GEAR:X2LF7GUA\n';
@@ -10,15 +10,16 @@ const TRIPOD_SCAN = 'GEAR:X2LF7GUA\n';
 test.use({ viewport: DESKTOP_VIEWPORT });
 
 test.beforeEach(async ({ page, account }) => {
-  const { event } = await seedEvent(account.client, {
+  await openEventPage(page, account, {
     items: [
       { name: '50mm', labelCode: '7KQ2M9XD' },
       { name: 'Tripod', labelCode: 'X2LF7GUA', holder: 'Dana' },
     ],
     attendees: ['Dana', 'Lee'],
   });
-  await page.goto(`/events/${event.id}/gear`);
   await page.getByRole('button', { name: 'Check out 50mm' }).waitFor();
+  // Rendering between two keystrokes would make a scan as slow as typing.
+  await waitForStableLayout(page);
 });
 
 test('lends a typed label from the event page without the mouse', async ({ page }) => {
@@ -31,7 +32,7 @@ test('lends a typed label from the event page without the mouse', async ({ page 
 });
 
 test('leaves the query of a focused search field unchanged', async ({ page }) => {
-  const searchField = page.getByPlaceholder(/^Search/);
+  const searchField = page.getByPlaceholder(/^Search/).filter({ visible: true });
   await searchField.fill('50');
 
   await page.keyboard.type(TRIPOD_SCAN);

@@ -1,13 +1,13 @@
-import { seedEvent } from '@tests/support/seed';
-
 import { expect, test } from '../support/fixtures';
+import { waitForStableLayout } from '../support/layout';
+import { openEventPage } from '../support/pages';
 
 const ITEM_NAMES = Array.from({ length: 300 }, (_value, index) => `Lens ${index + 1}`);
 
 test.beforeEach(async ({ page, account }) => {
-  const { event } = await seedEvent(account.client, { items: ITEM_NAMES });
-  await page.goto(`/events/${event.id}/gear`);
+  await openEventPage(page, account, { items: ITEM_NAMES });
   await page.getByText('Lens 1', { exact: true }).hover();
+  await waitForStableLayout(page);
   await page.mouse.wheel(0, 3500);
   await page.getByRole('button', { name: 'Lens 50 Available' }).click();
   await page.getByRole('heading', { name: 'Lens 50' }).waitFor();
@@ -28,6 +28,7 @@ test('gives screen readers recycled rows in their order', async ({ page, context
   await page.getByRole('button', { name: 'Lens 50 Available' }).hover();
   await page.mouse.wheel(0, -600);
   await page.getByRole('button', { name: 'Lens 40 Available' }).waitFor();
+  await waitForStableLayout(page);
 
   const devTools = await context.newCDPSession(page);
   const { nodes } = await devTools.send('Accessibility.getFullAXTree');

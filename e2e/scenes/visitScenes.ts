@@ -1,27 +1,14 @@
-import { expect, type Page, test, type ViewportSize } from '@playwright/test';
+import { expect, test, type ViewportSize } from '@playwright/test';
 
 import { waitForText } from './steps';
 import type { Scene, SceneContext, Step } from './types';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/environment';
-
-const IDLE_FRAME_COUNT = 5;
+import { waitForStableLayout } from '../support/layout';
 
 interface SceneVariant {
   sceneName: string;
   width: number;
   colorScheme: 'light' | 'dark';
-}
-
-/** Waits until the document stops changing: lists measure their rows over several frames. */
-export function waitForStableLayout(page: Page) {
-  return page.evaluate(async (requiredFrameCount) => {
-    await document.fonts.ready;
-    let idleFrameCount = 0;
-    const observer = new MutationObserver(() => (idleFrameCount = 0));
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (idleFrameCount++ < requiredFrameCount) await new Promise(requestAnimationFrame);
-    observer.disconnect();
-  }, IDLE_FRAME_COUNT);
 }
 
 async function reachScene(context: SceneContext, steps: Step[], text: Scene['text']) {
@@ -32,6 +19,8 @@ async function reachScene(context: SceneContext, steps: Step[], text: Scene['tex
   await waitForText(text)(context);
   // Leaves no control in its hover state.
   await context.page.mouse.move(0, 0);
+  // `text` can be visible before a dialog has opened or closed.
+  await waitForStableLayout(context.page);
 }
 
 /** Reaches each scene once, then calls `inspectVariant` at each viewport in both colour schemes. */
