@@ -19,7 +19,7 @@ export const FAKE_BILLING_STATES = [
   'unreachable',
 ] as const;
 
-export type FakeBillingState = (typeof FAKE_BILLING_STATES)[number];
+type FakeBillingState = (typeof FAKE_BILLING_STATES)[number];
 
 interface FakeBilling extends Billing {
   setState(state: FakeBillingState): void;

@@ -8,7 +8,7 @@ const GRACE_PERIOD_MS = 3 * millisecondsInDay;
 export const NO_ENTITLEMENT: Entitlement = { active: false, plan: null, expiresAt: null };
 
 /** `grace`: the entitlement has expired, and the store has not yet said whether it was renewed. */
-export type EntitlementStatus = 'active' | 'grace' | 'lapsed' | 'none';
+type EntitlementStatus = 'active' | 'grace' | 'lapsed' | 'none';
 
 export function getGraceEndMs(expiresAt: string): number {
   return Date.parse(expiresAt) + GRACE_PERIOD_MS;

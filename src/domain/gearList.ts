@@ -9,7 +9,7 @@ export const GEAR_FILTERS = ['all', 'on_loan', 'available', 'retired'] as const;
 export type GearFilter = (typeof GEAR_FILTERS)[number];
 
 export const GEAR_COLUMNS = ['name', 'labelCode', 'status'] as const;
-export type GearColumn = (typeof GEAR_COLUMNS)[number];
+type GearColumn = (typeof GEAR_COLUMNS)[number];
 
 export interface GearSort {
   column: GearColumn;

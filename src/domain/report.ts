@@ -35,7 +35,7 @@ export interface AttendeeReport {
   heldItemCount: number;
 }
 
-export interface ReportConflict extends HolderConflict {
+interface ReportConflict extends HolderConflict {
   item: Item;
 }
 

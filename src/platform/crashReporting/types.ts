@@ -1,4 +1,4 @@
-export interface SyncFailure {
+interface SyncFailure {
   /** The method and the path without ids, such as `POST /events/{id}/loans`. */
   route: string;
   /** The HTTP status, or null when there was no response. */
