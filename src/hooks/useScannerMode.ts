@@ -3,8 +3,11 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Borrower } from '@/domain/attendeeChoices';
 import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
+import { listLoanedItems } from '@/domain/loanedItems';
 import type { ScannerMode } from '@/domain/scanning/scanResolution';
+import type { Item } from '@/types/models';
 
+import { useLatestRef } from './useLatestRef';
 import { useLoanGate } from './useLoanGate';
 
 export interface ScannerModeState {
@@ -12,6 +15,8 @@ export interface ScannerModeState {
   /** Set only in `quick_lend`. */
   borrower: Borrower | null;
   isPickingBorrower: boolean;
+  /** In `quick_check_in`, the items that were on loan when the mode was selected. */
+  initialLoanedItems: readonly Item[];
   selectMode: (mode: ScannerMode) => void;
   selectBorrower: (borrower: Borrower) => void;
   openBorrowerPicker: () => void;
@@ -23,6 +28,8 @@ export function useScannerMode(view: EventView): ScannerModeState {
   const [mode, setMode] = useState<ScannerMode>('standard');
   const [borrowerId, setBorrowerId] = useState<string | null>(null);
   const [isPickingBorrower, setIsPickingBorrower] = useState(false);
+  const [initialLoanedItems, setInitialLoanedItems] = useState<readonly Item[]>([]);
+  const viewRef = useLatestRef(view);
 
   const selectMode = useCallback(
     (nextMode: ScannerMode) => {
@@ -30,8 +37,9 @@ export function useScannerMode(view: EventView): ScannerModeState {
       setMode(nextMode);
       setBorrowerId(null);
       setIsPickingBorrower(nextMode === 'quick_lend');
+      if (nextMode === 'quick_check_in') setInitialLoanedItems(listLoanedItems(viewRef.current));
     },
-    [mode, requireEntitlement],
+    [mode, requireEntitlement, viewRef],
   );
 
   return useMemo(() => {
@@ -43,6 +51,7 @@ export function useScannerMode(view: EventView): ScannerModeState {
         ? { id: attendee.id, name: getAttendeeDisplayName(view, attendee.id) }
         : null,
       isPickingBorrower,
+      initialLoanedItems,
       selectMode,
       selectBorrower({ id }) {
         setBorrowerId(id);
@@ -51,5 +60,5 @@ export function useScannerMode(view: EventView): ScannerModeState {
       openBorrowerPicker: () => setIsPickingBorrower(true),
       closeBorrowerPicker: () => setIsPickingBorrower(false),
     };
-  }, [view, mode, borrowerId, isPickingBorrower, selectMode]);
+  }, [view, mode, borrowerId, isPickingBorrower, initialLoanedItems, selectMode]);
 }

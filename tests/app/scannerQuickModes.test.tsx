@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findPaywall } from '@tests/support/accountFlows';
-import { showLabels } from '@tests/support/camera';
+import { findCamera, showLabels } from '@tests/support/camera';
 import { pressButton, pressControl } from '@tests/support/interactions';
 import {
   expectSentHandovers,
@@ -70,15 +70,33 @@ describe('Quick check-in', () => {
     return workshop;
   }
 
-  it('returns a scanned item with no tap, and counts down what is still out', async () => {
+  it('returns a scanned item with no tap', async () => {
     const workshop = await startCheckingIn();
 
     await showLabels(workshop.items.Tripod);
 
+    await expectSentHandovers(workshop, ['in Tripod']);
+  });
+
+  it('counts down what is still out', async () => {
+    const { items } = await startCheckingIn();
+
+    await showLabels(items.Tripod);
+
     expect(await screen.findByText('1 still out')).toBeOnTheScreen();
     expect(screen.getByText('1 of 2 back')).toBeOnTheScreen();
     expect(screen.getByText('Flash')).toBeOnTheScreen();
-    await expectSentHandovers(workshop, ['in Tripod']);
+  });
+
+  it('keeps its progress when a camera failure changes the layout', async () => {
+    const { items } = await startCheckingIn();
+    await showLabels(items.Tripod);
+    await screen.findByText('1 still out');
+
+    fireEvent(await findCamera(), 'mountError', { message: 'No camera device' });
+
+    await screen.findByText('No camera available');
+    expect(screen.getByText('1 of 2 back')).toBeOnTheScreen();
   });
 
   it('says when everything is back, also offline', async () => {

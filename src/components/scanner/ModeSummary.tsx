@@ -21,7 +21,7 @@ export function ModeSummary({ view, modeState }: ModeSummaryProps): ReactElement
     case 'quick_lend':
       return <QuickLendSummary view={view} modeState={modeState} />;
     case 'quick_check_in':
-      return <QuickCheckInSummary view={view} />;
+      return <QuickCheckInSummary view={view} initialLoanedItems={modeState.initialLoanedItems} />;
     case 'standard':
       return (
         <RowContent

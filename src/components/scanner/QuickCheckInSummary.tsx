@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,15 +6,22 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { EventView } from '@/domain/eventView';
-import { countReturnedItems, listLoanedItems } from '@/domain/loanedItems';
+import { countReturnedItems } from '@/domain/loanedItems';
 import { SPACING } from '@/styles/tokens/layout';
+import type { Item } from '@/types/models';
 
-/** Counts down from the items that were on loan when the mode was chosen. */
-export function QuickCheckInSummary({ view }: { view: EventView }): ReactElement {
+interface QuickCheckInSummaryProps {
+  view: EventView;
+  initialLoanedItems: readonly Item[];
+}
+
+export function QuickCheckInSummary({
+  view,
+  initialLoanedItems,
+}: QuickCheckInSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const [initialItems] = useState(() => listLoanedItems(view));
   const { onLoanCount } = view.event;
-  const returnedCount = countReturnedItems(view, initialItems);
+  const returnedCount = countReturnedItems(view, initialLoanedItems);
   const totalCount = returnedCount + onLoanCount;
   const progressText = t('scanner.quickCheckIn.progress', { returnedCount, totalCount });
 
