@@ -27,7 +27,7 @@ interface PhotoUpload {
 
 export function usePhotoUpload(
   onUploaded: (photoId: string) => void,
-  onUploadingChange?: (isUploading: boolean) => void,
+  onUploadingChange: (isUploading: boolean) => void,
 ): PhotoUpload {
   const { t } = useTranslation();
   const { api } = useAuthenticatedSession();
@@ -50,7 +50,7 @@ export function usePhotoUpload(
     const onProgress = (fraction: number): void =>
       setState((current) => (current.status === 'uploading' ? { ...current, fraction } : current));
     setState({ status: 'uploading', fraction: 0, cancel });
-    onUploadingChange?.(true);
+    onUploadingChange(true);
     try {
       await uploadPhoto(api, photoId, content, { onProgress, signal: controller.signal });
       onUploaded(photoId);
@@ -58,7 +58,7 @@ export function usePhotoUpload(
       if (!controller.signal.aborted) throw error;
     } finally {
       setState({ status: 'idle' });
-      onUploadingChange?.(false);
+      onUploadingChange(false);
     }
   }
 

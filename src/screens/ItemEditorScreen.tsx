@@ -63,7 +63,7 @@ function ItemEditor({ title, ...options }: ItemFormOptions & { title: string }):
           onUploadingChange={setIsUploadingPhoto}
         />
       </ScrollContent>
-      <DiscardGuard hasUnsavedEdits={form.formState.isDirty} />
+      <DiscardGuard hasUnsavedEdits={form.formState.isDirty || isUploadingPhoto} />
     </EventFormScreen>
   );
 }

@@ -82,6 +82,15 @@ describe('an item photo', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('counts as an unsaved edit while it is uploading', async () => {
+    stallUploads(await openItemEditor());
+    await takePhoto();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('shows a failed upload', async () => {
     const phone = await openItemEditor();
     phone.replyToUpload.mockReturnValue({ status: 200, body: '<html>Hotel Wi-Fi</html>' });

@@ -19,7 +19,7 @@ interface ItemPhotoFieldProps {
   photoId: string | null;
   /** Receives the id of a photo that the server has stored, or null when it is removed. */
   onChange: (photoId: string | null) => void;
-  onUploadingChange?: (isUploading: boolean) => void;
+  onUploadingChange: (isUploading: boolean) => void;
 }
 
 export function ItemPhotoField({
