@@ -26,10 +26,11 @@ export function ItemLabelCard({ view, item }: { view: EventView; item: Item }): 
   const refusedIds = useRefusedIds();
   const { width, fontScale } = useWindowDimensions();
   const { id, eventId, labelCode } = item;
+  const isNarrow = width < LARGE_CODE_MIN_WINDOW_WIDTH;
 
   return (
-    <Card style={styles.card}>
-      <LabelQrCode labelCode={labelCode} moduleSize={width < LARGE_CODE_MIN_WINDOW_WIDTH ? 4 : 5} />
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
+      <LabelQrCode labelCode={labelCode} moduleSize={isNarrow ? 4 : 5} />
       <View style={[styles.summary, { flexBasis: 120 * fontScale }]}>
         <ChipRow>
           {item.deletedAt ? (
@@ -62,6 +63,7 @@ export function ItemLabelCard({ view, item }: { view: EventView; item: Item }): 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: SPACING.sm },
+  narrowCard: { gap: SPACING.sm },
   summary: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm, paddingVertical: SPACING.xs },
   printButton: { alignSelf: 'flex-start' },
 });
