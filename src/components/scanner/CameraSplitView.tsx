@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { ToastOffset } from '@/components/ui/Toast/ToastOffset';
 import type { CameraAccess } from '@/hooks/useCameraAccess';
 import type { ScanSession } from '@/hooks/useScanSession';
 import { CONTENT_WIDTH, SPACING } from '@/styles/tokens/layout';
@@ -37,6 +38,7 @@ export function CameraSplitView({ camera, session, children }: CameraSplitViewPr
         )}
       </ScrollView>
       <View style={styles.panel}>{children}</View>
+      <ToastOffset offset={SPACING.xxl} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { EventBanners } from '@/components/events/EventBanners';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useLayout } from '@/hooks/useLayout';
 import { SPACING } from '@/styles/tokens/layout';
@@ -27,6 +28,7 @@ export function PageScanner({
 }: ScannerLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { isDesktop } = useLayout();
+  const listProps = getLoanedListProps(view, modeState);
 
   const listHeader = (
     <View style={styles.header}>
@@ -42,11 +44,10 @@ export function PageScanner({
       <Card>
         <ModeSummary view={view} modeState={modeState} />
       </Card>
+      {listProps.data.length > 0 && <SectionHeader title={t('common.itemState.on_loan')} isFirst />}
     </View>
   );
-  const list = (
-    <VirtualList ListHeaderComponent={listHeader} {...getLoanedListProps(view, modeState)} />
-  );
+  const list = <VirtualList ListHeaderComponent={listHeader} {...listProps} />;
 
   return (
     <Screen
@@ -69,5 +70,5 @@ export function PageScanner({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.lg, marginBottom: SPACING.lg },
+  header: { gap: SPACING.lg },
 });
