@@ -30,6 +30,7 @@ export function AttendeeFormFields({
         control={control}
         name="name"
         label={t('people.editor.name')}
+        placeholder={t('people.editor.namePlaceholder')}
         size={size}
         autoFocus={autoFocus}
         autoCapitalize="words"

@@ -24,7 +24,7 @@ export const loans = {
   note: {
     title: 'Check in with a note',
     label: 'Note',
-    placeholder: 'For example, a scratch on the front element',
+    placeholder: 'e.g. Scratched front element',
     hint: 'It shows in the item’s history and in the report.',
     retire: 'Retire this item',
     retireDetail: 'It can’t be lent until you restore it.',

@@ -2,6 +2,7 @@ export const people = {
   editor: {
     newTitle: 'New attendee',
     name: 'Name',
+    namePlaceholder: 'e.g. Dana Reyes',
     contact: 'Contact',
     contactHint: 'An email, phone or room number, for tracking down missing gear',
     duplicateName:
