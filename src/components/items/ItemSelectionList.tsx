@@ -20,8 +20,6 @@ import { ItemThumbnail } from './ItemThumbnail';
 interface ItemSelectionListProps {
   items: readonly Item[];
   selection: Selection;
-  /** Shown above the search field, spaced vertically. */
-  header?: ReactNode;
   /** Scrolls with the list, above the search field. */
   children?: ReactNode;
   /** Extra content under an item's name, such as a warning. */
@@ -36,7 +34,6 @@ function getSearchText(item: Item): string {
 export function ItemSelectionList({
   items,
   selection: { selectedIds, toggleId, selectIds },
-  header,
   renderDetail,
   children,
 }: ItemSelectionListProps): ReactElement {
@@ -50,9 +47,8 @@ export function ItemSelectionList({
 
   const listHeader = (
     <View>
-      {children}
       <View style={styles.controls}>
-        {header}
+        {children}
         <SearchField
           placeholder={t('common.itemSelection.search')}
           value={query}

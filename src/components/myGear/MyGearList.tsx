@@ -54,12 +54,9 @@ export function MyGearList({ myGear }: { myGear: MyGear }): ReactElement {
 
   if (items.length > 0) {
     return (
-      <ItemSelectionList
-        items={items}
-        selection={selection}
-        header={header}
-        renderDetail={renderWarning}
-      />
+      <ItemSelectionList items={items} selection={selection} renderDetail={renderWarning}>
+        {header}
+      </ItemSelectionList>
     );
   }
   return (
