@@ -13,7 +13,7 @@ import { type Selection, useSelection } from './useSelection';
 export interface ImportPlan {
   newRows: PlannedRow[];
   presentRows: PlannedRow[];
-  /** The numbers of the new rows that the user unticked. */
+  /** The numbers of the new rows that the user deselected. */
   exclusions: Selection;
   additionCount: number;
   /** How many more records the event can hold. */

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { findPaywall } from '@tests/support/accountFlows';
 import { showLabels } from '@tests/support/camera';
-import { enterText, pressButton, pressControl } from '@tests/support/interactions';
+import { confirmCheckout, enterText, pressButton, pressControl } from '@tests/support/interactions';
 import {
   dismissSheet,
   expectSentHandovers,
@@ -16,17 +16,16 @@ import { getServerRecords } from '@tests/support/serverRecords';
 
 afterEach(() => jest.restoreAllMocks());
 
-async function checkOut(item, name) {
+async function checkOutItem(item, attendeeName) {
   await showLabels(item);
-  await pressControl('radio', new RegExp(name));
-  await pressButton(`Check out to ${name}`);
+  await confirmCheckout(attendeeName);
 }
 
 describe('checkout', () => {
   it('lends a scanned item in two taps, and shows it in Gear and Activity', async () => {
     const { items } = await launchInScanner({ items: ['50mm'], attendees: ['Dana'] });
 
-    await checkOut(items['50mm'], 'Dana');
+    await checkOutItem(items['50mm'], 'Dana');
     await pressButton('Close');
 
     expect(await screen.findByText('On loan – Dana')).toBeOnTheScreen();
@@ -81,7 +80,7 @@ describe('checkout', () => {
   it('keeps the sheet open for a retry when storage is full', async () => {
     const workshop = await launchInScanner();
     workshop.phone.storage.setCapacity(0);
-    await checkOut(workshop.items['50mm'], 'Lee');
+    await checkOutItem(workshop.items['50mm'], 'Lee');
     await findToastAboveSheet('Not saved');
 
     workshop.phone.storage.setCapacity(Infinity);
@@ -177,7 +176,7 @@ describe('an item on loan', () => {
 
 it('reverts a handover with Undo on its toast', async () => {
   const workshop = await launchInScanner();
-  await checkOut(workshop.items['50mm'], 'Lee');
+  await checkOutItem(workshop.items['50mm'], 'Lee');
 
   await pressButton('Undo');
 
@@ -190,7 +189,7 @@ it('lends, swaps and returns offline, and sends the entries after reconnecting',
   const advanceClock = freezeMonotonicClock();
   await phone.setOnline(false);
 
-  await checkOut(items['50mm'], 'Dana');
+  await checkOutItem(items['50mm'], 'Dana');
   await showLabels(items.Tripod);
   await pressButton('Lee');
   advanceClock(2000);
@@ -203,7 +202,7 @@ it('lends, swaps and returns offline, and sends the entries after reconnecting',
 });
 
 describe('a double tap', () => {
-  async function tapAt(name, pageY) {
+  async function pressButtonAt(name, pageY) {
     const button = await screen.findByRole('button', { name });
     await act(async () =>
       fireEvent.press(button, { timeStamp: 0, nativeEvent: { pageX: 200, pageY } }),
@@ -228,8 +227,8 @@ describe('a double tap', () => {
     const workshop = await launchInScanner();
     await showLabels(workshop.items.Tripod);
 
-    await tapAt('Check in', 700);
-    await tapAt('Undo', 700);
+    await pressButtonAt('Check in', 700);
+    await pressButtonAt('Undo', 700);
 
     expect(screen.getByText('0 on loan · 2 available')).toBeOnTheScreen();
     await expectSentHandovers(workshop, ['in Tripod']);
@@ -239,8 +238,8 @@ describe('a double tap', () => {
     const workshop = await launchInScanner();
     await showLabels(workshop.items.Tripod);
 
-    await tapAt('Swap to…', 500);
-    await tapAt(/Lee/, 500);
+    await pressButtonAt('Swap to…', 500);
+    await pressButtonAt(/Lee/, 500);
 
     expect(screen.getByText('On loan – Dana')).toBeOnTheScreen();
     await expectSentHandovers(workshop, []);

@@ -248,12 +248,19 @@ describe('the camera', () => {
     expect(queryCamera()).toBeNull();
   });
 
-  it('stops when the event is closed, and restarts after Reopen', async () => {
+  it('stops when the event is closed', async () => {
     const { phone, event } = await launchInScanner();
 
     await act(() => updateEvent(phone.client, event.id, { status: 'closed' }));
+
     await screen.findByText('Reopen it to scan gear out and in again.');
     expect(queryCamera()).toBeNull();
+  });
+
+  it('restarts when the event is reopened', async () => {
+    const { phone, event } = await launchInScanner();
+    await act(() => updateEvent(phone.client, event.id, { status: 'closed' }));
+
     await pressButton('Reopen');
 
     expect(await findCamera()).toBeOnTheScreen();

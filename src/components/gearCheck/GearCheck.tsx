@@ -53,7 +53,7 @@ function useRowHandlers(
   return useMemo(
     () => ({
       onSeenChange(itemId, isSeen) {
-        // A ticked row moves to another group, so a second tap would tick the next item.
+        // A toggled row moves to another group, so a second tap would toggle the next item.
         if (isHandlingSecondTap()) return;
         if (!isSeen) return markUnseen(itemId);
         markSeen(itemId);
