@@ -4,6 +4,7 @@ from typing import Annotated, Literal
 from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_KEY_LENGTH = 32
 
@@ -19,8 +20,12 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def select_psycopg_driver(cls, database_url: str) -> str:
-        url = make_url(database_url).set(drivername="postgresql+psycopg")
-        return url.render_as_string(hide_password=False)
+        try:
+            url = make_url(database_url)
+        except ArgumentError:
+            # The original error can quote the password.
+            raise ValueError("expected postgresql://user:password@host:port/database") from None
+        return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
 
 
 class Settings(DatabaseSettings):

@@ -6,6 +6,7 @@ import pytest
 
 from dev.api_process import run_api_process
 from dev.database import SERVER_DIRECTORY
+from dev.settings import DEV_SECRET_KEY
 from tests.factories import EMAIL, create_event, log_in
 from tests.support.helpers import get_error, open_live_socket
 
@@ -16,20 +17,28 @@ def api(database_url):
         yield api
 
 
-@pytest.mark.parametrize(("module", "secret_key"), [("main", ""), ("worker", "short-secret")])
-def test_refuses_to_start_without_a_long_secret_key(module, secret_key):
+@pytest.mark.parametrize(
+    ("module", "variable_name", "value"),
+    [
+        ("main", "SECRET_KEY", ""),
+        ("worker", "SECRET_KEY", "hunter2"),
+        ("main", "DATABASE_URL", "host=postgres password=hunter2"),
+        ("main", "DATABASE_URL", "postgresql://alex:hunter2/kitroll"),
+    ],
+)
+def test_exits_with_the_name_but_not_the_value_of_an_invalid_variable(module, variable_name, value):
     result = subprocess.run(
         [sys.executable, "-m", f"kitroll.{module}"],
         cwd=SERVER_DIRECTORY,
-        env=os.environ | {"SECRET_KEY": secret_key},
+        env=os.environ | {"SECRET_KEY": DEV_SECRET_KEY} | {variable_name: value},
         capture_output=True,
         text=True,
     )
 
     [line] = result.stderr.splitlines()
     assert result.returncode == 1
-    assert "SECRET_KEY" in line
-    assert "short-secret" not in line
+    assert variable_name in line
+    assert "hunter2" not in line
 
 
 def test_has_no_dev_routes(api):
