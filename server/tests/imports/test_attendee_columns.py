@@ -42,7 +42,7 @@ EXPORTS = {
 
 
 @pytest.mark.parametrize("source", EXPORTS)
-def test_maps_an_export_without_help(source):
+def test_detects_the_column_mapping_of_an_export(source):
     assert get_values(import_attendees(EXPORTS[source])) == [("Ana Lima", "ana@example.com")]
 
 
@@ -88,12 +88,21 @@ def test_reports_a_row_that_cannot_be_imported(row, expected_reason):
     assert get_skip_reasons(preview) == {3: expected_reason}
 
 
-@pytest.mark.parametrize(("header", "status"), [("Cancelled", "No"), ("Attending?", "Yes")])
+@pytest.mark.parametrize(
+    ("header", "status"),
+    [
+        ("Cancelled", "No"),
+        ("Attending?", "Yes"),
+        ("Cancelled", "Not cancelled"),
+        ("Refunded", "not_refunded"),
+        ("Status", "Partially refunded"),
+    ],
+)
 def test_keeps_a_person_who_is_attending(header, status):
     assert get_names(import_attendees(f"Name,{header}\nAna,{status}")) == ["Ana"]
 
 
-def test_keeps_namesakes_with_different_contacts():
+def test_keeps_equal_names_with_different_contacts():
     preview = import_attendees("Name,Email\nAna,a@example.com\nAna,b@example.com")
 
     assert get_names(preview) == ["Ana", "Ana"]

@@ -10,7 +10,7 @@ from kitroll.services.imports.table import Column, Table, get_indexes
 from kitroll.services.imports.values import is_contact, is_email, is_name
 
 NOT_ATTENDING_STATUS = re.compile(
-    r"cancel|(?<!partially.)refunded|void|declined|denied|not.(attending|going)"
+    r"(?<!not.)(cancel|(?<!partially.)refunded|void)|declined|denied|not.(attending|going)"
     r"|wait(ing)?.?list|^invited$",
     re.IGNORECASE,
 )
