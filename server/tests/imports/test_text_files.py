@@ -83,17 +83,17 @@ def test_removes_the_markers_of_a_one_column_list(marker):
     assert get_names(import_attendees(f"{marker}Ana Lima")) == ["Ana Lima"]
 
 
-def test_keeps_a_first_name_that_stands_above_an_empty_row():
+def test_keeps_a_first_row_that_precedes_an_empty_row():
     assert get_names(import_attendees("Ana Lima\n\nBo Chen")) == ["Ana Lima", "Bo Chen"]
 
 
-def test_takes_no_repeated_value_for_a_header():
+def test_header_detection_ignores_a_repeated_value():
     preview = import_attendees("Ana Lima,Student\nBo Chen,Student")
 
     assert get_names(preview) == ["Ana Lima", "Bo Chen"]
 
 
-def test_takes_no_later_name_for_a_header():
+def test_header_detection_ignores_a_single_match_after_the_first_rows():
     names = ["Ana Lima", "Bo Chen", "Cy Ford", "Dee Shah", "Guest", "Eli Roth"]
 
     assert get_names(import_attendees("\n".join(names))) == names
@@ -125,6 +125,7 @@ def test_names_the_row_of_an_unclosed_quote():
         (b"", "empty"),
         (b" ,\r\n,\r\n", "empty"),
         (b"%PDF-1.7", "unsupported_format"),
+        ("<html><table>".encode("utf-8-sig"), "unsupported_format"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "unsupported_format"),
         (b"PK\x03\x04 truncated", "unsupported_format"),
         ("Ana Lima".encode("utf-16")[:-1], "unsupported_format"),

@@ -1,5 +1,7 @@
 """Chooses a reader by the file's signature, since names and media types are often wrong."""
 
+from codecs import BOM_UTF8
+
 from kitroll.services.imports.csv_reader import read_csv
 from kitroll.services.imports.errors import UnreadableFileError
 from kitroll.services.imports.headers import Vocabulary
@@ -21,7 +23,8 @@ SIGNATURE_LENGTH = max(map(len, UNSUPPORTED_SIGNATURES))
 
 
 def read_file(content: bytes, worksheet: str | None, vocabulary: Vocabulary) -> FileContent:
-    if content[:SIGNATURE_LENGTH].lower().startswith(UNSUPPORTED_SIGNATURES):
+    signature = content.removeprefix(BOM_UTF8)[:SIGNATURE_LENGTH]
+    if signature.lower().startswith(UNSUPPORTED_SIGNATURES):
         message = "file is neither CSV nor an XLSX workbook without a password"
         raise UnreadableFileError("unsupported_format", message)
     if content.startswith(ZIP_SIGNATURE):
