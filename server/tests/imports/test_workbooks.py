@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -9,6 +10,7 @@ from tests.imports.support import (
     build_xlsx,
     get_names,
     get_skip_reasons,
+    get_values,
     import_attendees,
     import_items,
     serialize_workbook,
@@ -28,13 +30,13 @@ def add_member(xlsx, name, content):
     return output.getvalue()
 
 
-def prefix_worksheets(xlsx, prefix, encoding):
+def transform_worksheets(xlsx, transform_xml, encoding="utf-8"):
     output = BytesIO()
     with ZipFile(BytesIO(xlsx)) as source, ZipFile(output, "w") as archive:
         for name in source.namelist():
             content = source.read(name)
             if name.startswith("xl/worksheets/"):
-                content = (prefix + content.decode()).encode(encoding)
+                content = transform_xml(content.decode()).encode(encoding)
             archive.writestr(name, content)
     return output.getvalue()
 
@@ -61,7 +63,7 @@ def test_reports_a_serial_that_the_spreadsheet_rounded():
     assert get_skip_reasons(preview) == {2: "rounded_number"}
 
 
-def test_accepts_a_remark_beside_the_table():
+def test_accepts_a_cell_outside_the_header_columns():
     assert get_names(import_items(build_xlsx(Gear=[["Name"], ["Z8", None, "new"]]))) == ["Z8"]
 
 
@@ -72,6 +74,21 @@ def test_selects_the_worksheet_that_fits_the_kind_of_import():
 
 def test_reads_the_requested_worksheet():
     assert get_names(import_items(PLANNING_XLSX, worksheet="People")) == ["Ana"]
+
+
+def test_omits_a_hidden_worksheet():
+    workbook = build_workbook(Archive=[["Name", "Serial"], ["D90", "17"]], Gear=[["Name"], ["Z8"]])
+    workbook["Archive"].sheet_state = "hidden"
+
+    assert import_items(serialize_workbook(workbook)).worksheets == ["Gear"]
+
+
+def test_reads_past_the_declared_dimensions():
+    xlsx = transform_worksheets(
+        PLANNING_XLSX, lambda xml: re.sub(r'<dimension ref="[^"]*"', '<dimension ref="A1"', xml)
+    )
+
+    assert get_values(import_attendees(xlsx)) == [("Ana", "ana@example.com")]
 
 
 def test_refuses_an_unknown_worksheet():
@@ -103,7 +120,8 @@ def test_refuses_an_archive_that_expands_past_a_limit(fragment, repeat_count, ex
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-16"])
 def test_refuses_a_workbook_that_declares_an_xml_entity(encoding):
-    xlsx = prefix_worksheets(PLANNING_XLSX, '<!DOCTYPE x [<!ENTITY name "Ana">]>', encoding)
+    declaration = '<!DOCTYPE x [<!ENTITY name "Ana">]>'
+    xlsx = transform_worksheets(PLANNING_XLSX, lambda xml: declaration + xml, encoding)
 
     with pytest.raises(RequestError, match="not a valid XLSX workbook"):
         import_items(xlsx)
