@@ -18,7 +18,7 @@ from kitroll.services.live import NotificationListener
 from kitroll.services.task_queue import TaskQueue
 from kitroll.settings import Settings
 
-# A smaller response, such as the answer to one loan, gains less than it costs to compress.
+# A smaller response, such as that of one loan request, gains less than it costs to compress.
 GZIP_MINIMUM_BYTES = 2_048
 GZIP_LEVEL = 4
 PREFLIGHT_MAX_AGE_SECONDS = 7_200

@@ -31,7 +31,7 @@ def create_database_engine(database_url: str) -> Engine:
         database_url,
         pool_size=POOL_SIZE,
         max_overflow=0,
-        # The most recently used connection already has the busy statements prepared.
+        # The most recently used connection already has the frequent statements prepared.
         pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters hold password hashes and contact notes, and exceptions are logged.

@@ -53,7 +53,7 @@ def test_a_resent_create_does_not_restore_a_deleted_item(client, event):
     assert response.json() == deletion.json()
 
 
-def test_a_resent_duplicate_from_a_second_device_does_not_restore_it_either(client, event, item):
+def test_a_resend_from_a_second_device_does_not_restore_a_deleted_item(client, event, item):
     body = build_item(id=item["id"], labelCode=item["labelCode"], creationId=generate_id())
     post_items(client, event, body)
     deletion = client.delete(get_item_path(item))

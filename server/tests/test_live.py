@@ -114,7 +114,7 @@ def interrupt_listener(request, engine):
     return execute_statement
 
 
-def test_a_listener_gap_closes_the_socket(client, subscribe, interrupt_listener):
+def test_a_listener_failure_closes_the_socket(client, subscribe, interrupt_listener):
     socket = subscribe(client)
 
     interrupt_listener()
@@ -122,7 +122,7 @@ def test_a_listener_gap_closes_the_socket(client, subscribe, interrupt_listener)
     assert receive_close_code(socket) == 1012
 
 
-def test_a_new_socket_works_after_a_listener_gap(client, subscribe, interrupt_listener):
+def test_a_new_socket_works_after_a_listener_failure(client, subscribe, interrupt_listener):
     closed_socket = subscribe(client)
     interrupt_listener()
     receive_close_code(closed_socket)

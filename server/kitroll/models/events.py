@@ -58,7 +58,7 @@ class Event(Base):
 
 
 class DeletedEvent(Base):
-    """The id of a deleted event, which stops a resent create from bringing the event back."""
+    """The id of a deleted event, which stops a resent create from restoring the event."""
 
     __tablename__ = "deleted_events"
 

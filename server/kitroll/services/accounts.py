@@ -26,7 +26,7 @@ def get_account(session: Session, user_id: UUID) -> Account:
 
 
 def update_entitlement(session: Session, user_id: UUID, entitlement: Entitlement) -> Account:
-    """The later expiry stands, so a phone with another store account cannot end a subscription."""
+    """Keep the later expiry, so that another store account cannot end a subscription."""
     user = lock_user(session, user_id)
     stored_expiry, new_expiry = user.entitlement_expires_at, entitlement.expires_at
     if stored_expiry is None or (new_expiry and new_expiry >= stored_expiry):

@@ -1,6 +1,6 @@
-"""The SQL of a loan request, the busiest route.
+"""The SQL of a loan request, the most frequent write.
 
-Records travel as JSON, in one read and one write, to avoid the per-row cost of the ORM.
+Records are passed as JSON, in one read and one write, to avoid the per-row cost of the ORM.
 """
 
 from collections.abc import Iterable

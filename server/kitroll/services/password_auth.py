@@ -35,7 +35,7 @@ def sign_up(database: SessionFactory, settings: Settings, request: SignupRequest
 def log_in(database: SessionFactory, settings: Settings, request: LoginRequest) -> AuthSession:
     verified_hash = verify_password(database, request)
     failed_logins = get_failed_login_counter(settings, request.email)
-    # Decided under the user's lock, so that concurrent guesses or a reset cannot overtake it.
+    # Decided under the user's lock, so that it cannot race with another login or a reset.
     with database.begin() as session:
         user = lock_password_user(session, request.email)
         is_locked = failed_logins.get_count(session) >= MAX_FAILED_LOGINS

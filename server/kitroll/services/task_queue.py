@@ -11,7 +11,7 @@ class TaskName(StrEnum):
 
 
 class TaskQueue:
-    """Enqueues background tasks. Arguments pass through the broker, so none is a clear secret."""
+    """Enqueues background tasks. Arguments pass through the broker, so secrets are encrypted."""
 
     def __init__(self, celery_app: Celery) -> None:
         self._tasks = celery_app.tasks

@@ -28,7 +28,7 @@ EXPORTS = {
 
 
 @pytest.mark.parametrize("source", EXPORTS)
-def test_maps_an_export_without_help(source):
+def test_detects_the_column_mapping_of_an_export(source):
     assert get_values(import_items(EXPORTS[source])) == [
         ("Wide", "lens", "Nikon Z 20mm", "0020417")
     ]

@@ -81,7 +81,7 @@ def trim_list_line(line: str) -> str:
 def parse_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     row_count = 0
     cells: list[str] = []
-    # The appended blank line is the last row, unless an open quote swallows it. The parser's
+    # The appended blank line is the last row, unless an unclosed quote consumes it. The parser's
     # strict mode would also refuse harmless text such as `"Bud" Smith`.
     for cells in split_rows(text + "\n\n\n", delimiter):
         row_count += 1
