@@ -18,6 +18,16 @@ test('Tab follows the order of the rows after they are sorted', async ({ page, a
   await expect(page.getByRole('checkbox', { name: 'Select Body' })).toBeFocused();
 });
 
+for (const key of ['Enter', 'Space']) {
+  test(`${key} selects a tab`, async ({ page, account }) => {
+    await openEventPage(page, account, WORKSHOP);
+
+    await page.getByRole('tab', { name: 'People' }).press(key);
+
+    await expect(page.getByRole('tab', { name: 'People', selected: true })).toBeVisible();
+  });
+}
+
 test.describe('a dialog that Enter opens', () => {
   test.beforeEach(async ({ page, account }) => {
     await openEventPage(page, account, WORKSHOP);

@@ -4,8 +4,13 @@ const DOUBLE_TAP_RADIUS = 32;
 interface TapEvent {
   /** When the finger was lifted, in milliseconds. On a busy device the handler runs much later. */
   timeStamp: number;
-  /** On a phone that time is `timestamp`, and `timeStamp` can be the time of dispatch. */
-  nativeEvent: { pageX: number; pageY: number; timestamp?: number };
+  /** Absent when Enter activates a tab, radio or checkbox in the web app. */
+  nativeEvent?: {
+    pageX: number;
+    pageY: number;
+    /** On a phone, this is the time of the lift, and `timeStamp` can be the time of dispatch. */
+    timestamp?: number;
+  };
 }
 
 let previousTap = { pageX: 0, pageY: 0, timeStamp: -Infinity };
@@ -13,7 +18,7 @@ let isSecondTap = false;
 
 /** Runs the `handler` of a tap. Keyboards and screen readers activate a control with no position. */
 export function dispatchTap(event: TapEvent, handler: () => void): void {
-  const { pageX, pageY, timestamp: timeStamp = event.timeStamp } = event.nativeEvent;
+  const { pageX = 0, pageY = 0, timestamp: timeStamp = event.timeStamp } = event.nativeEvent ?? {};
   isSecondTap =
     pageX > 0 &&
     timeStamp - previousTap.timeStamp < DOUBLE_TAP_INTERVAL_MS &&
