@@ -118,6 +118,15 @@ def test_reports_an_over_long_value_instead_of_truncating_it():
     ]
 
 
+@pytest.mark.parametrize("separator", ["; ", ", ", ",\r\n"])
+def test_reads_each_recipient_of_a_mail(separator):
+    recipients = ["Ana Lima <ana@example.com>", '"Chen, Bo" <bo@example.com>']
+
+    preview = import_attendees(separator.join(recipients))
+
+    assert get_values(preview) == [("Ana Lima", "ana@example.com"), ("Chen, Bo", "bo@example.com")]
+
+
 def test_overrides_only_the_fields_of_the_given_mapping():
     preview = import_attendees("Name,Badge,Email\nAnabela,Ana,a@example.com", mapping={"name": [1]})
 

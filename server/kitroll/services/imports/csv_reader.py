@@ -25,6 +25,8 @@ SAMPLE_ROW_COUNT = 200
 
 DELIMITER_DECLARATION = re.compile(r'"?sep=(?P<delimiter>[^"\r\n])[^\r\n]*', re.IGNORECASE)
 LIST_MARKER = re.compile(r"^(\d{1,4}[.)]|[-*•]) +")
+RECIPIENT_LIST = re.compile(r"(?:[^<>\n]*+<[^<>\s@]++@[^<>\s]++>[,;\s]*+)++")
+RECIPIENT_SEPARATOR = re.compile(r"(?<=>)[,;] *\r?\n?")
 COMMA_WITHOUT_SPACE = re.compile(r",[^\s,]")
 
 
@@ -91,8 +93,13 @@ def parse_rows(text: str, delimiter: str) -> Iterator[list[str]]:
         raise UnreadableFileError("unclosed_quote", message, row_count)
 
 
+def split_recipients(text: str) -> str:
+    """Give each recipient a line, if `text` holds only a mail's `Name <address>` recipients."""
+    return RECIPIENT_SEPARATOR.sub("\n", text) if RECIPIENT_LIST.fullmatch(text) else text
+
+
 def read_csv(content: bytes, vocabulary: Vocabulary) -> list[Row]:
-    text = decode_text(content)
+    text = split_recipients(decode_text(content))
     if declaration := DELIMITER_DECLARATION.match(text):
         text, delimiter = text[declaration.end() :], declaration["delimiter"]
     else:

@@ -75,7 +75,7 @@ def describe_column(column: Column) -> ImportColumn:
 
 
 def describe_skipped_row(row_number: int, values: list[str], error: SkippedRowError) -> SkippedRow:
-    excerpt = create_excerpt(" ".join(values))
+    excerpt = create_excerpt(" · ".join(values))
     return SkippedRow(
         row_number=row_number, reason=error.reason, field=error.field, excerpt=excerpt
     )
@@ -100,7 +100,8 @@ def parse_records(
             if identity is not None and identity in identities:
                 raise SkippedRowError(SkipReason.DUPLICATE)
         except SkippedRowError as error:
-            values = record.get_values(ImportField.NAME) or row.values
+            name = " ".join(record.get_values(ImportField.NAME))
+            values = [name] if name else row.values
             skipped.append(describe_skipped_row(row.number, values, error))
             continue
         identities.add(identity)
