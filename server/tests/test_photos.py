@@ -67,6 +67,15 @@ def test_scales_down_a_large_image(client):
     assert download_image(client, photo_id).size == (1280, 640)
 
 
+def test_keeps_the_brightness_of_16_bit_grayscale(client):
+    png = BytesIO()
+    Image.new("I;16", (8, 8), 128 * 257).save(png, "PNG")
+
+    photo_id = create_photo(client, png.getvalue())
+
+    assert download_image(client, photo_id).getpixel((0, 0)) == (128, 128, 128)
+
+
 def test_fills_transparency_with_white(client):
     photo_id = create_photo(client, encode_image(image_format="PNG", mode="RGBA"))
 

@@ -12,6 +12,11 @@ STORED_SIZE = (1280, 1280)
 JPEG_QUALITY = 85
 
 
+def reduce_bit_depth(image: Image.Image) -> Image.Image:
+    """Scale 16-bit grayscale to 8 bits. `convert` alone clips each value to 255."""
+    return image.point(lambda value: value / 257).convert("L") if image.mode == "I;16" else image
+
+
 def decode_image(content: bytes) -> Image.Image:
     """Return the upright pixels, scaled down to fit STORED_SIZE."""
     try:
@@ -19,8 +24,9 @@ def decode_image(content: bytes) -> Image.Image:
             # Opening reads only the header, so this precedes any allocation for pixels.
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            image.thumbnail(STORED_SIZE)
-            return ImageOps.exif_transpose(image).convert("RGBA")
+            pixels = reduce_bit_depth(image)
+            pixels.thumbnail(STORED_SIZE)
+            return ImageOps.exif_transpose(pixels).convert("RGBA")
     except Image.DecompressionBombError as error:
         message = f"image exceeds the limit of {MAX_PIXEL_COUNT} pixels"
         raise RequestError(ErrorCode.LIMIT_EXCEEDED, message) from error
