@@ -1,11 +1,11 @@
 import { DESKTOP_VIEWPORT } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { waitForStableLayout } from '../support/layout';
+import { typeScan } from '../support/keyboardScanner';
 import { clickButton } from '../support/lendingSteps';
 import { openEventPage } from '../support/pages';
 
-const LENS_SCAN = 'GEAR:7KQ2M9XD\n';
-const TRIPOD_SCAN = 'GEAR:X2LF7GUA\n';
+const LENS_SCAN = 'GEAR:7KQ2M9XD';
+const TRIPOD_SCAN = 'GEAR:X2LF7GUA';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 
@@ -18,12 +18,10 @@ test.beforeEach(async ({ page, account }) => {
     attendees: ['Dana', 'Lee'],
   });
   await page.getByRole('button', { name: 'Check out 50mm' }).waitFor();
-  // Rendering between two keystrokes would make a scan as slow as typing.
-  await waitForStableLayout(page);
 });
 
 test('lends a typed label from the event page without the mouse', async ({ page }) => {
-  await page.keyboard.type(LENS_SCAN);
+  await typeScan(page, LENS_SCAN);
   await expect(page.getByRole('searchbox', { name: 'Find or add a person' })).toBeFocused();
 
   await page.keyboard.type('lee\n\n');
@@ -35,7 +33,7 @@ test('leaves the query of a focused search field unchanged', async ({ page }) =>
   const searchField = page.getByPlaceholder(/^Search/).filter({ visible: true });
   await searchField.fill('50');
 
-  await page.keyboard.type(TRIPOD_SCAN);
+  await typeScan(page, TRIPOD_SCAN);
 
   await expect(page.getByRole('dialog')).toContainText('On loan – Dana');
   await expect(searchField).toHaveValue('50');
@@ -44,24 +42,33 @@ test('leaves the query of a focused search field unchanged', async ({ page }) =>
 test('does not press a focused button with its Enter', async ({ page }) => {
   await page.getByRole('button', { name: 'Check in Tripod' }).focus();
 
-  await page.keyboard.type(LENS_SCAN);
+  await typeScan(page, LENS_SCAN);
   await page.getByRole('dialog', { name: 'Check out 50mm' }).waitFor();
   await page.keyboard.press('Escape');
 
   await expect(page.getByText('On loan – Dana')).toBeVisible();
 });
 
+test('handles a typed label on an item’s page', async ({ page }) => {
+  await page.getByText('50mm', { exact: true }).filter({ visible: true }).click();
+  await page.getByRole('heading', { name: '50mm' }).waitFor();
+
+  await typeScan(page, TRIPOD_SCAN);
+
+  await expect(page.getByRole('dialog')).toContainText('On loan – Dana');
+});
+
 test('rejects another barcode', async ({ page }) => {
-  await page.keyboard.type('4549292037692\n');
+  await typeScan(page, '4549292037692');
 
   await expect(page.getByText('Not a gear label').first()).toBeVisible();
 });
 
 test('keeps an open dialog when another label is typed', async ({ page }) => {
-  await page.keyboard.type(LENS_SCAN);
+  await typeScan(page, LENS_SCAN);
   await page.getByRole('dialog').waitFor();
 
-  await page.keyboard.type(TRIPOD_SCAN);
+  await typeScan(page, TRIPOD_SCAN);
 
   await expect(page.getByText('Finish this step first').first()).toBeVisible();
   await expect(page.getByRole('dialog', { name: 'Check out 50mm' })).toBeVisible();
@@ -71,7 +78,7 @@ test('follows the scanner’s mode while the scanner covers the event page', asy
   await clickButton(page, 'Scan');
   await page.getByRole('radio', { name: 'Quick check-in' }).click();
 
-  await page.keyboard.type(TRIPOD_SCAN);
+  await typeScan(page, TRIPOD_SCAN);
 
   await expect(page.getByText('Everything is back')).toBeVisible();
 });

@@ -1,5 +1,12 @@
 import { signInToDemoAccount } from './seedSteps';
-import { closeSheet, fillField, openEventPath, pressButton, pressControl } from './steps';
+import {
+  closeSheet,
+  fillField,
+  openEventPath,
+  pressButton,
+  pressControl,
+  scrollToText,
+} from './steps';
 import type { SceneGroups } from './types';
 import { chooseFile } from '../support/fileChooser';
 
@@ -34,10 +41,17 @@ export const RECORD_SCENES: SceneGroups = {
     },
     { name: 'new', steps: [pressButton('Back'), pressButton('Add item')], text: 'Category' },
     { name: 'new-duplicate-name', steps: [fillField('Name', 'Monopod')], text: 'You already have' },
-    { name: 'new-copies', steps: [fillField('How many', '4')], text: 'each with its own label' },
+    {
+      name: 'new-copies',
+      steps: [fillField('How many', '4'), scrollToText('each with its own label')],
+      text: 'each with its own label',
+    },
     {
       name: 'new-photo',
-      steps: [({ page }) => chooseFile(page, 'Add photo', 'assets/icon.png')],
+      steps: [
+        ({ page }) => chooseFile(page, 'Add photo', 'assets/icon.png'),
+        scrollToText('Replace'),
+      ],
       text: 'Replace',
     },
   ],

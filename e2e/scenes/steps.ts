@@ -3,6 +3,7 @@ import { formatLabelPayload } from '@/domain/labelCodes';
 import type { Step } from './types';
 import { API_URL } from '../support/environment';
 import { chooseFile } from '../support/fileChooser';
+import { typeScan } from '../support/keyboardScanner';
 
 export function pressControl(role, name): Step {
   // A dialog is last in the document, so its control wins over one of the same name below it.
@@ -38,6 +39,10 @@ export function waitForText(text): Step {
   return ({ page }) => page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+export function scrollToText(text): Step {
+  return ({ page }) => page.getByText(text).filter({ visible: true }).scrollIntoViewIfNeeded();
+}
+
 export function setOffline(isOffline): Step {
   return ({ page }) => page.context().setOffline(isOffline);
 }
@@ -53,9 +58,8 @@ export function showLabel(labelCode): Step {
 
 export const hideLabel: Step = ({ camera }) => camera.clearFrame();
 
-/** Types a label's payload, as a USB scanner does. */
 export function typeLabel(labelCode): Step {
-  return ({ page }) => page.keyboard.type(`${formatLabelPayload(labelCode)}\n`);
+  return ({ page }) => typeScan(page, formatLabelPayload(labelCode));
 }
 
 export function uploadCsv(name, lines): Step {

@@ -11,6 +11,7 @@ import { type ItemRemoval, ItemRemovalSheet } from '@/components/items/ItemRemov
 import { RestoreItemButton } from '@/components/items/RestoreItemButton';
 import { CheckInNoteSheet } from '@/components/loans/CheckInNoteSheet';
 import { LendSheet } from '@/components/loans/LendSheet';
+import { KeyboardScanHandler } from '@/components/scanner/KeyboardScanHandler';
 import type { HeaderAction } from '@/components/ui/Header/types';
 import { Screen } from '@/components/ui/Screen';
 import type { EventView } from '@/domain/eventView';
@@ -74,6 +75,7 @@ function ItemContent({ view, item }: { view: EventView; item: Item }): ReactElem
       {(visibleSheetName === 'retire' || visibleSheetName === 'delete') && (
         <ItemRemovalSheet item={item} removal={visibleSheetName} {...sheetProps} />
       )}
+      <KeyboardScanHandler view={view} />
     </Screen>
   );
 }

@@ -8,9 +8,11 @@ import type { HolderActions } from '@/components/attendees/HeldItemCard';
 import { EventBanners } from '@/components/events/EventBanners';
 import { EventLoader } from '@/components/events/EventLoader';
 import { LendSheet } from '@/components/loans/LendSheet';
+import { KeyboardScanHandler } from '@/components/scanner/KeyboardScanHandler';
 import { Button } from '@/components/ui/Button';
 import type { HeaderAction, MainAction } from '@/components/ui/Header/types';
 import { Screen } from '@/components/ui/Screen';
+import { getAttendeeDisplayName } from '@/domain/displayNames';
 import type { EventView } from '@/domain/eventView';
 import { useLoanActions } from '@/hooks/useLoanActions';
 import { useLoanGate } from '@/hooks/useLoanGate';
@@ -67,7 +69,7 @@ function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee
 
   return (
     <Screen
-      title={attendee.name}
+      title={getAttendeeDisplayName(view, attendee.id)}
       subtitle={view.event.name}
       contentWidth="wide"
       actions={isEditable ? [editAction] : []}
@@ -90,6 +92,7 @@ function PersonContent({ view, attendee }: { view: EventView; attendee: Attendee
           onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}
+      <KeyboardScanHandler view={view} />
     </Screen>
   );
 }

@@ -179,3 +179,12 @@ describe('the attendee editor', () => {
     expect(await screen.findByText('Room 14')).toBeOnTheScreen();
   });
 });
+
+it('says which of two people of the same name is about to be deleted', async () => {
+  await openPeopleTab({ attendees: ['Lee Park', 'Lee Park'] });
+  await pressButton(/Lee Park \(2\)/);
+
+  await pressButton('Delete attendee');
+
+  expect(await screen.findByText('Delete Lee Park (2)?')).toBeOnTheScreen();
+});

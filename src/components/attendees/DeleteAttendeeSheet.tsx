@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
-import { getItemDisplayName } from '@/domain/displayNames';
+import { getAttendeeDisplayName, getItemDisplayName } from '@/domain/displayNames';
 import { type EventView, getHeldItems } from '@/domain/eventView';
 import { useCommands } from '@/hooks/useCommands';
 import { useLoanActions } from '@/hooks/useLoanActions';
@@ -21,13 +21,14 @@ interface DeleteAttendeeSheetProps {
 /** Confirms the deletion. While the attendee holds items, it offers to check them in instead. */
 export function DeleteAttendeeSheet({
   view,
-  attendee: { id, eventId, name },
+  attendee: { id, eventId },
   onClose,
 }: DeleteAttendeeSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commands = useCommands();
   const { checkInItems } = useLoanActions(view);
+  const name = getAttendeeDisplayName(view, id);
   const heldItems = getHeldItems(view, id);
 
   async function checkInHeldItems(): Promise<void> {
