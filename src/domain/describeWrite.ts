@@ -37,8 +37,8 @@ export function describeWrite({ operation, recordNames }: QueuedWrite): string {
       return i18n.t('syncStatus.write.deleted', { subject: recordNames[operation.recordId] });
     case 'createLoanEntries': {
       const itemIds = operation.records.map((entry) => entry.itemId);
-      const { action = 'in', attendeeId } = operation.records[0] ?? {};
-      return i18n.t(`syncStatus.write.${action}`, {
+      const { action = 'in', attendeeId, revertsId } = operation.records[0] ?? {};
+      return i18n.t(`syncStatus.write.${revertsId ? 'undone' : action}`, {
         subject: describeRecords(itemIds, 'itemCount'),
         name: attendeeId && recordNames[attendeeId],
       });

@@ -13,6 +13,10 @@ it.each([
     '50mm out to Dana',
     { kind: 'createLoanEntries', records: [{ itemId: 'lens', action: 'out', attendeeId: 'dana' }] },
   ],
+  [
+    'Handover of 50mm undone',
+    { kind: 'createLoanEntries', records: [{ itemId: 'lens', action: 'in', revertsId: 'out' }] },
+  ],
 ])('describes a write as "%s"', (expectedText, operation) => {
   expect(describeWrite({ operation, recordNames })).toBe(expectedText);
 });

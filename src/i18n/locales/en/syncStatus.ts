@@ -50,6 +50,7 @@ export const syncStatus = {
     out: '{{subject}} out to {{name}}',
     in: '{{subject}} checked in',
     swap: '{{subject}} swapped to {{name}}',
+    undone: 'Handover of {{subject}} undone',
   },
   conflict: {
     chip: 'Check holder',
