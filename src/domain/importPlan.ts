@@ -12,7 +12,14 @@ import type { NewItem } from './rules/itemRules';
 /** A row of an imported file. `additions` is empty when the event already has what it describes. */
 export type PlannedRow = { rowNumber: number } & (
   | { kind: 'attendee'; attendee: NewAttendee; additions: NewAttendee[]; hasDuplicateName: boolean }
-  | { kind: 'item'; item: NewItem; additions: NewItem[]; isRetired: boolean }
+  | {
+      kind: 'item';
+      item: NewItem;
+      additions: NewItem[];
+      isRetired: boolean;
+      /** Gets a new label, although gear of the same name has one from another event. */
+      resemblesEarlierGear: boolean;
+    }
 );
 
 function splitContact(contact: string): string[] {
@@ -58,11 +65,14 @@ function planItems(preview: ItemImportPreview, view: EventView, inventory: Item[
   const presentItems = matchItemsByName(candidates, view.items, identityMatches);
   const otherGear = inventory.filter(({ labelCode }) => !view.itemsByLabelCode.has(labelCode));
   const knownItems = matchItemsByIdentity(candidates, otherGear);
+  const newCandidates = candidates.filter((candidate) => !presentItems.has(candidate));
+  const similarItems = matchItemsByName(newCandidates, otherGear, knownItems);
   return rows.map(({ item, isRetired, copies }, index) => ({
     kind: 'item',
     rowNumber: preview.rowNumbers[index]!,
     item,
     isRetired,
+    resemblesEarlierGear: copies.some((copy) => similarItems.has(copy) && !knownItems.has(copy)),
     additions: copies
       .filter((copy) => !presentItems.has(copy))
       .map((copy) => keepExistingLabel(copy, knownItems.get(copy))),

@@ -28,6 +28,8 @@ export interface ItemFormOptions {
 interface ItemForm {
   form: UseFormReturn<ItemFormValues>;
   errorMessage: string | null;
+  /** How often the form has been saved and emptied for another item. */
+  savedCount: number;
   saveItem: () => void;
   saveAndAddAnother: () => void;
 }
@@ -48,6 +50,7 @@ export function useItemForm({ view, item, labelCode }: ItemFormOptions): ItemFor
   const { views } = useSyncClient();
   const eventId = view.event.id;
   const [initialValues] = useState(() => toItemFormValues(item));
+  const [savedCount, setSavedCount] = useState(0);
   const form = useForm({ resolver: zodResolver(itemSchema), defaultValues: initialValues });
 
   async function updateItem(itemId: string, values: ItemFormValues): Promise<void> {
@@ -82,6 +85,7 @@ export function useItemForm({ view, item, labelCode }: ItemFormOptions): ItemFor
     announceAddedItems(names, () => navigation.navigate('LabelSheet', { eventId, labelCodes }));
     if (shouldAddAnother) {
       navigation.setParams({ labelCode: undefined });
+      setSavedCount(savedCount + 1);
       form.setFocus('name');
     } else {
       navigation.goBack();
@@ -96,6 +100,7 @@ export function useItemForm({ view, item, labelCode }: ItemFormOptions): ItemFor
   return {
     form,
     errorMessage,
+    savedCount,
     saveItem: () => runAction(false),
     saveAndAddAnother: () => runAction(true),
   };

@@ -35,7 +35,7 @@ export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactEle
 function ItemEditor({ title, ...options }: ItemFormOptions & { title: string }): ReactElement {
   const { t } = useTranslation();
   const { view, item, labelCode } = options;
-  const { form, errorMessage, saveItem, saveAndAddAnother } = useItemForm(options);
+  const { form, errorMessage, savedCount, saveItem, saveAndAddAnother } = useItemForm(options);
   const [isUploadingPhoto, setIsUploadingPhoto] = useState(false);
 
   return (
@@ -60,6 +60,7 @@ function ItemEditor({ title, ...options }: ItemFormOptions & { title: string }):
           form={form}
           otherItems={view.items.filter(({ id }) => id !== item?.id)}
           isNew={!item}
+          savedCount={savedCount}
           onUploadingChange={setIsUploadingPhoto}
         />
       </ScrollContent>

@@ -49,6 +49,17 @@ describe('adding an item', () => {
     expect(await screen.findByText(/already have an item called “Body A”/)).toBeOnTheScreen();
   });
 
+  it('warns of a name that already has a label from another event', async () => {
+    const phone = await createPhone();
+    await seedEvent(phone.client, { items: ['Body A'] });
+    const { event } = await seedEvent(phone.client);
+    await launchAtPath(phone, `events/${event.id}/item-editor`);
+
+    await enterText('Name', 'body a');
+
+    expect(await screen.findByText(/“Body A” has a label from another event/)).toBeOnTheScreen();
+  });
+
   it('keeps only the category after Save and add another', async () => {
     await openEditorWithName('Speedlight');
     await pressControl('radio', 'Flash');

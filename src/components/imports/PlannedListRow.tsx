@@ -55,6 +55,7 @@ function AdditionChips({
       {labelCode !== undefined && (
         <Chip tone="success" icon="qr-code-outline" label={t('imports.chips.keepsLabel')} />
       )}
+      {row.resemblesEarlierGear && <Chip tone="warning" label={t('imports.chips.earlierGear')} />}
       {warning && <Chip tone="warning" label={describeReuseWarning(warning)} />}
       {row.isRetired && <ItemStatusChip state="retired" />}
     </>

@@ -11,11 +11,13 @@ import type { Item } from '@/types/models';
 
 import { CategoryField } from './CategoryField';
 import { CopyCountField } from './CopyCountField';
+import { EarlierGearWarning } from './EarlierGearWarning';
 
 interface ItemFormFieldsProps {
   form: UseFormReturn<ItemFormValues>;
   otherItems: readonly Item[];
   isNew: boolean;
+  savedCount: number;
   onUploadingChange: (isUploading: boolean) => void;
 }
 
@@ -29,6 +31,7 @@ export function ItemFormFields({
   form: { control, setFocus },
   otherItems,
   isNew,
+  savedCount,
   onUploadingChange,
 }: ItemFormFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -53,6 +56,7 @@ export function ItemFormFields({
           getMessage={(name) => t('item.editor.duplicateName', { name })}
         />
       )}
+      {isNew && <EarlierGearWarning control={control} eventItems={otherItems} />}
       <Controller
         control={control}
         name="category"
@@ -93,6 +97,8 @@ export function ItemFormFields({
           name="photoId"
           render={({ field }) => (
             <ItemPhotoField
+              // Clears an upload's error when the form moves on to the next item.
+              key={savedCount}
               photoId={field.value}
               onChange={field.onChange}
               onUploadingChange={onUploadingChange}

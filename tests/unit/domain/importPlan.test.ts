@@ -54,6 +54,14 @@ describe('a gear import', () => {
     expect(getItemAdditions([{ name: 'Z8', ...imported }], { items })).toMatchObject([imported]);
   });
 
+  it('marks an item that matches earlier gear by name alone', () => {
+    const preview = buildItemPreview([{ name: 'Body A' }]);
+
+    const [row] = planImport(preview, buildEventView({}), [buildItem({ name: 'Body A' })]);
+
+    expect(row.resemblesEarlierGear).toBe(true);
+  });
+
   it('adds only the identical items that the event lacks', () => {
     const torch = { name: 'Torch' };
 

@@ -72,6 +72,7 @@ export const imports = {
   chips: {
     present: 'Already in this event',
     duplicateName: 'Same name as someone here',
+    earlierGear: 'Same name in my gear',
     keepsLabel: 'Keeps its label',
     copies: '{{copyCount, number}} numbered copies',
   },

@@ -47,6 +47,8 @@ export const item = {
     newTitle: 'New item',
     namePlaceholder: 'e.g. 50mm f/1.8',
     notesPlaceholder: 'Hood, caps, marks to know about',
+    earlierGear:
+      '“{{name}}” has a label from another event. To keep it, use Add from my gear in the event’s menu.',
     duplicateName:
       'You already have an item called “{{name}}”. Their label codes will tell them apart.',
     scannedLabel: 'This item gets the label you scanned: {{labelCode}}',
