@@ -1,9 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventLoader } from '@/components/events/EventLoader';
 import { ItemSelectionList } from '@/components/items/ItemSelectionList';
+import { NoItemsScreen } from '@/components/items/NoItemsScreen';
 import { LabelPrintActions } from '@/components/labels/LabelPrintActions';
 import {
   NarrowLabelSheetLayout,
@@ -13,15 +14,12 @@ import { OffsetSheet } from '@/components/labels/OffsetSheet';
 import { PaperSheet } from '@/components/labels/PaperSheet';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ResourceFallback } from '@/components/ui/ResourceFallback';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { EventView } from '@/domain/eventView';
 import { useLayout } from '@/hooks/useLayout';
 import { usePrintPreferences } from '@/hooks/usePrintPreferences';
 import { useSelection } from '@/hooks/useSelection';
-import type { Event } from '@/types/models';
 import type { ScreenProps } from '@/types/navigation';
 import { getIds } from '@/utils/collections';
 
@@ -34,7 +32,7 @@ export function LabelSheetScreen({ route }: ScreenProps<'LabelSheet'>): ReactEle
         view.items.length > 0 ? (
           <LabelSheet key={`${eventId}/${labelCodes}`} view={view} labelCodes={labelCodes} />
         ) : (
-          <EmptyLabelSheet event={view.event} />
+          <NoItemsScreen event={view.event} textKey="labels" icon="qr-code-outline" />
         )
       }
     </EventLoader>
@@ -113,31 +111,6 @@ function LabelSheet({
       )}
       {openSheet === 'paper' && <PaperSheet {...sheetProps} />}
       {openSheet === 'offset' && <OffsetSheet {...sheetProps} />}
-    </Screen>
-  );
-}
-
-function EmptyLabelSheet({ event }: { event: Event }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Screen title={t('labels.title')} subtitle={event.name}>
-      <ScrollContent>
-        <EmptyState
-          isFirstUse
-          icon="qr-code-outline"
-          title={t('labels.empty.title')}
-          message={t('labels.empty.message')}
-        >
-          {event.status === 'active' && (
-            <Button
-              icon="add"
-              label={t('gear.addItem')}
-              onPress={() => navigation.navigate('ItemEditor', { eventId: event.id })}
-            />
-          )}
-        </EmptyState>
-      </ScrollContent>
     </Screen>
   );
 }

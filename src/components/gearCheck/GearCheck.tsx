@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EventBanners } from '@/components/events/EventBanners';
+import { NoItemsScreen } from '@/components/items/NoItemsScreen';
 import { CameraNotice } from '@/components/scanner/CameraNotice';
 import { ScanSheets } from '@/components/scanner/ScanSheets';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -37,6 +38,9 @@ interface LoadedGearCheckProps {
 export function GearCheck({ view }: { view: EventView }): ReactElement {
   const { t } = useTranslation();
   const { progress, ...actions } = useGearCheckProgress(view);
+  if (view.items.every((item) => item.state === 'retired')) {
+    return <NoItemsScreen event={view.event} textKey="gearCheck" icon="cube-outline" />;
+  }
   if (progress) return <LoadedGearCheck view={view} progress={progress} actions={actions} />;
   return (
     <Screen title={t('gearCheck.title')} subtitle={view.event.name}>

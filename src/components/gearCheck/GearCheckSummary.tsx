@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -28,16 +27,6 @@ export function GearCheckSummary(summaryProps: GearCheckSummaryProps): ReactElem
   const accountedCount = groups.present.length + groups.loaned.length;
   const totalCount = accountedCount + groups.unseen.length;
 
-  if (totalCount === 0) {
-    return (
-      <EmptyState
-        icon="cube-outline"
-        title={t('gearCheck.empty.title')}
-        message={t('gearCheck.empty.message')}
-        isFirstUse
-      />
-    );
-  }
   if (accountedCount === totalCount) return <CompletionCard {...summaryProps} />;
   return (
     <View style={styles.progress}>
