@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { LABEL_STOCKS, type LabelStock } from '@/documents/labels/labelStocks';
 import {
   getDefaultPrintPreferences,
   mergePrintPreferences,
@@ -14,6 +15,7 @@ const STORAGE_KEY = 'device/printPreferences';
 export interface PrintPreferencesState {
   /** The locale's defaults while `isLoading`, and when nothing valid is stored. */
   preferences: PrintPreferences;
+  stock: LabelStock;
   isLoading: boolean;
   updatePreferences: (changes: Partial<PrintPreferences>) => void;
 }
@@ -41,5 +43,6 @@ export function usePrintPreferences(): PrintPreferencesState {
     storage.setItem(STORAGE_KEY, JSON.stringify(nextPreferences)).catch(crashReporter.reportError);
   }
 
-  return { preferences, isLoading, updatePreferences };
+  const stock = LABEL_STOCKS[preferences.paper][preferences.labelSize];
+  return { preferences, stock, isLoading, updatePreferences };
 }

@@ -7,7 +7,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { buildLabelSheetDocument } from '@/documents/labels/labelSheetDocument';
-import { getCellCount, LABEL_STOCKS, type LabelStock } from '@/documents/labels/labelStocks';
+import { getCellCount, type LabelStock } from '@/documents/labels/labelStocks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 import type { Item } from '@/types/models';
@@ -24,12 +24,11 @@ interface LabelPrintActionsProps {
 export function LabelPrintActions({
   eventName,
   items,
-  preferencesState: { preferences, updatePreferences },
+  preferencesState: { preferences, stock, updatePreferences },
 }: LabelPrintActionsProps): ReactElement {
   const { t } = useTranslation();
   const { printer } = useDependencies();
-  const { paper, labelSize, startCellIndex, offset } = preferences;
-  const stock = LABEL_STOCKS[paper][labelSize];
+  const { startCellIndex, offset } = preferences;
   const [lastMethod, setLastMethod] = useState<OutputMethod>();
   // Only the user knows whether the dialog printed anything, so the next cell is a suggestion.
   const [suggestion, setSuggestion] = useState<{ stock: LabelStock; cellIndex: number }>();

@@ -45,7 +45,7 @@ export function NarrowLabelSheetLayout({
           })}
           onPress={onChooseItems}
         />
-        <PaperRow isLast preferencesState={preferencesState} onPress={onPaperPress} />
+        <PaperRow isLast stock={preferencesState.stock} onPress={onPaperPress} />
       </View>
       <SheetPreview items={selectedItems} preferencesState={preferencesState} />
       <PositionRows isFirst preferencesState={preferencesState} onOffsetPress={onOffsetPress} />
@@ -69,7 +69,7 @@ export function WideLabelSheetLayout({
           <View style={styles.settings}>
             <LabelSizeControl preferencesState={preferencesState} />
             <View>
-              <PaperRow isFirst preferencesState={preferencesState} onPress={onPaperPress} />
+              <PaperRow isFirst stock={preferencesState.stock} onPress={onPaperPress} />
               <PositionRows preferencesState={preferencesState} onOffsetPress={onOffsetPress} />
             </View>
           </View>
@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_WIDTH.wide,
   },
   column: { flex: 1 },
-  settings: { gap: SPACING.lg, marginBottom: SPACING.xl },
+  settings: { gap: SPACING.lg, marginBottom: SPACING.md },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { SettingRow } from '@/components/ui/SettingRow';
-import { getCellCount, LABEL_STOCKS } from '@/documents/labels/labelStocks';
+import { getCellCount } from '@/documents/labels/labelStocks';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 
 import { Stepper } from './Stepper';
@@ -17,12 +17,12 @@ interface PositionRowsProps {
 
 /** The start cell and the printer offset. */
 export function PositionRows({
-  preferencesState: { preferences, updatePreferences },
+  preferencesState: { preferences, stock, updatePreferences },
   isFirst,
   onOffsetPress,
 }: PositionRowsProps): ReactElement {
   const { t } = useTranslation();
-  const { paper, labelSize, startCellIndex, offset } = preferences;
+  const { startCellIndex, offset } = preferences;
   return (
     <View>
       <ListRow
@@ -34,7 +34,7 @@ export function PositionRows({
             value={startCellIndex}
             valueText={String(startCellIndex + 1)}
             min={0}
-            max={getCellCount(LABEL_STOCKS[paper][labelSize]) - 1}
+            max={getCellCount(stock) - 1}
             decrementButton={{ icon: 'remove', label: t('labels.startCell.decrement') }}
             incrementButton={{ icon: 'add', label: t('labels.startCell.increment') }}
             onChange={(value) => updatePreferences({ startCellIndex: value })}

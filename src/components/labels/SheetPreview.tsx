@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { LABEL_STOCKS, splitIntoSheets } from '@/documents/labels/labelStocks';
+import { splitIntoSheets } from '@/documents/labels/labelStocks';
 import { PAPER_SIZES } from '@/documents/paper';
 import type { PrintPreferencesState } from '@/hooks/usePrintPreferences';
 import { PAPER_COLOR } from '@/styles/tokens/colors';
@@ -28,12 +28,11 @@ interface SheetPreviewProps {
 
 export function SheetPreview({
   items,
-  preferencesState: { preferences, updatePreferences },
+  preferencesState: { preferences, stock, updatePreferences },
   availableSize = { width: 0, height: 0 },
 }: SheetPreviewProps): ReactElement {
   const { t } = useTranslation();
   const [requestedSheetIndex, setRequestedSheetIndex] = useState(0);
-  const stock = LABEL_STOCKS[preferences.paper][preferences.labelSize];
   const sheets = splitIntoSheets(items, stock, preferences.startCellIndex);
   const sheetIndex = requestedSheetIndex < sheets.length ? requestedSheetIndex : 0;
 
