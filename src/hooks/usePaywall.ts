@@ -27,7 +27,7 @@ export interface PaywallState {
   selectedPlan: StorePlan | undefined;
   selectPlan: (plan: Plan) => void;
   /** Buys a plan, or restores an earlier purchase. */
-  submit: (request: Plan | 'restore') => Promise<void>;
+  submitRequest: (request: Plan | 'restore') => Promise<void>;
   runningRequest: Plan | 'restore' | null;
   notice: PaywallNotice | null;
 }
@@ -76,7 +76,7 @@ export function usePaywall(): PaywallState {
     reloadPlans: () => void mutate(),
     selectedPlan: plans?.find(({ plan }) => plan === chosenPlan) ?? plans?.[0],
     selectPlan,
-    submit: runAction,
+    submitRequest: runAction,
     runningRequest: isRunning ? lastRequest : null,
     notice: errorMessage
       ? { tone: 'danger', message: errorMessage }

@@ -10,10 +10,10 @@ import { MAX_HEADER_FONT_SCALE } from '@/styles/tokens/typography';
 
 export function PaywallActions({ paywall }: { paywall: PaywallState }): ReactElement {
   const { t } = useTranslation();
-  const { canPurchase, selectedPlan, runningRequest, submit } = paywall;
+  const { canPurchase, selectedPlan, runningRequest, submitRequest } = paywall;
   const restoreProps = {
     isLoading: runningRequest === 'restore',
-    onPress: () => submit('restore'),
+    onPress: () => submitRequest('restore'),
   };
 
   if (!canPurchase) {
@@ -34,7 +34,7 @@ export function PaywallActions({ paywall }: { paywall: PaywallState }): ReactEle
         label={purchaseLabel}
         disabled={!selectedPlan}
         isLoading={runningRequest !== null && runningRequest !== 'restore'}
-        onPress={() => selectedPlan && submit(selectedPlan.plan)}
+        onPress={() => selectedPlan && submitRequest(selectedPlan.plan)}
       />
       <View>
         <Text
