@@ -39,7 +39,9 @@ export function CategoryField({ value, onChange }: CategoryFieldProps): ReactEle
             onPress={() => onChange(category)}
             style={[styles.option, { flexBasis }, category === value && styles.selectedOption]}
           >
-            <Icon name={CATEGORY_ICONS[category]} size={22} />
+            <View style={styles.icon}>
+              <Icon name={CATEGORY_ICONS[category]} size={22} />
+            </View>
             <Text
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               variant={category === value ? 'captionStrong' : 'caption'}
@@ -67,5 +69,6 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: RADIUS.card,
       backgroundColor: colors.card,
     },
+    icon: { height: 24, justifyContent: 'center' },
     selectedOption: { borderWidth: 2, borderColor: colors.gold, backgroundColor: colors.highlight },
   });

@@ -72,6 +72,7 @@ export function ItemSelectionList({
       ListHeaderComponent={listHeader}
       ListEmptyComponent={
         <EmptyState
+          isSearchResult
           icon="search-outline"
           title={t('common.itemSelection.noMatchTitle')}
           message={t('common.itemSelection.noMatchMessage')}

@@ -34,7 +34,13 @@ export function ToastCard({ message, onClose }: ToastCardProps): ReactElement {
         leading={<Icon name={TONE_ICONS[tone]} size={28} color={tone} />}
         trailing={
           action && (
-            <Button variant="link" size="large" label={action.label} onPress={handleActionPress} />
+            <Button
+              variant="link"
+              size="large"
+              label={action.label}
+              onPress={handleActionPress}
+              style={styles.action}
+            />
           )
         }
       />
@@ -48,9 +54,10 @@ const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       minHeight: 66,
       paddingHorizontal: SPACING.md,
-      paddingVertical: SPACING.xs,
+      paddingVertical: SPACING.sm,
       borderColor: colors.toastBorder,
       backgroundColor: colors.toast,
       boxShadow: SHADOWS.floating,
     },
+    action: { marginVertical: -SPACING.xs },
   });
