@@ -16,8 +16,8 @@ export function AccountSection(): ReactElement {
         isFirst
         isLast
         leading={<IconTile icon={user.authMethod === 'apple' ? 'logo-apple' : 'person-outline'} />}
-        title={user.email ?? t('settings.account.withoutEmail')}
-        subtitle={t(`settings.account.authMethod.${user.authMethod}`)}
+        title={t(`settings.account.authMethod.${user.authMethod}`)}
+        subtitle={user.email ?? t('settings.account.withoutEmail')}
       />
     </>
   );

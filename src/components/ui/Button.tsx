@@ -79,7 +79,8 @@ const createStyles = ({ colors }: Theme) =>
       paddingVertical: SPACING.xs,
       borderRadius: RADIUS.button,
     },
-    label: { flexShrink: 1 },
+    // A browser clips the ellipsis of centred text at the padding edge.
+    label: { flexShrink: 1, marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm },
     small: { minHeight: CONTROL_HEIGHT.small, paddingHorizontal: SPACING.md },
     regular: { minHeight: CONTROL_HEIGHT.regular, paddingHorizontal: SPACING.lg },
     large: { minHeight: CONTROL_HEIGHT.large, paddingHorizontal: SPACING.lg },

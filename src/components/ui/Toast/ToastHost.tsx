@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActiveToastPlacement } from '@/contexts/ToastPlacementContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useLayout } from '@/hooks/useLayout';
 import { capabilities } from '@/platform/capabilities/capabilities';
 import type { ToastMessage } from '@/platform/feedback';
 import { SPACING } from '@/styles/tokens/layout';
@@ -52,19 +53,24 @@ export function ToastHost(): ReactElement {
   const { t } = useTranslation();
   const { edge, offset } = useActiveToastPlacement();
   const insets = useSafeAreaInsets();
+  const { isLargeDesktop, gutter } = useLayout();
   const windowWidth = useWindowDimensions().width;
   const keyboardHeight = useKeyboardHeight();
   const width = Math.min(MAX_TOAST_WIDTH, windowWidth - 2 * SPACING.lg);
-  const sideOffset = (windowWidth - width) / 2;
+  const right = isLargeDesktop ? gutter : (windowWidth - width) / 2;
   const edgeInset = edge === 'top' ? insets.top : Math.max(insets.bottom, keyboardHeight);
 
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
-      <Toast position={`${edge}-center`} visibleToasts={1} {...WEB_ROOT_PROPS}>
+      <Toast
+        position={`${edge}-${isLargeDesktop ? 'right' : 'center'}`}
+        visibleToasts={1}
+        {...WEB_ROOT_PROPS}
+      >
         <ReplacedToastDismisser />
         <Toast.Viewport
           label={t('common.notifications')}
-          offset={{ [edge]: offset, left: sideOffset, right: sideOffset }}
+          offset={{ [edge]: offset, left: windowWidth - width - right, right }}
           // The web app's dialogs are portals, and a toast must be above them.
           portalToRoot={capabilities.hasDialogPortals}
           width={width}
