@@ -26,7 +26,7 @@ export class Loader {
     // In the web app the id comes from the address bar.
     if (!isUuid(eventId)) return;
     const { store } = this;
-    const cached = await store.runExclusive(() => store.cache.events.load(eventId));
+    const cached = await store.loadEvent(eventId);
     if (cached) {
       await store.runExclusive(() => store.cache.markEventOpened(eventId));
     } else if (!this.views.getEventView(eventId)) {

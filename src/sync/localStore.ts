@@ -6,6 +6,7 @@ import type { Changes } from '@/types/models';
 import { getIds } from '@/utils/collections';
 import { createEmitter } from '@/utils/emitter';
 
+import type { CachedEvent } from './eventLog';
 import { RecordCache } from './recordCache';
 import { getUserKeyPrefix } from './storageKeys';
 import { WriteQueue } from './writeQueue';
@@ -70,6 +71,12 @@ export class LocalStore {
   /** Reads the event list and the queue, unless they are in memory. */
   async load(): Promise<void> {
     if (!this.isLoaded) await this.runExclusive(async () => {});
+  }
+
+  /** Reads an event from storage, unless it is in memory. */
+  async loadEvent(eventId: string): Promise<CachedEvent | undefined> {
+    const { events } = this.cache;
+    return events.get(eventId) ?? this.runExclusive(() => events.load(eventId));
   }
 
   /** Runs `task` on the loaded store under the storage lock, then notifies subscribers. */

@@ -71,7 +71,7 @@ export class Puller {
   pullEvent(eventId: string): Promise<void> {
     const { store } = this;
     return store.runRequest(async () => {
-      const cached = await store.runExclusive(() => store.cache.events.load(eventId));
+      const cached = await store.loadEvent(eventId);
       await this.pullChanges(eventId, cached?.cursor ?? 0);
     });
   }
@@ -82,7 +82,7 @@ export class Puller {
    */
   async rebuildIfRolledBack({ id, revision }: Event): Promise<boolean> {
     const { store } = this;
-    const cached = await store.runExclusive(() => store.cache.events.load(id));
+    const cached = await store.loadEvent(id);
     const isRolledBack = cached !== undefined && revision < cached.records.event.revision;
     if (isRolledBack) await this.pullChanges(id, 0);
     return isRolledBack;

@@ -29,7 +29,8 @@ export class QueueSender {
     const { store } = this;
     return store.runRequest(async () => {
       // Another tab may have sent these writes while this one waited for the lock.
-      await store.runExclusive(() => store.reloadQueue());
+      if (!(await store.queue.matchesStorage()))
+        await store.runExclusive(() => store.reloadQueue());
       const [first, ...following] = store.queue.snapshot.pending;
       if (!first) return;
       const batch = buildBatch(first, this.canMergeWrites ? following : []);

@@ -1,6 +1,6 @@
 import type { QueuedWrite, Refusal, RefusedWrite } from '@/domain/writes';
 import type { KeyValueStorage } from '@/platform/storage/types';
-import { getIds, indexById, reuseIfEqual } from '@/utils/collections';
+import { getIds, indexById, isShallowEqual, reuseIfEqual } from '@/utils/collections';
 import { compareCodeUnits } from '@/utils/sortedList';
 
 import { StorageTable } from './storageTable';
@@ -54,6 +54,18 @@ export class WriteQueue {
     const newWrites = await this.writeTable.getMany([...storedIds]);
     this.refusals = indexById(await this.refusalTable.getAll());
     this.setWrites(knownWrites.concat(newWrites).sort(compareWrites));
+  }
+
+  /** Whether storage holds exactly the writes and refusals that are in memory. */
+  async matchesStorage(): Promise<boolean> {
+    const [writeIds, refusalIds] = await Promise.all([
+      this.writeTable.listIds(),
+      this.refusalTable.listIds(),
+    ]);
+    return (
+      isShallowEqual(writeIds.sort(), getIds(this.writes).sort()) &&
+      isShallowEqual(refusalIds.sort(), [...this.refusals.keys()].sort())
+    );
   }
 
   /** Stores all of `newWrites` at the end of the queue, or none. */

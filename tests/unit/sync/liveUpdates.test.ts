@@ -35,6 +35,22 @@ it('pulls only the event that a message names', async () => {
   expect(device.getView(eventId).event.name).toBe(NEW_NAME);
 });
 
+it('notifies subscribers of a pulled change before it is stored', async () => {
+  const { account, device, eventId, socket } = await startLiveWorkshop();
+  const { event } = await updateEvent(account.api, eventId, { name: NEW_NAME });
+  jest.spyOn(device.storage, 'setItem').mockReturnValue(new Promise(() => {}));
+  const changedEventPromise = new Promise((resolve) => {
+    device.client.subscribe(() => {
+      const shownEvent = device.getView(eventId).event;
+      if (shownEvent.revision === event.revision) resolve(shownEvent);
+    });
+  });
+
+  socket.receive({ eventId, revision: event.revision });
+
+  await expect(changedEventPromise).resolves.toMatchObject({ name: NEW_NAME });
+});
+
 it('removes an event when a message says that it was deleted', async () => {
   const { account, device, eventId, socket } = await startLiveWorkshop();
   await deleteEvent(account.api, eventId);
