@@ -3,7 +3,7 @@ const REPEAT_SCAN_INTERVAL_MS = 2000;
 interface RepeatScanFilter {
   /** Records a detection of `payload`, and returns whether it counts as a new scan. */
   acceptScan(payload: string): boolean;
-  /** While paused, every detection is ignored and no recent payload expires. */
+  /** While paused, every detection is ignored and no interval elapses. */
   setPaused(isPaused: boolean): void;
 }
 
@@ -13,7 +13,7 @@ interface RepeatScanFilter {
  */
 export function createRepeatScanFilter(getNowMs = () => performance.now()): RepeatScanFilter {
   const lastSeenMsByPayload = new Map<string, number>();
-  let isPaused = false;
+  let pausedAtMs: number | null = null;
 
   function deleteExpiredPayloads(): void {
     for (const [payload, lastSeenMs] of lastSeenMsByPayload) {
@@ -21,24 +21,24 @@ export function createRepeatScanFilter(getNowMs = () => performance.now()): Repe
     }
   }
 
-  function restartIntervals(): void {
-    for (const payload of lastSeenMsByPayload.keys()) lastSeenMsByPayload.set(payload, getNowMs());
+  function extendIntervals(durationMs: number): void {
+    for (const [payload, lastSeenMs] of lastSeenMsByPayload) {
+      lastSeenMsByPayload.set(payload, lastSeenMs + durationMs);
+    }
   }
 
   return {
     acceptScan(payload) {
-      if (isPaused) return false;
+      if (pausedAtMs !== null) return false;
       deleteExpiredPayloads();
       const isRepeat = lastSeenMsByPayload.has(payload);
       lastSeenMsByPayload.set(payload, getNowMs());
       return !isRepeat;
     },
 
-    setPaused(shouldPause) {
-      if (shouldPause === isPaused) return;
-      isPaused = shouldPause;
-      if (isPaused) deleteExpiredPayloads();
-      else restartIntervals();
+    setPaused(isPaused) {
+      if (pausedAtMs !== null) extendIntervals(getNowMs() - pausedAtMs);
+      pausedAtMs = isPaused ? getNowMs() : null;
     },
   };
 }

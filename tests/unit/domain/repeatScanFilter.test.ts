@@ -57,6 +57,16 @@ it('accepts a code that had expired before the pause', () => {
   expect(scanAt(6000)).toBe(true);
 });
 
+it('lets a code expire between pauses that are less than 2 seconds apart', () => {
+  scanAt(0);
+  setPausedAt(1500, true);
+  setPausedAt(5000, false);
+  setPausedAt(6500, true);
+  setPausedAt(9000, false);
+
+  expect(scanAt(9000)).toBe(true);
+});
+
 it('defers a code that first appears during a pause', () => {
   setPausedAt(0, true);
   const resultWhilePaused = scanAt(100);
