@@ -10,6 +10,6 @@ export function HiddenWhileCovered({ children }: PropsWithChildren): ReactElemen
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  // `contentVisibility` spares the browser from restyling every hidden row.
-  hidden: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle,
+  // Not `contentVisibility`, under which each measurement of a hidden row forces a layout.
+  hidden: { visibility: 'hidden' } as ViewStyle,
 });
