@@ -1,12 +1,5 @@
 import { signInToDemoAccount } from './seedSteps';
-import {
-  closeSheet,
-  fillField,
-  openEventPath,
-  pressButton,
-  pressControl,
-  scrollToText,
-} from './steps';
+import { closeSheet, fillField, openEventPath, pressButton, pressControl } from './steps';
 import type { SceneGroups } from './types';
 import { chooseFile } from '../support/fileChooser';
 
@@ -43,15 +36,12 @@ export const RECORD_SCENES: SceneGroups = {
     { name: 'new-duplicate-name', steps: [fillField('Name', 'Monopod')], text: 'You already have' },
     {
       name: 'new-copies',
-      steps: [fillField('How many', '4'), scrollToText('each with its own label')],
+      steps: [fillField('How many', '4')],
       text: 'each with its own label',
     },
     {
       name: 'new-photo',
-      steps: [
-        ({ page }) => chooseFile(page, 'Add photo', 'assets/icon.png'),
-        scrollToText('Replace'),
-      ],
+      steps: [({ page }) => chooseFile(page, 'Add photo', 'assets/icon.png')],
       text: 'Replace',
     },
   ],

@@ -39,10 +39,6 @@ export function waitForText(text): Step {
   return ({ page }) => page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
-export function scrollToText(text): Step {
-  return ({ page }) => page.getByText(text).filter({ visible: true }).scrollIntoViewIfNeeded();
-}
-
 export function setOffline(isOffline): Step {
   return ({ page }) => page.context().setOffline(isOffline);
 }

@@ -79,8 +79,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingVertical: SPACING.xs,
       borderRadius: RADIUS.button,
     },
-    // A browser clips the ellipsis of centred text at the padding edge.
-    label: { flexShrink: 1, marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm },
+    label: { flexShrink: 1 },
     small: { minHeight: CONTROL_HEIGHT.small, paddingHorizontal: SPACING.md },
     regular: { minHeight: CONTROL_HEIGHT.regular, paddingHorizontal: SPACING.lg },
     large: { minHeight: CONTROL_HEIGHT.large, paddingHorizontal: SPACING.lg },
