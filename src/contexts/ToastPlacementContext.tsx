@@ -4,8 +4,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
   type SetStateAction,
+  startTransition,
   useContext,
-  useDeferredValue,
   useLayoutEffect,
   useState,
 } from 'react';
@@ -25,10 +25,8 @@ const SetPlacementsContext = createContext<Dispatch<SetStateAction<ToastPlacemen
 export function ToastPlacementProvider({ children }: PropsWithChildren): ReactElement {
   const [placements, setPlacements] = useState<ToastPlacement[]>([]);
   // The top edge is requested by a sheet, which covers whatever requested the bottom edge.
-  const requestedPlacement =
+  const activePlacement =
     placements.find(({ edge }) => edge === 'top') ?? placements.at(-1) ?? DEFAULT_PLACEMENT;
-  // Deferred like the toasts themselves, so that moving one does not delay a sheet.
-  const activePlacement = useDeferredValue(requestedPlacement);
   return (
     <SetPlacementsContext value={setPlacements}>
       <ActivePlacementContext value={activePlacement}>{children}</ActivePlacementContext>
@@ -43,10 +41,13 @@ export function useActiveToastPlacement(): ToastPlacement {
 /** Moves toasts clear of the calling component for as long as it is mounted. */
 export function useToastPlacement(edge: ToastPlacement['edge'], offset: number): void {
   const setPlacements = useContext(SetPlacementsContext);
-  // A layout effect, so that the placement is known before a new toast renders.
+  // A transition from a layout effect renders together with a new toast, and delays no sheet.
   useLayoutEffect(() => {
     const placement = { edge, offset };
-    setPlacements((placements) => [...placements, placement]);
-    return () => setPlacements((placements) => placements.filter((other) => other !== placement));
+    startTransition(() => setPlacements((placements) => [...placements, placement]));
+    return () =>
+      startTransition(() =>
+        setPlacements((placements) => placements.filter((other) => other !== placement)),
+      );
   }, [edge, offset, setPlacements]);
 }

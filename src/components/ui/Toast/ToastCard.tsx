@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
@@ -17,7 +17,10 @@ interface ToastCardProps {
   onClose: () => void;
 }
 
-export function ToastCard({ message, onClose }: ToastCardProps): ReactElement {
+export const ToastCard = memo(function ToastCard({
+  message,
+  onClose,
+}: ToastCardProps): ReactElement {
   const styles = useStyles(createStyles);
   const { tone, title, detail, action } = message;
 
@@ -46,7 +49,7 @@ export function ToastCard({ message, onClose }: ToastCardProps): ReactElement {
       />
     </Card>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -1,10 +1,10 @@
-import { createAnimations } from '@tamagui/animations-reanimated';
 import { createTamagui, TamaguiProvider } from '@tamagui/core';
-import { Toast, toast as toastApi, useToasts } from '@tamagui/toast';
+import { Toast, toast as toastApi, type ToastItemRenderProps, useToasts } from '@tamagui/toast';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { useActiveToastPlacement } from '@/contexts/ToastPlacementContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -13,6 +13,7 @@ import { capabilities } from '@/platform/capabilities/capabilities';
 import type { ToastMessage } from '@/platform/feedback';
 import { SPACING } from '@/styles/tokens/layout';
 
+import { toastAnimations } from './toastAnimations';
 import { ToastCard } from './ToastCard';
 
 const MAX_TOAST_WIDTH = 420;
@@ -35,7 +36,7 @@ const WEB_ROOT_PROPS = Platform.select({ web: { reducedMotion: true } });
 
 // Tamagui supplies only the toasts' behaviour; their look comes from Kitroll's tokens.
 const tamaguiConfig = createTamagui({
-  animations: createAnimations({ quick: { type: 'timing', duration: 180 } }),
+  animations: toastAnimations,
   themes: { light: {} },
   tokens: { color: {}, radius: {}, size: { true: 0 }, space: { true: 0 }, zIndex: {} },
 });
@@ -47,6 +48,16 @@ function ReplacedToastDismisser(): null {
     for (const toast of toasts.slice(1)) if (!toast.delete) toastApi.dismiss(toast.id);
   }, [toasts]);
   return null;
+}
+
+function ToastItem({ toast, index, handleClose }: ToastItemRenderProps): ReactElement {
+  // Tamagui renders each item several times, with a new `handleClose`.
+  const closeToast = useLatestCallback(handleClose);
+  return (
+    <Toast.Item toast={toast} index={index} {...PHONE_ITEM_PROPS}>
+      <ToastCard message={toast.data?.message as ToastMessage} onClose={closeToast} />
+    </Toast.Item>
+  );
 }
 
 export function ToastHost(): ReactElement {
@@ -77,13 +88,7 @@ export function ToastHost(): ReactElement {
           {...{ [edge]: edgeInset }}
           {...PHONE_VIEWPORT_PROPS}
         >
-          <Toast.List
-            renderItem={({ toast, index, handleClose }) => (
-              <Toast.Item toast={toast} index={index} {...PHONE_ITEM_PROPS}>
-                <ToastCard message={toast.data?.message as ToastMessage} onClose={handleClose} />
-              </Toast.Item>
-            )}
-          />
+          <Toast.List renderItem={(itemProps) => <ToastItem {...itemProps} />} />
         </Toast.Viewport>
       </Toast>
     </TamaguiProvider>
