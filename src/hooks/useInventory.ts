@@ -5,9 +5,14 @@ import type { Item } from '@/types/models';
 
 import { useSyncSelector } from './useSyncSelector';
 
-/** The newest item of each label code, queued items included. It fills once storage is read. */
-export function useInventory(): Item[] {
+/** Returns a function that reads the inventory on demand, so that no handover has to derive it. */
+export function useInventoryReader(): () => Item[] {
   const client = useSyncClient();
   useSWR('inventory', () => client.loader.loadInventory());
-  return useSyncSelector(({ views }) => views.getInventory());
+  return () => client.views.getInventory();
+}
+
+/** The newest item of each label code, queued items included. It fills once storage is read. */
+export function useInventory(): Item[] {
+  return useSyncSelector(useInventoryReader());
 }

@@ -12,7 +12,7 @@ import {
 } from '@/domain/scanning/scanResolution';
 import { parseTypedPayload } from '@/domain/scanning/typedScanDetector';
 
-import { useInventory } from './useInventory';
+import { useInventoryReader } from './useInventory';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useLoanActions } from './useLoanActions';
 import { useLoanGate } from './useLoanGate';
@@ -43,7 +43,7 @@ export function useScanSession(
   view: EventView,
   { isPaused = false, onItemSeen, ...settings }: ScanSessionOptions,
 ): ScanSession {
-  const inventory = useInventory();
+  const getInventory = useInventoryReader();
   const isVisible = useIsScreenVisible();
   const requireEntitlement = useLoanGate();
   const { lendItems, checkInItems } = useLoanActions(view);
@@ -83,7 +83,7 @@ export function useScanSession(
   }
 
   function submitLabelCode(labelCode: string | null): void {
-    const outcome = resolveScan(labelCode, view, inventory, settings);
+    const outcome = resolveScan(labelCode, view, getInventory, settings);
     setPrompt(null);
     if (startsHandover(outcome) && !requireEntitlement()) reportScan({ kind: 'not_entitled' });
     else void applyOutcome(outcome);

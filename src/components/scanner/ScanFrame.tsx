@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { TONE_ICONS } from '@/components/ui/toneIcons';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ScanFlash } from '@/hooks/useScanFeedback';
+import type { FeedbackTone } from '@/platform/feedback';
 
 const FLASH_DURATION_MS = 700;
 const CORNERS_PATH =
@@ -18,10 +19,7 @@ export const ScanFrame = memo(function ScanFrame({
 }: {
   flash: ScanFlash | null;
 }): ReactElement {
-  const { colors } = useTheme();
   const [expiredFlash, setExpiredFlash] = useState(flash);
-  const tone = flash === expiredFlash ? undefined : flash?.tone;
-  const color = tone ? colors[`${tone}OnCamera`] : colors.gold;
 
   useEffect(() => {
     if (!flash) return undefined;
@@ -29,8 +27,22 @@ export const ScanFrame = memo(function ScanFrame({
     return () => clearTimeout(timer);
   }, [flash]);
 
+  // The flash stays mounted, so that showing it needs no layout.
   return (
     <View aria-hidden style={styles.frame}>
+      <FrameDrawing />
+      <View style={[styles.flash, flash === expiredFlash && styles.transparent]}>
+        <FrameDrawing tone={flash?.tone ?? 'success'} />
+      </View>
+    </View>
+  );
+});
+
+const FrameDrawing = memo(function FrameDrawing({ tone }: { tone?: FeedbackTone }): ReactElement {
+  const { colors } = useTheme();
+  const color = tone ? colors[`${tone}OnCamera`] : colors.gold;
+  return (
+    <>
       <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
         {tone && <Rect x={2} y={2} width={96} height={96} rx={10} fill={color} opacity={0.25} />}
         <Path
@@ -42,10 +54,12 @@ export const ScanFrame = memo(function ScanFrame({
         />
       </Svg>
       {tone && <IconTile icon={TONE_ICONS[tone]} tone={tone} size={72} isRound />}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, maxWidth: 320, alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1, maxWidth: 320 },
+  flash: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  transparent: { opacity: 0 },
 });

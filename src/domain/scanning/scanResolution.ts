@@ -64,7 +64,7 @@ function resolveItemScan(item: Item, { mode, borrower }: ScanSettings): ScanOutc
 export function resolveScan(
   labelCode: string | null,
   view: EventView,
-  inventory: readonly Item[],
+  getInventory: () => readonly Item[],
   settings: ScanSettings,
 ): ScanOutcome {
   if (labelCode === null) return { kind: 'invalid_payload' };
@@ -73,7 +73,7 @@ export function resolveScan(
   const item = view.itemsByLabelCode.get(labelCode);
   if (item) return isClosed ? { kind: 'event_closed' } : resolveItemScan(item, settings);
 
-  const otherItem = inventory.find(
+  const otherItem = getInventory().find(
     (candidate) => candidate.labelCode === labelCode && candidate.eventId !== view.event.id,
   );
   if (otherItem) return { kind: 'other_event', item: otherItem };

@@ -1,7 +1,10 @@
-import { type BarcodeSettings, CameraView } from 'expo-camera';
+import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+const MemoizedCameraView = memo(CameraView);
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 
@@ -24,22 +27,22 @@ export function QrCamera({ isTorchOn, isZoomed, onPayload, onError }: QrCameraPr
   // A browser can refuse the wake lock, and releasing it then rejects.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  // In the web app, CameraView keeps the first `onBarcodeScanned` that it receives.
-  const onPayloadRef = useRef(onPayload);
-  useLayoutEffect(() => {
-    onPayloadRef.current = onPayload;
-  });
+  // In the web app, CameraView keeps the first `onBarcodeScanned` that it receives. On Android,
+  // `data` is the decoder's display text, which can differ from the payload in `raw`.
+  const handleScan = useLatestCallback(({ raw, data }: BarcodeScanningResult) =>
+    onPayload(raw ?? data),
+  );
+  const handleError = useLatestCallback(() => onError());
 
   return (
-    <CameraView
+    <MemoizedCameraView
       facing="back"
       enableTorch={isTorchOn}
       zoom={isZoomed ? CLOSE_UP_ZOOM : 0}
       barcodeScannerSettings={BARCODE_SETTINGS}
-      // Always set, because unsetting it turns the iOS torch off. On Android, `data` is the
-      // decoder's display text, which can differ from the payload in `raw`.
-      onBarcodeScanned={({ raw, data }) => onPayloadRef.current(raw ?? data)}
-      onMountError={() => onError()}
+      // Always set, because unsetting it turns the iOS torch off.
+      onBarcodeScanned={handleScan}
+      onMountError={handleError}
       style={StyleSheet.absoluteFill}
     />
   );

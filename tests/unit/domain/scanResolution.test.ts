@@ -21,7 +21,7 @@ const STANDARD = { mode: 'standard' };
 function resolveCode(labelCode, settings = STANDARD, status = 'active') {
   const event = buildEvent({ status });
   const view = buildEventView({ event, items: Object.values(items), attendees: [dana, lee] });
-  return resolveScan(labelCode, view, [otherEventItem], settings);
+  return resolveScan(labelCode, view, () => [otherEventItem], settings);
 }
 
 it.each([
@@ -72,7 +72,7 @@ it('prefers this event’s item to another event’s item with the same label', 
   const outcome = resolveScan(
     item.labelCode,
     buildEventView({ items: [item] }),
-    [otherEventItem],
+    () => [otherEventItem],
     STANDARD,
   );
 
