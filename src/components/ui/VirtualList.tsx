@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useScreenLayout } from '@/contexts/ScreenLayoutContext';
@@ -17,6 +17,8 @@ const SCROLL_ANCHORING = { disabled: true };
 const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
 // FlashList's default on a phone. Its default in the web app renders twice as many hidden rows.
 const DRAW_DISTANCE = 250;
+// About one hidden row, for the Tab key and the first scroll. Each one slows every update.
+const INITIAL_DRAW_DISTANCE = 40;
 
 interface VirtualListProps<Row> extends FlashListProps<Row> {
   hasFloatingButton?: boolean;
@@ -31,8 +33,9 @@ export function VirtualList<Row>({
   const listRef = useFocusedInputScroll<FlashListRef<Row>>();
   const { gutter } = useLayout();
   const { maxWidth, bottomInset } = useScreenLayout();
+  const [hasScrolled, setHasScrolled] = useState(false);
   // The first frame holds only the rows in view.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const initialDrawDistance = useDeferredValue(INITIAL_DRAW_DISTANCE, 0);
   const padding = {
     paddingTop: SPACING.lg,
     paddingHorizontal: gutter,
@@ -46,7 +49,8 @@ export function VirtualList<Row>({
         {...LIST_FOCUS_PROPS}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         overrideProps={FIRST_RENDER_OPTIONS}
-        drawDistance={drawDistance}
+        drawDistance={hasScrolled ? DRAW_DISTANCE : initialDrawDistance}
+        onScroll={() => setHasScrolled(true)}
         contentContainerStyle={[padding, contentContainerStyle]}
         {...listProps}
       />
