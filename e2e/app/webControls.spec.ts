@@ -18,6 +18,20 @@ test('Tab follows the order of the rows after they are sorted', async ({ page, a
   await expect(page.getByRole('checkbox', { name: 'Select Body' })).toBeFocused();
 });
 
+test('Tab reaches the rows below the first screen of a long table', async ({ page, account }) => {
+  const items = Array.from({ length: 40 }, (_value, index) => `Lens ${index + 1}`);
+  await openEventPage(page, account, { items });
+  await getButton(page, 'Check out Lens 1').focus();
+
+  for (const name of items.slice(1, 20)) {
+    const checkbox = page.getByRole('checkbox', { name: `Select ${name}`, exact: true });
+    await checkbox.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(checkbox).toBeFocused();
+    await getButton(page, `Check out ${name}`).focus();
+  }
+});
+
 for (const key of ['Enter', 'Space']) {
   test(`${key} selects a tab`, async ({ page, account }) => {
     await openEventPage(page, account, WORKSHOP);
@@ -35,11 +49,13 @@ test.describe('a dialog that Enter opens', () => {
     await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
   });
 
-  test('keeps Tab inside itself', async ({ page }) => {
-    for (let pressCount = 0; pressCount < 8; pressCount++) await page.keyboard.press('Tab');
+  for (const key of ['Tab', 'Shift+Tab']) {
+    test(`keeps ${key} inside itself`, async ({ page }) => {
+      for (let pressCount = 0; pressCount < 8; pressCount++) await page.keyboard.press(key);
 
-    await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
-  });
+      await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
+    });
+  }
 
   test('closes on Escape, and returns the focus to its button', async ({ page }) => {
     await page.keyboard.press('Escape');

@@ -1,7 +1,7 @@
 import { seedEvent } from '@tests/support/seed';
 
 import { test } from '../support/cameraFixtures';
-import { DESKTOP_VIEWPORT } from '../support/environment';
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { clickButton } from '../support/lendingSteps';
 
@@ -74,4 +74,36 @@ test('explains the browser’s setting when the camera is denied', async ({
 
   await expect(page.getByText(/site settings beside your browser’s address bar/)).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Label code' })).toBeVisible();
+});
+
+test.describe('the phone layout’s prerendered sheet', () => {
+  test.use({ viewport: PHONE_VIEWPORT });
+
+  test('cannot take the focus before a scan', async ({ page, account }) => {
+    await openScanner(page, account);
+    const button = page.getByRole('button', { name: 'Check in', includeHidden: true });
+
+    await button.focus();
+
+    await expect(button).not.toBeFocused();
+  });
+
+  test('takes the focus on a scan', async ({ page, account, camera }) => {
+    const item = await openScanner(page, account);
+
+    await camera.showLabel(item.labelCode);
+
+    await expect(page.getByRole('dialog').locator(':focus')).toBeInViewport();
+  });
+
+  test('frees the screen when Escape closes it', async ({ page, account, camera }) => {
+    const item = await openScanner(page, account);
+    await camera.showLabel(item.labelCode);
+    await page.getByRole('dialog').waitFor();
+
+    await page.keyboard.press('Escape');
+    await page.getByRole('radio', { name: 'Quick check-in' }).click();
+
+    await expect(page.getByRole('radio', { name: 'Quick check-in' })).toBeChecked();
+  });
 });

@@ -26,14 +26,10 @@ function rankByRecency({ entries, attendeesById }: EventView): Map<string, numbe
 }
 
 /** Lists attendees by their latest handover, newest first, and then those without one by name. */
-export function listAttendeeChoices(
-  view: EventView,
-  excludedId: string | null = null,
-): AttendeeChoice[] {
+export function listAttendeeChoices(view: EventView): AttendeeChoice[] {
   const ranksById = rankByRecency(view);
   const getRank = ({ id }: Attendee): number => ranksById.get(id) ?? ranksById.size;
-  return view.attendees
-    .filter(({ id }) => id !== excludedId)
+  return [...view.attendees]
     .sort((left, right) => getRank(left) - getRank(right))
     .map((attendee) => ({
       id: attendee.id,

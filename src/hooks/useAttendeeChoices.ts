@@ -1,13 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useContext, useMemo, useState } from 'react';
 
+import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
 import { type AttendeeChoice, listAttendeeChoices } from '@/domain/attendeeChoices';
 import type { EventView } from '@/domain/eventView';
 
-/** Keeps the initial order, so that another device's handover moves no row just before a tap. */
+/** An open sheet keeps its order, so that another device's handover moves no row before a tap. */
 export function useAttendeeChoices(view: EventView, excludedId?: string | null): AttendeeChoice[] {
-  const [entries] = useState(view.entries);
-  return useMemo(
-    () => listAttendeeChoices({ ...view, entries }, excludedId),
-    [view, entries, excludedId],
-  );
+  const isHidden = useContext(SheetHiddenContext);
+  const [entries, setEntries] = useState(view.entries);
+  if (isHidden && entries !== view.entries) setEntries(view.entries);
+
+  const choices = useMemo(() => listAttendeeChoices({ ...view, entries }), [view, entries]);
+  return useMemo(() => choices.filter(({ id }) => id !== excludedId), [choices, excludedId]);
 }

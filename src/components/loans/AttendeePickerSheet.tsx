@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '@/components/ui/Button';
 import { getRowPosition } from '@/components/ui/ListRow';
@@ -48,18 +49,36 @@ export function AttendeePickerSheet({
   const [isAdding, setIsAdding] = useState(choices.length === 0);
   const selectedChoice = matches.find(({ id }) => id === selection?.id);
 
-  function pickImmediately(choice: AttendeeChoice): void {
-    if (!isHandlingSecondTap()) void onPick(choice);
-  }
+  const needsConfirmation = getConfirmLabel !== undefined;
+  const startAdding = useCallback(() => setIsAdding(true), []);
 
-  const handleChoicePress = getConfirmLabel ? setSelection : pickImmediately;
+  const handleChoicePress = useLatestCallback((borrower: Borrower) => {
+    if (needsConfirmation) setSelection(borrower);
+    else if (!isHandlingSecondTap()) void onPick(borrower);
+  });
 
-  function handleSearchSubmit(): void {
+  const handleSearchSubmit = useLatestCallback(() => {
     const [firstMatch] = matches;
-    if (!firstMatch) setIsAdding(true);
+    if (!firstMatch) startAdding();
     else if (selectedChoice) void onPick(selectedChoice);
     else if (query.trim() && matches.length === 1) handleChoicePress(firstMatch);
-  }
+  });
+
+  const list = useMemo(
+    () => ({
+      rows: matches,
+      getKey: ({ id }: AttendeeChoice) => id,
+      renderRow: (choice: AttendeeChoice, index: number) => (
+        <AttendeeChoiceRow
+          {...choice}
+          isSelected={needsConfirmation ? choice === selectedChoice : undefined}
+          onPress={handleChoicePress}
+          {...getRowPosition(index, matches.length)}
+        />
+      ),
+    }),
+    [matches, needsConfirmation, selectedChoice, handleChoicePress],
+  );
 
   async function handleAdded(borrower: Borrower): Promise<void> {
     await onPick(borrower);
@@ -88,7 +107,7 @@ export function AttendeePickerSheet({
       size="large"
       icon="person-add-outline"
       label={t('loans.picker.addNamed', { name: query.trim() })}
-      onPress={() => setIsAdding(true)}
+      onPress={startAdding}
     />
   );
   const confirmButton = getConfirmLabel && (
@@ -109,21 +128,10 @@ export function AttendeePickerSheet({
           query={query}
           onQueryChange={setQuery}
           onSubmit={handleSearchSubmit}
-          onAdd={() => setIsAdding(true)}
+          onAdd={startAdding}
         />
       }
-      list={{
-        rows: matches,
-        getKey: ({ id }) => id,
-        renderRow: (choice, index) => (
-          <AttendeeChoiceRow
-            choice={choice}
-            isSelected={getConfirmLabel && choice === selectedChoice}
-            onPress={handleChoicePress}
-            {...getRowPosition(index, matches.length)}
-          />
-        ),
-      }}
+      list={list}
       footer={query.trim() && matches.length === 0 ? addButton : confirmButton}
       onClose={onClose}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ interface AttendeeSearchBarProps {
   onAdd: () => void;
 }
 
-export function AttendeeSearchBar({
+export const AttendeeSearchBar = memo(function AttendeeSearchBar({
   query,
   onQueryChange,
   onSubmit,
@@ -43,7 +43,7 @@ export function AttendeeSearchBar({
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

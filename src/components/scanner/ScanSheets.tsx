@@ -2,24 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LendSheet } from '@/components/loans/LendSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet/Sheet';
-import type { EventView } from '@/domain/eventView';
-import type { ScanSession } from '@/hooks/useScanSession';
 
 import { CodeEntryForm } from './CodeEntryForm';
 import { ConfirmSwapSheet } from './ConfirmSwapSheet';
+import { HandoverSheets, type HandoverSheetsProps } from './HandoverSheets';
 import { OtherEventSheet } from './OtherEventSheet';
-import { ReturnOrSwapSheet } from './ReturnOrSwapSheet';
-
-interface ScanSheetsProps {
-  view: EventView;
-  session: ScanSession;
-}
 
 /** Renders the sheet of the session's open prompt. */
-export function ScanSheets({ view, session }: ScanSheetsProps): ReactElement | null {
+export function ScanSheets(sheetsProps: HandoverSheetsProps): ReactElement {
+  return (
+    <>
+      <HandoverSheets {...sheetsProps} />
+      <OtherPromptSheet {...sheetsProps} />
+    </>
+  );
+}
+
+function OtherPromptSheet({ view, session }: HandoverSheetsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { prompt, submitLabelCode, closePrompt } = session;
@@ -28,9 +29,8 @@ export function ScanSheets({ view, session }: ScanSheetsProps): ReactElement | n
 
   switch (prompt.kind) {
     case 'pick_borrower':
-      return <LendSheet items={[prompt.item]} {...sheetProps} />;
     case 'return_or_swap':
-      return <ReturnOrSwapSheet item={prompt.item} {...sheetProps} />;
+      return null;
     case 'confirm_swap':
       return <ConfirmSwapSheet item={prompt.item} borrower={prompt.borrower} {...sheetProps} />;
     case 'other_event':

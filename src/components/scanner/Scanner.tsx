@@ -26,7 +26,11 @@ export function Scanner({ view }: { view: EventView }): ReactElement {
   return (
     <SheetBackdropContext value={isFullScreen ? 'cameraBackdrop' : 'backdrop'}>
       <Layout view={view} camera={camera} session={session} modeState={modeState} />
-      <ScanSheets view={view} session={session} />
+      <ScanSheets
+        view={view}
+        session={session}
+        shouldPrerender={isFullScreen && mode === 'standard'}
+      />
       {isPickingBorrower && (
         <AttendeePickerSheet
           view={view}

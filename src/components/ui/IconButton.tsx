@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStyles } from '@/hooks/useStyles';
@@ -24,7 +24,7 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -43,7 +43,7 @@ export function IconButton({
       <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -3,7 +3,7 @@ import { buildAttendee, buildEventView, buildLoanEntry } from '@tests/support/fa
 
 describe('listAttendeeChoices', () => {
   const attendees = ['Ann', 'Bo', 'Cy', 'Di', 'Ed'].map((name) => buildAttendee({ name }));
-  const [ann, , cy, di, ed] = attendees;
+  const [, , cy, di, ed] = attendees;
 
   it('lists recent attendees first, and the others by name', () => {
     const entries = [
@@ -14,11 +14,5 @@ describe('listAttendeeChoices', () => {
     const choices = listAttendeeChoices(buildEventView({ attendees, entries }));
 
     expect(choices.map(({ name }) => name)).toEqual(['Ed', 'Di', 'Cy', 'Ann', 'Bo']);
-  });
-
-  it('omits the excluded attendee', () => {
-    const choices = listAttendeeChoices(buildEventView({ attendees }), ann.id);
-
-    expect(choices.map(({ name }) => name)).toEqual(['Bo', 'Cy', 'Di', 'Ed']);
   });
 });

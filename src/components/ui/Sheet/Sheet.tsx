@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -17,6 +17,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetBackdropContext } from '@/contexts/SheetBackdropContext';
+import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useStyles } from '@/hooks/useStyles';
@@ -36,13 +37,14 @@ const ANIMATION_CONFIG = { duration: 180 };
 
 /** A bottom sheet that is open while it is mounted and no other screen covers its own. */
 export function Sheet<Row>(sheetProps: SheetProps<Row>): ReactElement | null {
-  return useIsScreenVisible() ? <OpenSheet {...sheetProps} /> : null;
+  return useIsScreenVisible() ? <SheetOverlay {...sheetProps} /> : null;
 }
 
-function OpenSheet<Row>(sheetProps: SheetProps<Row>): ReactElement {
+function SheetOverlay<Row>(sheetProps: SheetProps<Row>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const backdropName = useContext(SheetBackdropContext);
+  const isHidden = useContext(SheetHiddenContext);
   const { onClose } = sheetProps;
 
   const handleBackPress = useEffectEvent(() => {
@@ -51,11 +53,12 @@ function OpenSheet<Row>(sheetProps: SheetProps<Row>): ReactElement {
   });
 
   useEffect(() => {
+    if (isHidden) return undefined;
     // This runs before the portal mounts the content, so an `autoFocus` input keeps its focus.
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, []);
+  }, [isHidden]);
 
   function handleBackdropTap(): void {
     // The second tap of a double tap on the button that opened the sheet lands here.
@@ -67,9 +70,11 @@ function OpenSheet<Row>(sheetProps: SheetProps<Row>): ReactElement {
     <SheetPortal>
       {/* A native View ignores `aria-modal`. */}
       <View
-        accessibilityViewIsModal
+        accessibilityViewIsModal={!isHidden}
+        aria-hidden={isHidden}
+        collapsable={false}
         onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
       >
         <Pressable
           role="button"
@@ -83,6 +88,11 @@ function OpenSheet<Row>(sheetProps: SheetProps<Row>): ReactElement {
   );
 }
 
+function moveScreenReaderFocus(heading: View | null): void {
+  if (!heading || TextInput.State.currentlyFocusedInput()) return;
+  AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
+}
+
 function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -91,9 +101,15 @@ function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEleme
   // another while the user types. The content is padded instead, and the sheet sizes itself to it.
   const paddingBottom = Math.max(useKeyboardHeight(), insets.bottom);
 
-  function moveScreenReaderFocus(index: number): void {
-    if (index < 0 || !headingRef.current || TextInput.State.currentlyFocusedInput()) return;
-    AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+  const isHidden = useContext(SheetHiddenContext);
+  const [isPrerendered] = useState(isHidden);
+
+  useEffect(() => {
+    if (isPrerendered && !isHidden) moveScreenReaderFocus(headingRef.current);
+  }, [isPrerendered, isHidden]);
+
+  function handleIndexChange(index: number): void {
+    if (index >= 0 && !isHidden) moveScreenReaderFocus(headingRef.current);
   }
 
   return (
@@ -107,8 +123,8 @@ function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEleme
       enableContentPanningGesture={false}
       enablePanDownToClose
       topInset={insets.top}
-      onChange={moveScreenReaderFocus}
-      onClose={onClose}
+      onChange={handleIndexChange}
+      onClose={isHidden ? undefined : onClose}
       style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
     >
       <BottomSheetView style={{ maxHeight: height - insets.top - TOP_CLEARANCE, paddingBottom }}>
@@ -131,6 +147,8 @@ function Handle(): ReactElement {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    // A prerendered sheet expands as usual while it is transparent, and so is in place when shown.
+    hidden: { opacity: 0, pointerEvents: 'none' },
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
     cameraBackdrop: { flex: 1, backgroundColor: colors.cameraBackdrop },
     background: { borderRadius: RADIUS.sheet, backgroundColor: colors.card },

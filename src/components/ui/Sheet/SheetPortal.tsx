@@ -2,7 +2,6 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import {
   createContext,
   type Dispatch,
-  Fragment,
   type PropsWithChildren,
   type ReactElement,
   type SetStateAction,
@@ -12,6 +11,8 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
 
 const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
 
@@ -33,16 +34,21 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
 export function SheetPortal({ children }: PropsWithChildren): ReactElement {
   const sheetId = useId();
   const setSheetCount = useContext(SetSheetCountContext);
+  const isHidden = useContext(SheetHiddenContext);
 
   useEffect(() => {
+    if (isHidden) return undefined;
     setSheetCount((count) => count + 1);
     return () => setSheetCount((count) => count - 1);
-  }, [setSheetCount]);
+  }, [isHidden, setSheetCount]);
 
-  // The portal adds no key, so a sheet would inherit the closed position of the one it replaces.
+  // The portal passes on no context. It also adds no key, without which a sheet would inherit the
+  // closed position of the one it replaces.
   return (
     <Portal>
-      <Fragment key={sheetId}>{children}</Fragment>
+      <SheetHiddenContext key={sheetId} value={isHidden}>
+        {children}
+      </SheetHiddenContext>
     </Portal>
   );
 }
