@@ -2,7 +2,7 @@ from collections.abc import Callable
 from typing import Annotated, TypeVar, TypeVarTuple
 from uuid import UUID
 
-from fastapi import Depends, Response
+from fastapi import Depends, Header, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -87,6 +87,10 @@ async def create_runner(connection: HTTPConnection, credentials: Credentials) ->
 
 
 Runner = Annotated[ServiceRunner, Depends(create_runner)]
+
+IdempotencyKey = Annotated[
+    UUID | None, Header(description="A later request with the same key changes nothing.")
+]
 
 
 async def clear_browser_cache(response: Response) -> None:

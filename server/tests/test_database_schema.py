@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 from dev.database import create_alembic_config, create_temporary_database
 from kitroll import models
 from kitroll.database import create_database_engine
-from tests.factories import create_attendee, create_event
+from tests.factories import check_out, create_attendee, create_event, get_changes
 
 # Alembic's comparison misses these definitions.
 SELECT_DEFINITIONS = text("""
@@ -40,6 +40,17 @@ def test_migrations_and_models_define_the_same_constraints_indexes_and_enums():
         engine.dispose()
 
     assert migrated_definitions == model_definitions
+
+
+def test_upgrading_the_first_schema_keeps_its_records(client, database_url, event, item, dana):
+    check_out(client, event, item, dana)
+    expected_changes = get_changes(client, event)
+    config = create_alembic_config(database_url)
+    command.downgrade(config, "0001")
+
+    command.upgrade(config, "head")
+
+    assert get_changes(client, event) == expected_changes
 
 
 def update_items(database, **values):

@@ -60,6 +60,7 @@ def build_mutations(request):
         url_values.map(lambda value: {"url": f"{parent_path}/x{value}"}),
         url_values.map(lambda value: {"url": f"{request['url']}?since={value}"}),
         url_values.map(lambda value: {"headers": {"Authorization": f"Bearer {value}"}}),
+        url_values.map(lambda value: {"headers": {"Idempotency-Key": value}}),
     ]
     if body := request.get("json"):
         field_names = st.sampled_from(list(get_record(body)))

@@ -1,6 +1,6 @@
 from kitroll.models.accounts import AttemptCounter, ResetCode, User, UserSession
 from kitroll.models.base import Base
-from kitroll.models.events import Attendee, DeletedEvent, Event, Item, LoanEntry
+from kitroll.models.events import Attendee, DeletedEvent, Event, IdempotencyKey, Item, LoanEntry
 from kitroll.models.photos import Photo
 
 __all__ = [
@@ -9,6 +9,7 @@ __all__ = [
     "Base",
     "DeletedEvent",
     "Event",
+    "IdempotencyKey",
     "Item",
     "LoanEntry",
     "Photo",

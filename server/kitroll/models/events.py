@@ -68,6 +68,17 @@ class DeletedEvent(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
+class IdempotencyKey(Base):
+    """The key of an accepted edit or deletion, which stops a resend from being applied again."""
+
+    __tablename__ = "idempotency_keys"
+
+    event_id: Mapped[UUID] = mapped_column(
+        ForeignKey("events.id", ondelete="CASCADE"), primary_key=True
+    )
+    key: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class Attendee(Base):
     __tablename__ = "attendees"
     __table_args__ = (

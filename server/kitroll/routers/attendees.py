@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from kitroll.dependencies import Runner
+from kitroll.dependencies import IdempotencyKey, Runner
 from kitroll.schemas.attendees import Attendee, AttendeeCreate, AttendeeUpdate
 from kitroll.schemas.base import Batch
 from kitroll.schemas.changes import Changes
@@ -23,11 +23,21 @@ async def create_attendees(event_id: UUID, body: Batch[AttendeeCreate], runner: 
 
 @router.patch("/{attendee_id}")
 async def update_attendee(
-    event_id: UUID, attendee_id: UUID, body: AttendeeUpdate, runner: Runner
+    event_id: UUID,
+    attendee_id: UUID,
+    body: AttendeeUpdate,
+    runner: Runner,
+    idempotency_key: IdempotencyKey = None,
 ) -> Changes:
-    return await runner.run_service(attendees.update_attendee, event_id, attendee_id, body)
+    return await runner.run_service(
+        attendees.update_attendee, event_id, attendee_id, body, idempotency_key
+    )
 
 
 @router.delete("/{attendee_id}")
-async def delete_attendee(event_id: UUID, attendee_id: UUID, runner: Runner) -> Changes:
-    return await runner.run_service(attendees.delete_attendee, event_id, attendee_id)
+async def delete_attendee(
+    event_id: UUID, attendee_id: UUID, runner: Runner, idempotency_key: IdempotencyKey = None
+) -> Changes:
+    return await runner.run_service(
+        attendees.delete_attendee, event_id, attendee_id, idempotency_key
+    )

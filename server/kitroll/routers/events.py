@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, status
 
-from kitroll.dependencies import Database, OwnerId, Runner
+from kitroll.dependencies import Database, IdempotencyKey, OwnerId, Runner
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.events import Event, EventCreate, EventUpdate
 from kitroll.services import changes, events
@@ -24,8 +24,10 @@ async def create_event(body: EventCreate, runner: Runner) -> Changes:
 
 
 @router.patch("/{event_id}")
-async def update_event(event_id: UUID, body: EventUpdate, runner: Runner) -> Changes:
-    return await runner.run_service(events.update_event, event_id, body)
+async def update_event(
+    event_id: UUID, body: EventUpdate, runner: Runner, idempotency_key: IdempotencyKey = None
+) -> Changes:
+    return await runner.run_service(events.update_event, event_id, body, idempotency_key)
 
 
 @router.delete("/{event_id}", status_code=status.HTTP_204_NO_CONTENT)

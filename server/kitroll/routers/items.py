@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from kitroll.dependencies import Runner
+from kitroll.dependencies import IdempotencyKey, Runner
 from kitroll.schemas.base import Batch
 from kitroll.schemas.changes import Changes
 from kitroll.schemas.items import Item, ItemCreate, ItemUpdate
@@ -27,10 +27,18 @@ async def create_items(event_id: UUID, body: Batch[ItemCreate], runner: Runner) 
 
 
 @router.patch("/events/{event_id}/items/{item_id}")
-async def update_item(event_id: UUID, item_id: UUID, body: ItemUpdate, runner: Runner) -> Changes:
-    return await runner.run_service(items.update_item, event_id, item_id, body)
+async def update_item(
+    event_id: UUID,
+    item_id: UUID,
+    body: ItemUpdate,
+    runner: Runner,
+    idempotency_key: IdempotencyKey = None,
+) -> Changes:
+    return await runner.run_service(items.update_item, event_id, item_id, body, idempotency_key)
 
 
 @router.delete("/events/{event_id}/items/{item_id}")
-async def delete_item(event_id: UUID, item_id: UUID, runner: Runner) -> Changes:
-    return await runner.run_service(items.delete_item, event_id, item_id)
+async def delete_item(
+    event_id: UUID, item_id: UUID, runner: Runner, idempotency_key: IdempotencyKey = None
+) -> Changes:
+    return await runner.run_service(items.delete_item, event_id, item_id, idempotency_key)

@@ -53,22 +53,36 @@ def create_attendees(
 
 
 def update_attendee(
-    session: Session, owner_id: UUID, event_id: UUID, attendee_id: UUID, request: AttendeeUpdate
+    session: Session,
+    owner_id: UUID,
+    event_id: UUID,
+    attendee_id: UUID,
+    request: AttendeeUpdate,
+    idempotency_key: UUID | None = None,
 ) -> Changes:
-    write = EventWrite(session, owner_id, event_id)
-    attendee = records.get_row(session, models.Attendee, event_id, attendee_id)
-    if values := records.get_changed_values(attendee, request.model_dump()):
+    write = EventWrite(session, owner_id, event_id, idempotency_key)
+    attendee = records.get_row(
+        session, models.Attendee, event_id, attendee_id, include_deleted=write.is_resend
+    )
+    values = records.get_changed_values(attendee, request.model_dump())
+    if values and not write.is_resend:
         write.begin_change(attendee_id)
         records.assign_values(attendee, values | {"revision": write.revision})
     return write.finish(attendees=[attendee])
 
 
-def delete_attendee(session: Session, owner_id: UUID, event_id: UUID, attendee_id: UUID) -> Changes:
-    write = EventWrite(session, owner_id, event_id)
+def delete_attendee(
+    session: Session,
+    owner_id: UUID,
+    event_id: UUID,
+    attendee_id: UUID,
+    idempotency_key: UUID | None = None,
+) -> Changes:
+    write = EventWrite(session, owner_id, event_id, idempotency_key)
     attendee = records.get_row(
         session, models.Attendee, event_id, attendee_id, include_deleted=True
     )
-    if attendee.deleted_at is None:
+    if attendee.deleted_at is None and not write.is_resend:
         write.begin_change(attendee_id)
         check_holds_no_items(session, attendee_id)
         attendee.deleted_at = write.timestamp

@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from kitroll import models
@@ -35,7 +36,9 @@ PUBLISH_REVISION = (
 class EventWrite:
     """One write to an event. It holds the event's row lock, so revisions commit in order."""
 
-    def __init__(self, session: Session, owner_id: UUID, event_id: UUID) -> None:
+    def __init__(
+        self, session: Session, owner_id: UUID, event_id: UUID, idempotency_key: UUID | None = None
+    ) -> None:
         parameters = {"owner_id": owner_id, "event_id": event_id}
         row = session.connection().execute(LOCK_EVENT, parameters).one_or_none()
         if row is None:
@@ -50,6 +53,7 @@ class EventWrite:
         # Read under the lock, so that timestamps increase with revisions.
         self.timestamp = get_current_time()
         self._has_changes = False
+        self.is_resend = idempotency_key is not None and not self._insert_key(idempotency_key)
 
     def begin_change(self, record_id: UUID) -> None:
         """Call before each real change. A resent write has none, so a closed event accepts it."""
@@ -77,6 +81,16 @@ class EventWrite:
             attendees=[parse_row(Attendee, row) for row in attendees],
             loans=list(loans),
         )
+
+    def _insert_key(self, idempotency_key: UUID) -> bool:
+        """Return whether the key is new. A refusal rolls the insert back."""
+        statement = (
+            insert(models.IdempotencyKey)
+            .values(event_id=self.event_id, key=idempotency_key)
+            .on_conflict_do_nothing()
+            .returning(models.IdempotencyKey.key)
+        )
+        return self.session.scalar(statement) is not None
 
     def _publish_revision(self) -> Event:
         self.session.flush()

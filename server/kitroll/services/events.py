@@ -46,10 +46,17 @@ def create_event(session: Session, owner_id: UUID, request: EventCreate) -> Chan
     return write.finish()
 
 
-def update_event(session: Session, owner_id: UUID, event_id: UUID, request: EventUpdate) -> Changes:
-    write = EventWrite(session, owner_id, event_id)
+def update_event(
+    session: Session,
+    owner_id: UUID,
+    event_id: UUID,
+    request: EventUpdate,
+    idempotency_key: UUID | None = None,
+) -> Changes:
+    write = EventWrite(session, owner_id, event_id, idempotency_key)
     event = session.get_one(models.Event, event_id)
-    if values := records.get_changed_values(event, request.model_dump()):
+    values = records.get_changed_values(event, request.model_dump())
+    if values and not write.is_resend:
         if request.status is EventStatus.ACTIVE:
             write.is_closed = False
         write.begin_change(event_id)

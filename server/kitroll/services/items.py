@@ -41,11 +41,17 @@ def list_inventory(session: Session, owner_id: UUID) -> list[Item]:
 
 
 def update_item(
-    session: Session, owner_id: UUID, event_id: UUID, item_id: UUID, request: ItemUpdate
+    session: Session,
+    owner_id: UUID,
+    event_id: UUID,
+    item_id: UUID,
+    request: ItemUpdate,
+    idempotency_key: UUID | None = None,
 ) -> Changes:
-    write = EventWrite(session, owner_id, event_id)
-    item = records.get_row(session, models.Item, event_id, item_id)
-    if values := records.get_changed_values(item, get_column_values(session, item, request)):
+    write = EventWrite(session, owner_id, event_id, idempotency_key)
+    item = records.get_row(session, models.Item, event_id, item_id, include_deleted=write.is_resend)
+    values = records.get_changed_values(item, get_column_values(session, item, request))
+    if values and not write.is_resend:
         write.begin_change(item_id)
         if "state" in values:
             check_not_on_loan(item)
@@ -53,10 +59,16 @@ def update_item(
     return write.finish(items=[item])
 
 
-def delete_item(session: Session, owner_id: UUID, event_id: UUID, item_id: UUID) -> Changes:
-    write = EventWrite(session, owner_id, event_id)
+def delete_item(
+    session: Session,
+    owner_id: UUID,
+    event_id: UUID,
+    item_id: UUID,
+    idempotency_key: UUID | None = None,
+) -> Changes:
+    write = EventWrite(session, owner_id, event_id, idempotency_key)
     item = records.get_row(session, models.Item, event_id, item_id, include_deleted=True)
-    if item.deleted_at is None:
+    if item.deleted_at is None and not write.is_resend:
         write.begin_change(item_id)
         check_not_on_loan(item)
         change_item(write, item, {"deleted_at": write.timestamp})
