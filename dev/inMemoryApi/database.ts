@@ -13,6 +13,7 @@ export interface StoredEvent {
   attendees: Map<string, Attendee>;
   loans: Map<string, LoanEntry>;
   itemCreationIds: Set<string>;
+  idempotencyKeys: Set<string>;
 }
 
 export interface ChangeListener {

@@ -83,7 +83,7 @@ export function runEventTransaction(
 ): Changes {
   const stored = getStoredEvent(scope, eventId);
   const draft: EventDraft = {
-    event: stored.event,
+    ...stored,
     items: new Map(stored.items),
     attendees: new Map(stored.attendees),
     loans: new Map(stored.loans),

@@ -43,6 +43,7 @@ function insertEvent(scope: OwnerScope, fields: EventCreate): void {
     attendees: new Map(),
     loans: new Map(),
     itemCreationIds: new Set(),
+    idempotencyKeys: new Set(),
   });
   notifyEventChange(scope, event.id, event.revision);
 }

@@ -25,7 +25,11 @@ function dispatchRequest(database: Database, config: InternalAxiosRequestConfig)
   const ownerId = database.userIdsByToken.get(token);
   if (!ownerId) throw new Refusal('unauthorized');
   const since = Number(config.params?.since ?? 0);
-  return ownerHandler({ database, ownerId }, { token, eventId, recordId, since, body });
+  const idempotencyKey: string | undefined = config.headers['Idempotency-Key'];
+  return ownerHandler(
+    { database, ownerId },
+    { token, eventId, recordId, since, idempotencyKey, body },
+  );
 }
 
 export function handleRequest(database: Database, config: InternalAxiosRequestConfig): HttpReply {

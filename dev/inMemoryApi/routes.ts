@@ -4,6 +4,7 @@ import * as auth from './auth';
 import { type Database, omitTombstones, type OwnerScope } from './database';
 import * as events from './events';
 import { getStoredEvent } from './eventTransaction';
+import { ignoreResends } from './idempotency';
 import * as items from './items';
 import { createLoanEntries } from './loans';
 import * as schemas from './requestSchemas';
@@ -15,6 +16,7 @@ interface OwnerRequest {
   eventId: string;
   recordId: string;
   since: number;
+  idempotencyKey: string | undefined;
   body: unknown;
 }
 
@@ -44,8 +46,9 @@ export const OWNER_ROUTES: Record<string, (scope: OwnerScope, request: OwnerRequ
   'GET /events': events.listEvents,
   'POST /events': (scope, { body }) =>
     events.createEvent(scope, parseBody(schemas.eventCreateSchema, body)),
-  'PATCH /events/{id}': (scope, { eventId, body }) =>
+  'PATCH /events/{id}': ignoreResends((scope, { eventId, body }) =>
     events.updateEvent(scope, eventId, parseBody(schemas.eventUpdateSchema, body)),
+  ),
   'DELETE /events/{id}': (scope, { eventId }) => events.deleteEvent(scope, eventId),
   'GET /events/{id}/changes': (scope, { eventId, since }) =>
     events.getChanges(scope, eventId, since),
@@ -55,24 +58,28 @@ export const OWNER_ROUTES: Record<string, (scope: OwnerScope, request: OwnerRequ
     omitTombstones(getStoredEvent(scope, eventId).items),
   'POST /events/{id}/items': (scope, { eventId, body }) =>
     items.createItems(scope, eventId, parseList(schemas.itemCreateSchema, body)),
-  'PATCH /events/{id}/items/{id}': (scope, { eventId, recordId, body }) =>
+  'PATCH /events/{id}/items/{id}': ignoreResends((scope, { eventId, recordId, body }) =>
     items.updateItem(scope, eventId, recordId, parseBody(schemas.itemUpdateSchema, body)),
-  'DELETE /events/{id}/items/{id}': (scope, { eventId, recordId }) =>
+  ),
+  'DELETE /events/{id}/items/{id}': ignoreResends((scope, { eventId, recordId }) =>
     items.deleteItem(scope, eventId, recordId),
+  ),
 
   'GET /events/{id}/attendees': (scope, { eventId }) =>
     omitTombstones(getStoredEvent(scope, eventId).attendees),
   'POST /events/{id}/attendees': (scope, { eventId, body }) =>
     attendees.createAttendees(scope, eventId, parseList(schemas.attendeeCreateSchema, body)),
-  'PATCH /events/{id}/attendees/{id}': (scope, { eventId, recordId, body }) =>
+  'PATCH /events/{id}/attendees/{id}': ignoreResends((scope, { eventId, recordId, body }) =>
     attendees.updateAttendee(
       scope,
       eventId,
       recordId,
       parseBody(schemas.attendeeUpdateSchema, body),
     ),
-  'DELETE /events/{id}/attendees/{id}': (scope, { eventId, recordId }) =>
+  ),
+  'DELETE /events/{id}/attendees/{id}': ignoreResends((scope, { eventId, recordId }) =>
     attendees.deleteAttendee(scope, eventId, recordId),
+  ),
 
   'GET /events/{id}/loans': (scope, { eventId }) => [
     ...getStoredEvent(scope, eventId).loans.values(),

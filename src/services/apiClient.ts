@@ -25,6 +25,11 @@ interface ApiClientOptions {
   onUnauthorized?: () => void;
 }
 
+/** The server applies one edit or deletion for each key. axios omits an undefined header. */
+export function buildIdempotencyHeaders(idempotencyKey?: string): AxiosRequestConfig['headers'] {
+  return { 'Idempotency-Key': idempotencyKey };
+}
+
 function formatRoute({ method = 'get', url = '' }: AxiosRequestConfig = {}): string {
   return `${method.toUpperCase()} ${url.replace(UUID_PATTERN, '{id}')}`;
 }

@@ -1,6 +1,6 @@
 import type { AttendeeCreate, AttendeeUpdate, Changes } from '@/types/models';
 
-import { type ApiClient, sendRequest } from './apiClient';
+import { type ApiClient, buildIdempotencyHeaders, sendRequest } from './apiClient';
 import { isChanges } from './responseValidators';
 
 export function createAttendees(
@@ -17,16 +17,20 @@ export function updateAttendee(
   eventId: string,
   attendeeId: string,
   data: AttendeeUpdate,
+  idempotencyKey?: string,
 ): Promise<Changes> {
   const url = `/events/${eventId}/attendees/${attendeeId}`;
-  return sendRequest(api, { method: 'patch', url, data }, isChanges);
+  const headers = buildIdempotencyHeaders(idempotencyKey);
+  return sendRequest(api, { method: 'patch', url, data, headers }, isChanges);
 }
 
 export function deleteAttendee(
   api: ApiClient,
   eventId: string,
   attendeeId: string,
+  idempotencyKey?: string,
 ): Promise<Changes> {
   const url = `/events/${eventId}/attendees/${attendeeId}`;
-  return sendRequest(api, { method: 'delete', url }, isChanges);
+  const headers = buildIdempotencyHeaders(idempotencyKey);
+  return sendRequest(api, { method: 'delete', url, headers }, isChanges);
 }

@@ -1,6 +1,6 @@
 import type { Changes, Event, EventCreate, EventUpdate } from '@/types/models';
 
-import { type ApiClient, sendRequest } from './apiClient';
+import { type ApiClient, buildIdempotencyHeaders, sendRequest } from './apiClient';
 import { isChanges, isList, isNoContent } from './responseValidators';
 
 export function listEvents(api: ApiClient): Promise<Event[]> {
@@ -11,8 +11,14 @@ export function createEvent(api: ApiClient, data: EventCreate): Promise<Changes>
   return sendRequest(api, { method: 'post', url: '/events', data }, isChanges);
 }
 
-export function updateEvent(api: ApiClient, eventId: string, data: EventUpdate): Promise<Changes> {
-  return sendRequest(api, { method: 'patch', url: `/events/${eventId}`, data }, isChanges);
+export function updateEvent(
+  api: ApiClient,
+  eventId: string,
+  data: EventUpdate,
+  idempotencyKey?: string,
+): Promise<Changes> {
+  const headers = buildIdempotencyHeaders(idempotencyKey);
+  return sendRequest(api, { method: 'patch', url: `/events/${eventId}`, data, headers }, isChanges);
 }
 
 export async function deleteEvent(api: ApiClient, eventId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Changes, Item, ItemCreate, ItemUpdate } from '@/types/models';
 
-import { type ApiClient, sendRequest } from './apiClient';
+import { type ApiClient, buildIdempotencyHeaders, sendRequest } from './apiClient';
 import { isChanges, isList } from './responseValidators';
 
 export function createItems(api: ApiClient, eventId: string, data: ItemCreate[]): Promise<Changes> {
@@ -12,14 +12,22 @@ export function updateItem(
   eventId: string,
   itemId: string,
   data: ItemUpdate,
+  idempotencyKey?: string,
 ): Promise<Changes> {
   const url = `/events/${eventId}/items/${itemId}`;
-  return sendRequest(api, { method: 'patch', url, data }, isChanges);
+  const headers = buildIdempotencyHeaders(idempotencyKey);
+  return sendRequest(api, { method: 'patch', url, data, headers }, isChanges);
 }
 
-export function deleteItem(api: ApiClient, eventId: string, itemId: string): Promise<Changes> {
+export function deleteItem(
+  api: ApiClient,
+  eventId: string,
+  itemId: string,
+  idempotencyKey?: string,
+): Promise<Changes> {
   const url = `/events/${eventId}/items/${itemId}`;
-  return sendRequest(api, { method: 'delete', url }, isChanges);
+  const headers = buildIdempotencyHeaders(idempotencyKey);
+  return sendRequest(api, { method: 'delete', url, headers }, isChanges);
 }
 
 /** Returns the newest item for each of the owner's label codes. */

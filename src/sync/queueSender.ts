@@ -45,9 +45,10 @@ export class QueueSender {
     });
   }
 
-  private async sendBatch({ eventId, operation, writes }: Batch): Promise<void> {
+  private async sendBatch(batch: Batch): Promise<void> {
+    const { eventId, operation, writes } = batch;
     const { kind } = operation;
-    const changes = await sendOperation(this.api, eventId, operation);
+    const changes = await sendOperation(this.api, batch);
     if (changes) await this.puller.rebuildIfRolledBack(changes.event);
     await this.store.acknowledge({ eventId, kind, changes, writeIds: getIds(writes) });
     this.canMergeWrites = true;

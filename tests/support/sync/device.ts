@@ -13,11 +13,13 @@ import type { TestAccount } from '../accounts';
 import { AppProcess } from './appProcess';
 import { createSharedTabCoordinator } from './browserTabs';
 
-interface HandledRequest {
+export interface HandledRequest {
   route: string;
   body: string | undefined;
   since: number | undefined;
+  idempotencyKey: string | undefined;
   status: number;
+  responseBody: string | undefined;
 }
 
 class FakeSocket {
@@ -174,9 +176,16 @@ export class Device {
   private async forwardRequest(config: Parameters<AxiosAdapter>[0]) {
     const response = this.account.adapter(config);
     this.lastResponse = response;
-    const { status } = await response.catch((error) => error);
+    const { status, data } = await response.catch((error) => error);
     const route = `${config.method?.toUpperCase()} ${config.url}`;
-    this.requests.push({ route, body: config.data, since: config.params?.since, status });
+    this.requests.push({
+      route,
+      body: config.data,
+      since: config.params?.since,
+      idempotencyKey: config.headers['Idempotency-Key'],
+      status,
+      responseBody: data,
+    });
     await this.responseRelease;
     return response;
   }

@@ -10,6 +10,7 @@ import {
   expectConvergence,
   expectEntriesInOrder,
   expectNoDuplicates,
+  expectNoEditAppliedTwice,
   expectNoWriteLost,
   type ServerState,
 } from './historyInvariants';
@@ -108,6 +109,7 @@ async function verifyOutcome(users: SimulatedUser[], server: ServerState) {
     users.flatMap(({ device }) => device.requests.map(({ route }) => route)),
   );
   expectNoDuplicates(server);
+  expectNoEditAppliedTwice(users.map(({ device }) => device));
   for (const { device, confirmedWrites, resentWriteIds, tabCount } of users) {
     // Deleting an event deletes the records of its earlier writes too.
     const survivingWrites = confirmedWrites.filter(

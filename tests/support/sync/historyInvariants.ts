@@ -2,7 +2,7 @@ import { isListOperation, type QueuedWrite } from '@/domain/writes';
 import type { SyncClient } from '@/sync/syncClient';
 import type { Changes, Item } from '@/types/models';
 
-import { Device } from './device';
+import { Device, type HandledRequest } from './device';
 
 export interface ServerState {
   events: Changes[];
@@ -11,13 +11,6 @@ export interface ServerState {
 
 function sortById<Value extends { id: string }>(values: Iterable<Value>) {
   return [...values].sort((left, right) => (left.id < right.id ? -1 : 1));
-}
-
-function getRoute({ eventId, operation }: QueuedWrite) {
-  const [verb, resource] = operation.kind.split(/(?=[A-Z])/);
-  const recordPath =
-    'recordId' in operation ? `/${resource.toLowerCase()}s/${operation.recordId}` : '';
-  return `${verb === 'update' ? 'PATCH' : 'DELETE'} /events/${eventId}${recordPath}`;
 }
 
 /** Later edits can overwrite an update, so for those the server's answer is the evidence. */
@@ -30,7 +23,7 @@ function hasReachedServer(device: Device, write: QueuedWrite, stored: Changes | 
     const storedIds = [...stored.items, ...stored.attendees, ...stored.loans].map(({ id }) => id);
     return operation.records.every(({ id }) => storedIds.includes(id));
   }
-  const requests = device.requests.filter(({ route }) => route === getRoute(write));
+  const requests = device.requests.filter(({ idempotencyKey }) => idempotencyKey === write.id);
   return 'fields' in operation
     ? requests.some(
         ({ body, status }) => status === 200 && body === JSON.stringify(operation.fields),
@@ -55,6 +48,26 @@ export function expectNoDuplicates(server: ServerState) {
     ...loans.filter(({ note }) => note).map(({ note, itemId }) => `${note} ${itemId}`),
   ]);
   expect(texts).toEqual([...new Set(texts)]);
+}
+
+function getResponseRevision({ responseBody }: HandledRequest) {
+  const { event } = JSON.parse(responseBody);
+  return `${event.id} at revision ${event.revision}`;
+}
+
+/** A resent edit or deletion must answer with a revision that some other request created. */
+export function expectNoEditAppliedTwice(devices: Device[]) {
+  const requests = devices
+    .flatMap((device) => device.getWriteRequests())
+    .filter(({ status }) => status === 200);
+  const keys = requests.map(({ idempotencyKey }) => idempotencyKey);
+  const resends = requests.filter(
+    ({ idempotencyKey }, index) => idempotencyKey && keys.indexOf(idempotencyKey) < index,
+  );
+  const revisions = requests
+    .filter((request) => !resends.includes(request))
+    .map(getResponseRevision);
+  for (const resend of resends) expect(revisions).toContain(getResponseRevision(resend));
 }
 
 /** `writes` is in the order of confirmation, and omits those that were refused and resent. */
