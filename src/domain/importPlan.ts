@@ -4,6 +4,7 @@ import { groupBy } from '@/utils/collections';
 import { normalizeForSearch } from '@/utils/text';
 
 import type { EventView } from './eventView';
+import { excludeEventItems } from './inventory';
 import { buildCopies, buildCopyNames } from './itemCopies';
 import { matchItemsByIdentity, matchItemsByName } from './itemMatching';
 import type { NewAttendee } from './rules/attendeeRules';
@@ -63,7 +64,7 @@ function planItems(preview: ItemImportPreview, view: EventView, inventory: Item[
   const candidates = rows.flatMap(({ copies }) => copies);
   const identityMatches = matchItemsByIdentity(candidates, view.items);
   const presentItems = matchItemsByName(candidates, view.items, identityMatches);
-  const otherGear = inventory.filter(({ labelCode }) => !view.itemsByLabelCode.has(labelCode));
+  const otherGear = excludeEventItems(inventory, view.items);
   const knownItems = matchItemsByIdentity(candidates, otherGear);
   const newCandidates = candidates.filter((candidate) => !presentItems.has(candidate));
   const similarItems = matchItemsByName(newCandidates, otherGear, knownItems);

@@ -13,3 +13,9 @@ export function selectNewestPerLabel(items: readonly Item[]): Item[] {
   }
   return [...itemsByLabelCode.values()];
 }
+
+/** Returns the gear of `inventory` whose label is on none of `eventItems`. */
+export function excludeEventItems(inventory: readonly Item[], eventItems: readonly Item[]): Item[] {
+  const eventLabelCodes = new Set(eventItems.map(({ labelCode }) => labelCode));
+  return inventory.filter(({ labelCode }) => !eventLabelCodes.has(labelCode));
+}

@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DuplicateNameWarning } from '@/components/ui/DuplicateNameWarning';
+import { excludeEventItems } from '@/domain/inventory';
 import type { ItemFormValues } from '@/domain/schemas/itemSchema';
 import { useInventory } from '@/hooks/useInventory';
 import type { Item } from '@/types/models';
@@ -16,11 +17,10 @@ interface EarlierGearWarningProps {
 export function EarlierGearWarning({ control, eventItems }: EarlierGearWarningProps): ReactElement {
   const { t } = useTranslation();
   const inventory = useInventory();
-  const eventLabelCodes = new Set(eventItems.map((item) => item.labelCode));
   return (
     <DuplicateNameWarning
       control={control}
-      otherRecords={inventory.filter((item) => !eventLabelCodes.has(item.labelCode))}
+      otherRecords={excludeEventItems(inventory, eventItems)}
       getMessage={(name) => t('item.editor.earlierGear', { name })}
     />
   );
