@@ -1,5 +1,12 @@
 import { signInToDemoAccount } from './seedSteps';
-import { closeSheet, openEventPath, pressButton, pressControl, uploadCsv } from './steps';
+import {
+  closeSheet,
+  openEventPath,
+  pressButton,
+  pressControl,
+  scrollList,
+  uploadCsv,
+} from './steps';
 import type { SceneGroups } from './types';
 
 const GEAR_CSV_LINES = [
@@ -38,7 +45,11 @@ export const FILE_SCENES: SceneGroups = {
       text: 'Total time out',
     },
     { name: 'export-csv', steps: [pressButton('Export CSV')], text: 'Export gear as CSV' },
-    { name: 'history', steps: [closeSheet, pressButton(/70–200mm.*loans? ·/)], text: 'Sam Ito' },
+    {
+      name: 'history',
+      steps: [closeSheet, scrollList(/50mm/, 200), pressButton(/70–200mm.*loans? ·/)],
+      text: 'Sam Ito',
+    },
   ],
   import: [
     {

@@ -52,6 +52,11 @@ export const RECORD_SCENES: SceneGroups = {
       text: 'Still on loan to',
     },
     { name: 'source', steps: [pressButton(/All my events/)], text: 'Take gear from' },
+    {
+      name: 'earlier-gear-warning',
+      steps: [openEventPath('item-editor'), fillField('Name', 'Monopod')],
+      text: 'has a label from another event',
+    },
   ],
   person: [
     {

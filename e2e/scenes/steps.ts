@@ -14,6 +14,14 @@ export function pressButton(name): Step {
   return pressControl('button', name);
 }
 
+/** Scrolls the list that holds `text` by `distance` pixels, so that it renders its next rows. */
+export function scrollList(text, distance): Step {
+  return async ({ page }) => {
+    await page.getByText(text).filter({ visible: true }).first().hover();
+    await page.mouse.wheel(0, distance);
+  };
+}
+
 export function chooseMenuOption(name): Step {
   return async (context) => {
     await pressButton('Event menu')(context);
