@@ -47,6 +47,10 @@ function omitUndonePairs(entries: ItemEntries): LoanEntry[] {
  * it restores the one that its device saw, which another device may have changed.
  */
 export function findLastEffectiveEntry(entries: ItemEntries): LoanEntry | undefined {
+  // Every handover calls this for every item.
+  const lastEntry = entries?.at(-1);
+  if (!lastEntry?.revertsId) return lastEntry;
+
   const revertedIds = new Set<string>();
   return entries?.findLast(({ id, revertsId }) => {
     if (revertedIds.has(id)) return false;

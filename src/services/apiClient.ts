@@ -41,6 +41,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
+    // The API uses no cookie, and axios's search for one delays each request in a browser.
+    withXSRFToken: false,
     adapter,
   });
   api.interceptors.response.use(undefined, (error: unknown) => {
