@@ -22,6 +22,15 @@ describe('before a scan', () => {
     expect(await screen.findByText(text, { includeHiddenElements: true })).not.toBeVisible();
   });
 
+  it('records nothing when a keyboard activates a hidden button', async () => {
+    await launchInScanner(WORKSHOP);
+    await screen.findByText('Check in', { includeHiddenElements: true });
+
+    await act(async () => screen.UNSAFE_getByProps({ label: 'Check in' }).props.onPress());
+
+    expect(screen.getByText('2 on loan · 2 available')).toBeOnTheScreen();
+  });
+
   it('leaves the back button to the screen', async () => {
     await launchInEvent(WORKSHOP);
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
