@@ -1,6 +1,5 @@
-import { useContext, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
 import type { EventView } from '@/domain/eventView';
 
 import { type LoanActions, useLoanActions } from './useLoanActions';
@@ -19,14 +18,12 @@ export function useHandoverSheet(view: EventView, onStored: () => void): Handove
   const loanActions = useLoanActions(view);
   const [submittedView, setSubmittedView] = useState<EventView | null>(null);
   const isSubmittedRef = useRef(false);
-  const isHidden = useContext(SheetHiddenContext);
 
   return {
     shownView: submittedView ?? view,
     isSubmitted: submittedView !== null,
     async submitHandover(record) {
-      // On a phone or in an old browser, a hardware keyboard can focus a hidden sheet's buttons.
-      if (isHidden || isSubmittedRef.current) return;
+      if (isSubmittedRef.current) return;
       isSubmittedRef.current = true;
       setSubmittedView(view);
       if (await record(loanActions)) return onStored();
