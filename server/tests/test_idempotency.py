@@ -1,13 +1,14 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from dev.request_bodies import generate_id
 from kitroll import models
 from tests.factories import (
     check_out,
     close_event,
+    create_event,
     get_attendee_path,
     get_changes,
     get_event_path,
@@ -64,7 +65,7 @@ def test_a_resent_edit_of_a_deleted_record_returns_its_tombstone(
     assert response.json() == deletion_response.json()
 
 
-def test_an_edit_that_changed_nothing_uses_up_its_key(client, event, headers):
+def test_an_edit_that_changed_nothing_stores_its_key(client, event, headers):
     client.patch(get_event_path(event), json={"status": "active"}, headers=headers)
     close_event(client, event)
 
@@ -75,12 +76,22 @@ def test_an_edit_that_changed_nothing_uses_up_its_key(client, event, headers):
 
 def test_a_refused_edit_can_be_resent_with_its_key(client, event, item, headers):
     close_event(client, event)
-    client.patch(get_item_path(item), json={"name": "First"}, headers=headers)
+    refusal = client.patch(get_item_path(item), json={"name": "First"}, headers=headers)
     client.patch(get_event_path(event), json={"status": "active"})
 
     response = client.patch(get_item_path(item), json={"name": "First"}, headers=headers)
 
+    assert get_error(refusal) == (409, "event_closed")
     assert response.json()["items"][0]["name"] == "First"
+
+
+def test_a_key_does_not_affect_another_owner(client, other_client, event, headers):
+    other_path = get_event_path(create_event(other_client))
+    client.patch(get_event_path(event), json={"name": "First"}, headers=headers).raise_for_status()
+
+    response = other_client.patch(other_path, json={"name": "Second"}, headers=headers)
+
+    assert response.json()["event"]["name"] == "Second"
 
 
 def test_applies_one_of_several_concurrent_edits_with_one_key(client, event, headers):
@@ -99,10 +110,15 @@ def test_refuses_a_key_that_is_not_a_uuid(client, item):
     assert get_error(response) == (422, "validation_error")
 
 
+def count_keys(database):
+    with database() as session:
+        return session.scalar(select(func.count(models.IdempotencyKey.key)))
+
+
 def test_deleting_an_event_deletes_its_keys(client, database, event, headers):
-    client.patch(get_event_path(event), json={"name": "First"}, headers=headers).raise_for_status()
+    client.patch(get_event_path(event), json={"name": "First"}, headers=headers)
+    initial_key_count = count_keys(database)
 
     client.delete(get_event_path(event))
 
-    with database() as session:
-        assert session.scalars(select(models.IdempotencyKey)).all() == []
+    assert (initial_key_count, count_keys(database)) == (1, 0)

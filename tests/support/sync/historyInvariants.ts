@@ -50,12 +50,12 @@ export function expectNoDuplicates(server: ServerState) {
   expect(texts).toEqual([...new Set(texts)]);
 }
 
-function getResponseRevision({ responseBody }: HandledRequest) {
+function formatResponseRevision({ responseBody }: HandledRequest) {
   const { event } = JSON.parse(responseBody);
   return `${event.id} at revision ${event.revision}`;
 }
 
-/** A resent edit or deletion must answer with a revision that some other request created. */
+/** A resent edit or deletion must answer with a revision that a first request also returned. */
 export function expectNoEditAppliedTwice(devices: Device[]) {
   const requests = devices
     .flatMap((device) => device.getWriteRequests())
@@ -66,8 +66,8 @@ export function expectNoEditAppliedTwice(devices: Device[]) {
   );
   const revisions = requests
     .filter((request) => !resends.includes(request))
-    .map(getResponseRevision);
-  for (const resend of resends) expect(revisions).toContain(getResponseRevision(resend));
+    .map(formatResponseRevision);
+  for (const resend of resends) expect(revisions).toContain(formatResponseRevision(resend));
 }
 
 /** `writes` is in the order of confirmation, and omits those that were refused and resent. */
