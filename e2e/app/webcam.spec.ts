@@ -96,7 +96,7 @@ test.describe('the phone layout’s prerendered sheet', () => {
     await expect(page.getByRole('dialog').locator(':focus')).toBeInViewport();
   });
 
-  test('frees the screen when Escape closes it', async ({ page, account, camera }) => {
+  test('stops intercepting clicks when Escape closes it', async ({ page, account, camera }) => {
     const item = await openScanner(page, account);
     await camera.showLabel(item.labelCode);
     await page.getByRole('dialog').waitFor();

@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
@@ -24,14 +25,25 @@ describe('before a scan', () => {
 
   it('records nothing when a keyboard activates a hidden button', async () => {
     await launchInScanner(WORKSHOP);
-    await screen.findByText('Check in', { includeHiddenElements: true });
+    const button = await screen.findByLabelText('Check in', { includeHiddenElements: true });
 
-    await act(async () => screen.UNSAFE_getByProps({ label: 'Check in' }).props.onPress());
+    // Android sends a key press as a click, which ignores `pointerEvents`.
+    await act(async () => button.props.onClick({ nativeEvent: {} }));
 
     expect(screen.getByText('2 on loan · 2 available')).toBeOnTheScreen();
   });
 
-  it('leaves the back button to the screen', async () => {
+  it('makes the hidden search field read-only', async () => {
+    await launchInScanner(WORKSHOP);
+
+    const field = await screen.findByLabelText('Find or add a person', {
+      includeHiddenElements: true,
+    });
+
+    expect(field).toHaveProp('editable', false);
+  });
+
+  it('registers no back handler', async () => {
     await launchInEvent(WORKSHOP);
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
 
@@ -91,7 +103,19 @@ describe('after a scan', () => {
     expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledTimes(1);
   });
 
-  it('has forgotten the search and selection of a dismissed sheet', async () => {
+  it('accepts the next scan once the sheet has been dragged closed', async () => {
+    const { items } = await launchInScanner(WORKSHOP);
+    await screen.findByText('Check in', { includeHiddenElements: true });
+    const { onClose } = screen.UNSAFE_getAllByType(BottomSheet)[0].props;
+    await showLabels(items.Flash);
+
+    await act(async () => onClose());
+    await showLabels(items.Tripod);
+
+    expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  });
+
+  it('resets the search and selection of a dismissed sheet', async () => {
     const { items } = await launchInScanner(WORKSHOP);
     await showLabels(items.Flash);
     await enterText('Find or add a person', 'mi');

@@ -50,7 +50,7 @@ export function AttendeePickerSheet({
   const selectedChoice = matches.find(({ id }) => id === selection?.id);
 
   const needsConfirmation = getConfirmLabel !== undefined;
-  const startAdding = useCallback(() => setIsAdding(true), []);
+  const openNewAttendeeForm = useCallback(() => setIsAdding(true), []);
 
   const handleChoicePress = useLatestCallback((borrower: Borrower) => {
     if (needsConfirmation) setSelection(borrower);
@@ -59,7 +59,7 @@ export function AttendeePickerSheet({
 
   const handleSearchSubmit = useLatestCallback(() => {
     const [firstMatch] = matches;
-    if (!firstMatch) startAdding();
+    if (!firstMatch) openNewAttendeeForm();
     else if (selectedChoice) void onPick(selectedChoice);
     else if (query.trim() && matches.length === 1) handleChoicePress(firstMatch);
   });
@@ -107,7 +107,7 @@ export function AttendeePickerSheet({
       size="large"
       icon="person-add-outline"
       label={t('loans.picker.addNamed', { name: query.trim() })}
-      onPress={startAdding}
+      onPress={openNewAttendeeForm}
     />
   );
   const confirmButton = getConfirmLabel && (
@@ -128,7 +128,7 @@ export function AttendeePickerSheet({
           query={query}
           onQueryChange={setQuery}
           onSubmit={handleSearchSubmit}
-          onAdd={startAdding}
+          onAdd={openNewAttendeeForm}
         />
       }
       list={list}

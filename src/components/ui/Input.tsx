@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
@@ -41,11 +42,13 @@ export function Input({
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const inputComponent = useContext(InputComponentContext);
+  const isHidden = useContext(SheetHiddenContext);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <InputFrame {...{ icon, accessory, size, isInvalid, isFocused }}>
       {createElement(inputComponent, {
+        editable: !isHidden,
         placeholderTextColor: colors.textSecondary,
         keyboardAppearance: isDark ? 'dark' : 'light',
         maxFontSizeMultiplier: 2,

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { SheetHiddenGetterContext } from '@/contexts/SheetHiddenContext';
 import { useStyles } from '@/hooks/useStyles';
 import type { Theme } from '@/styles/theme';
 import { dispatchTap } from '@/utils/doubleTap';
@@ -28,11 +30,18 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const styles = useStyles(createStyles);
+  const getIsHidden = useContext(SheetHiddenGetterContext);
+
+  function handlePress(event: GestureResponderEvent): void {
+    // On a phone or in an old browser, a hardware keyboard can reach a hidden sheet's controls.
+    if (!getIsHidden()) dispatchTap(event, () => onPress?.(event));
+  }
+
   return (
     <Pressable
       role={role}
       {...getSpaceKeyProps(role)}
-      onPress={(event) => dispatchTap(event, () => onPress?.(event))}
+      onPress={handlePress}
       style={({ pressed, hovered }) => [
         style,
         (hovered || pressed) && styles[feedback],

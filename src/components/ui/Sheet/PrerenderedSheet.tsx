@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 
-import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
+import { SheetHiddenProvider } from '@/contexts/SheetHiddenContext';
 
 /**
  * Renders and lays out a closed sheet in the background, so that opening it only reveals it.
@@ -25,5 +25,7 @@ export function PrerenderedSheet({
 
   const sheet = <Fragment key={closeCount}>{children}</Fragment>;
   const deferredSheet = useDeferredValue<ReactElement | null>(sheet, null);
-  return <SheetHiddenContext value={!isOpen}>{isOpen ? sheet : deferredSheet}</SheetHiddenContext>;
+  return (
+    <SheetHiddenProvider isHidden={!isOpen}>{isOpen ? sheet : deferredSheet}</SheetHiddenProvider>
+  );
 }

@@ -2,7 +2,15 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -15,6 +23,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { SheetBackdropContext } from '@/contexts/SheetBackdropContext';
 import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
@@ -93,7 +102,7 @@ function moveScreenReaderFocus(heading: View | null): void {
   AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
 }
 
-function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement {
+function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const headingRef = useRef<View>(null);
@@ -108,9 +117,17 @@ function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEleme
     if (isPrerendered && !isHidden) moveScreenReaderFocus(headingRef.current);
   }, [isPrerendered, isHidden]);
 
-  function handleIndexChange(index: number): void {
+  // Some of the library's worklets keep the callbacks of the first render.
+  const handleIndexChange = useLatestCallback((index: number) => {
     if (index >= 0 && !isHidden) moveScreenReaderFocus(headingRef.current);
-  }
+  });
+  const handleClose = useLatestCallback(() => {
+    if (!isHidden) onClose();
+  });
+
+  // The portal mounts its content at default priority, also for a deferred render.
+  const isFirstRender = useDeferredValue(false, isHidden);
+  if (isHidden && isFirstRender) return null;
 
   return (
     <BottomSheet
@@ -124,7 +141,7 @@ function SheetPanel<Row>({ onClose, ...bodyProps }: SheetProps<Row>): ReactEleme
       enablePanDownToClose
       topInset={insets.top}
       onChange={handleIndexChange}
-      onClose={isHidden ? undefined : onClose}
+      onClose={handleClose}
       style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
     >
       <BottomSheetView style={{ maxHeight: height - insets.top - TOP_CLEARANCE, paddingBottom }}>
@@ -147,7 +164,7 @@ function Handle(): ReactElement {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    // A prerendered sheet expands as usual while it is transparent, and so is in place when shown.
+    // A prerendered sheet reaches its snap point while it is transparent.
     hidden: { opacity: 0, pointerEvents: 'none' },
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
     cameraBackdrop: { flex: 1, backgroundColor: colors.cameraBackdrop },

@@ -12,7 +12,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SheetHiddenContext } from '@/contexts/SheetHiddenContext';
+import { SheetHiddenContext, SheetHiddenProvider } from '@/contexts/SheetHiddenContext';
 
 const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
 
@@ -46,9 +46,9 @@ export function SheetPortal({ children }: PropsWithChildren): ReactElement {
   // closed position of the one it replaces.
   return (
     <Portal>
-      <SheetHiddenContext key={sheetId} value={isHidden}>
+      <SheetHiddenProvider key={sheetId} isHidden={isHidden}>
         {children}
-      </SheetHiddenContext>
+      </SheetHiddenProvider>
     </Portal>
   );
 }
