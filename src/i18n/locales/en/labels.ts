@@ -1,7 +1,7 @@
 export const labels = {
   title: 'Print labels',
   fileName: 'labels',
-  serial: 'S/N {{serial}}',
+  serialPrefix: 'S/N',
   size: { title: 'Label size', small: 'Small', large: 'Large', perPage: '{{count}} per page' },
   items: 'Items',
   chooseItems: 'Choose items',
