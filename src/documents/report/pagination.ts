@@ -1,6 +1,6 @@
 import { memoize } from '@/utils/memoize';
 
-import { wrapText } from '../textLayout';
+import { estimateTextWidth, wrapText } from '../textLayout';
 import { METRICS } from './reportStyles';
 import type { RowGroup, Table, TableColumn, TableRow } from './table';
 
@@ -34,11 +34,14 @@ function createLineCounter(column: TableColumn, pageWidth: number): (text?: stri
   const widthEm = getTextWidthEm((pageWidth * column.widthPercent) / 100);
   const charactersPerLine =
     column.format === 'monospace' ? Math.floor(widthEm / MONOSPACE_WIDTH_EM) : Infinity;
-  // A column repeats the same texts thousands of times.
-  const countLines = memoize((text: string) =>
-    Math.max(wrapText(text, widthEm).length, Math.ceil(text.length / charactersPerLine)),
-  );
-  return (text) => (text ? countLines(text) : 0);
+  // A column repeats the same names thousands of times.
+  const countWrappedLines = memoize((text: string) => wrapText(text, widthEm).length);
+  return (text) => {
+    if (!text) return 0;
+    // `wrapText` has the same check, but caching thousands of distinct dates would cost more.
+    const lineCount = estimateTextWidth(text) <= widthEm ? 1 : countWrappedLines(text);
+    return Math.max(lineCount, Math.ceil(text.length / charactersPerLine));
+  };
 }
 
 function splitIntoBlocks(table: Table, pageWidth: number): Block[] {
