@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useAuthenticatedSession } from '@/contexts/SessionContext';
@@ -13,8 +14,6 @@ import {
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/platform/feedback';
 import { getUserKeyPrefix } from '@/sync/storageKeys';
-
-import { useLatestRef } from './useLatestRef';
 
 export interface GearCheckActions {
   markSeen: (itemId: string) => void;
@@ -32,7 +31,7 @@ export function useGearCheckProgress(
   const [progress, setProgress] = useState<GearCheckProgress | null>(null);
   // Several labels in one camera frame update the progress before the next render.
   const progressRef = useRef(progress);
-  const viewRef = useLatestRef(view);
+  const getView = useLatestCallback(() => view);
 
   useEffect(() => {
     void storage
@@ -58,11 +57,11 @@ export function useGearCheckProgress(
 
     return {
       markSeen: (itemId) =>
-        updateProgress((current) => markItemSeen(current, viewRef.current, itemId, new Date())),
+        updateProgress((current) => markItemSeen(current, getView(), itemId, new Date())),
       markUnseen: (itemId) => updateProgress((current) => markItemUnseen(current, itemId)),
       restartCheck: () => updateProgress(() => EMPTY_PROGRESS),
     };
-  }, [storage, storageKey, viewRef]);
+  }, [storage, storageKey, getView]);
 
   return { progress, ...actions };
 }

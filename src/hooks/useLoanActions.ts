@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Borrower } from '@/domain/attendeeChoices';
 import { describeHolders, describeItems, getItemDisplayName } from '@/domain/displayNames';
@@ -13,7 +14,6 @@ import { isHandlingSecondTap } from '@/utils/doubleTap';
 
 import { useCommands } from './useCommands';
 import { useErrorDescriber } from './useErrorDescriber';
-import { useLatestRef } from './useLatestRef';
 import { useLoanGate } from './useLoanGate';
 
 /** Each action resolves to whether it was stored. It reports its own success and failure. */
@@ -38,7 +38,7 @@ export function useLoanActions(view: EventView): LoanActions {
   const requireEntitlement = useLoanGate();
   const describeError = useErrorDescriber();
   const eventId = view.event.id;
-  const viewRef = useLatestRef(view);
+  const getView = useLatestCallback(() => view);
 
   return useMemo(() => {
     async function runGated(action: () => Promise<void>): Promise<boolean> {
@@ -73,7 +73,7 @@ export function useLoanActions(view: EventView): LoanActions {
           const handovers = items.map((item) => buildHandover(item, borrower.id));
           const entryIds = await commands.recordHandovers(eventId, handovers);
           const action = items.every((item) => item.holderId) ? 'swap' : 'out';
-          const subject = describeItems(viewRef.current, getIds(items));
+          const subject = describeItems(getView(), getIds(items));
           showToast({
             tone: 'success',
             title: i18n.t(`loans.toast.${action}`, { subject }),
@@ -88,11 +88,11 @@ export function useLoanActions(view: EventView): LoanActions {
           const entryIds = await commands.recordHandovers(eventId, handovers);
           const retiredItems = damage?.shouldRetire ? items : [];
           await setRetired(retiredItems, true);
-          const subject = describeItems(viewRef.current, getIds(items));
+          const subject = describeItems(getView(), getIds(items));
           showToast({
             tone: 'success',
             title: i18n.t(`loans.toast.${damage?.shouldRetire ? 'retired' : 'in'}`, { subject }),
-            detail: i18n.t('loans.toast.from', { name: describeHolders(viewRef.current, items) }),
+            detail: i18n.t('loans.toast.from', { name: describeHolders(getView(), items) }),
             action: {
               label: i18n.t('common.undo'),
               onPress: () => undoEntries(entryIds, retiredItems),
@@ -103,12 +103,12 @@ export function useLoanActions(view: EventView): LoanActions {
       resolveConflict: (itemId, holderId) =>
         runGated(async () => {
           await commands.resolveConflict(eventId, itemId, holderId);
-          const subject = getItemDisplayName(viewRef.current, itemId);
+          const subject = getItemDisplayName(getView(), itemId);
           showToast({
             tone: 'success',
             title: i18n.t('loans.toast.conflictResolved', { subject }),
           });
         }),
     };
-  }, [commands, describeError, eventId, requireEntitlement, viewRef]);
+  }, [commands, describeError, eventId, requireEntitlement, getView]);
 }

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Borrower } from '@/domain/attendeeChoices';
 import { getAttendeeDisplayName } from '@/domain/displayNames';
@@ -7,7 +8,6 @@ import { listLoanedItems } from '@/domain/loanedItems';
 import type { ScannerMode } from '@/domain/scanning/scanResolution';
 import type { Item } from '@/types/models';
 
-import { useLatestRef } from './useLatestRef';
 import { useLoanGate } from './useLoanGate';
 
 export interface ScannerModeState {
@@ -29,7 +29,7 @@ export function useScannerMode(view: EventView): ScannerModeState {
   const [borrowerId, setBorrowerId] = useState<string | null>(null);
   const [isPickingBorrower, setIsPickingBorrower] = useState(false);
   const [initialLoanedItems, setInitialLoanedItems] = useState<readonly Item[]>([]);
-  const viewRef = useLatestRef(view);
+  const getView = useLatestCallback(() => view);
 
   const selectMode = useCallback(
     (nextMode: ScannerMode) => {
@@ -37,9 +37,9 @@ export function useScannerMode(view: EventView): ScannerModeState {
       setMode(nextMode);
       setBorrowerId(null);
       setIsPickingBorrower(nextMode === 'quick_lend');
-      if (nextMode === 'quick_check_in') setInitialLoanedItems(listLoanedItems(viewRef.current));
+      if (nextMode === 'quick_check_in') setInitialLoanedItems(listLoanedItems(getView()));
     },
-    [mode, requireEntitlement, viewRef],
+    [mode, requireEntitlement, getView],
   );
 
   return useMemo(() => {
