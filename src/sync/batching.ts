@@ -15,9 +15,7 @@ type ListRecord = ListOperation['records'][number];
 export interface Batch {
   eventId: string;
   operation: Operation;
-  writes: QueuedWrite[];
-  /** The id of the first write. Only an edit or a deletion, which is never merged, sends it. */
-  idempotencyKey: string;
+  writes: [QueuedWrite, ...QueuedWrite[]];
 }
 
 /** Returns a function that adds records to a request, and says whether it still fits the limits. */
@@ -51,9 +49,9 @@ export function splitOperation(operation: Operation): Operation[] {
 
 /** Merges `first` with as many of the `following` writes to the same list route as fit. */
 export function buildBatch(first: QueuedWrite, following: readonly QueuedWrite[]): Batch {
-  const { id: idempotencyKey, eventId, operation } = first;
-  const writes = [first];
-  if (!isListOperation(operation)) return { eventId, operation, writes, idempotencyKey };
+  const { eventId, operation } = first;
+  const writes: Batch['writes'] = [first];
+  if (!isListOperation(operation)) return { eventId, operation, writes };
 
   const records: ListRecord[] = [...operation.records];
   const addToRequest = createRequestBudget();
@@ -64,5 +62,5 @@ export function buildBatch(first: QueuedWrite, following: readonly QueuedWrite[]
     writes.push(write);
     records.push(...write.operation.records);
   }
-  return { eventId, operation: replaceRecords(operation, records), writes, idempotencyKey };
+  return { eventId, operation: replaceRecords(operation, records), writes };
 }

@@ -21,8 +21,10 @@ export async function ignoreNotFound<Result>(request: Promise<Result>): Promise<
 /** Resolves to null for a deleted event, and for the deletion of a record that is already gone. */
 export function sendOperation(
   api: ApiClient,
-  { eventId, operation, idempotencyKey }: Batch,
+  { eventId, operation, writes }: Batch,
 ): Promise<Changes | null> {
+  // An edit or a deletion is never merged, so it is the only one of `writes`.
+  const idempotencyKey = writes[0].id;
   switch (operation.kind) {
     case 'createEvent':
       return createEvent(api, { id: eventId, ...operation.fields });
