@@ -13,6 +13,13 @@ function sortById<Value extends { id: string }>(values: Iterable<Value>) {
   return [...values].sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
+function getRoute({ eventId, operation }: QueuedWrite) {
+  const [verb, resource] = operation.kind.split(/(?=[A-Z])/);
+  const recordPath =
+    'recordId' in operation ? `/${resource.toLowerCase()}s/${operation.recordId}` : '';
+  return `${verb === 'update' ? 'PATCH' : 'DELETE'} /events/${eventId}${recordPath}`;
+}
+
 /** Later edits can overwrite an update, so for those the server's answer is the evidence. */
 function hasReachedServer(device: Device, write: QueuedWrite, stored: Changes | undefined) {
   const { operation } = write;
@@ -23,7 +30,9 @@ function hasReachedServer(device: Device, write: QueuedWrite, stored: Changes | 
     const storedIds = [...stored.items, ...stored.attendees, ...stored.loans].map(({ id }) => id);
     return operation.records.every(({ id }) => storedIds.includes(id));
   }
-  const requests = device.requests.filter(({ idempotencyKey }) => idempotencyKey === write.id);
+  const requests = device.requests.filter(
+    ({ route, idempotencyKey }) => route === getRoute(write) && idempotencyKey === write.id,
+  );
   return 'fields' in operation
     ? requests.some(
         ({ body, status }) => status === 200 && body === JSON.stringify(operation.fields),
