@@ -115,6 +115,17 @@ describe('after a scan', () => {
     expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
   });
 
+  it('stays open when a keyboard activates the other sheet’s hidden backdrop', async () => {
+    const { items } = await launchInScanner(WORKSHOP);
+    await screen.findByText('Check in', { includeHiddenElements: true });
+    await showLabels(items.Flash);
+    const backdrop = screen.getAllByLabelText('Close', { includeHiddenElements: true }).at(-1);
+
+    await act(async () => backdrop.props.onClick({ nativeEvent: {} }));
+
+    expect(screen.getByText('Choose a person')).toBeOnTheScreen();
+  });
+
   it('resets the search and selection of a dismissed sheet', async () => {
     const { items } = await launchInScanner(WORKSHOP);
     await showLabels(items.Flash);

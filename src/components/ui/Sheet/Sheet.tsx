@@ -88,6 +88,7 @@ function SheetOverlay<Row>(sheetProps: SheetProps<Row>): ReactElement {
         <Pressable
           role="button"
           aria-label={t('common.close')}
+          disabled={isHidden}
           onPress={(event) => dispatchTap(event, handleBackdropTap)}
           style={styles[backdropName]}
         />
